@@ -1,0 +1,39 @@
+from fastapi import APIRouter
+
+from ojaiki.account_lifecycle.router import router as account_lifecycle_router
+from ojaiki.auth.router import router as auth_router
+from ojaiki.campaigns.router import router as campaigns_router
+from ojaiki.core.errors import ErrorBody
+from ojaiki.home.router import router as home_router
+from ojaiki.jobs.router import router as jobs_router
+from ojaiki.marketplace.router import router as marketplace_router
+from ojaiki.membership.router import router as membership_router
+from ojaiki.moderation.router import router as moderation_router
+from ojaiki.notifications.router import router as notifications_router
+from ojaiki.payments.router import router as payments_router
+from ojaiki.reference_data.router import router as reference_data_router
+from ojaiki.referrals.router import router as referrals_router
+from ojaiki.service_profiles.router import router as service_profiles_router
+from ojaiki.staff.router import router as staff_router
+from ojaiki.uploads.router import router as uploads_router
+from ojaiki.users.router import router as users_router
+from ojaiki.wallet.router import router as wallet_router
+
+router = APIRouter(prefix="/api/v1", responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}})
+router.include_router(account_lifecycle_router)
+router.include_router(auth_router)
+router.include_router(campaigns_router)
+router.include_router(home_router)
+router.include_router(jobs_router)
+router.include_router(marketplace_router)
+router.include_router(membership_router)
+router.include_router(moderation_router)
+router.include_router(notifications_router)
+router.include_router(payments_router)
+router.include_router(reference_data_router)
+router.include_router(referrals_router)
+router.include_router(service_profiles_router)
+router.include_router(staff_router)
+router.include_router(uploads_router)
+router.include_router(users_router)
+router.include_router(wallet_router)

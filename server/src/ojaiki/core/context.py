@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from redis.asyncio import BlockingConnectionPool, Redis
+
+from ojaiki.core.database import DatabaseSession, create_database_engine
+from ojaiki.core.settings import Settings
+from ojaiki.core.side_effects import Dispatcher
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+class CoreContext:
+    """The settings and connection pools of one process."""
+
+    def __init__(self, settings: Settings, dispatcher: Dispatcher) -> None:
+        self.settings = settings
+        self.dispatcher = dispatcher
+        self.engine = create_database_engine(
+            settings.database_url, pool_size=settings.database_pool_size, max_overflow=0
+        )
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.redis = Redis.from_pool(
+            BlockingConnectionPool.from_url(
+                settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS
+            )
+        )
+
+    def open_session(self) -> DatabaseSession:
+        return DatabaseSession(self.engine, self.dispatcher)
+
+    def open_read_session(self) -> DatabaseSession:
+        """Open a session that omits the BEGIN and COMMIT round trips. It must not write."""
+        return DatabaseSession(self._autocommit_engine, self.dispatcher)
+
+    def build_redis_key(self, *parts: object) -> str:
+        return ":".join([self.settings.redis_key_prefix, *map(str, parts)])
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+        await self.redis.aclose()
+
+
+async def get_db_session(request: Request) -> AsyncIterator[DatabaseSession]:
+    """Yield the request's session and commit it unless the route raises. A GET route must not write."""
+    context: CoreContext = request.app.state.context
+    async with context.open_read_session() if request.method == "GET" else context.open_session() as db_session:
+        yield db_session
+        await db_session.commit()
+
+
+# scope="function" commits before the response is sent, so a failed commit cannot return 200.
+DbSession = Annotated[DatabaseSession, Depends(get_db_session, scope="function")]

@@ -1,0 +1,93 @@
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from functools import cache
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Depends, Query
+from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import InvalidFieldError
+from ojaiki.core.schemas import ApiModel, CleanText
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 50
+MAX_CURSOR_LENGTH = 400
+
+# Restricts a decoded cursor value to the range that its PostgreSQL column accepts.
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    str: CleanText,
+    datetime: Annotated[AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))],
+}
+
+ItemT = TypeVar("ItemT")
+SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+async def get_page_request(
+    cursor: Annotated[str | None, Query(max_length=MAX_CURSOR_LENGTH)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+PageQuery = Annotated[PageRequest, Depends(get_page_request)]
+
+
+def encode_cursor(values: Sequence[Any]) -> str:
+    return urlsafe_b64encode(to_json(values)).decode()
+
+
+@cache
+def get_cursor_adapter(python_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    value_types = tuple(CURSOR_VALUE_TYPES.get(python_type, python_type) for python_type in python_types)
+    return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+
+
+def decode_cursor(cursor: str, python_types: tuple[type, ...]) -> tuple[Any, ...]:
+    try:
+        return get_cursor_adapter(python_types).validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidFieldError("cursor", "invalid_cursor", "cursor was not issued for this list and order") from error
+
+
+async def fetch_page(
+    db_session: DatabaseSession,
+    statement: Select[*tuple[Any, ...]],
+    *,
+    page: PageRequest,
+    order_by: Sequence[SortColumn],
+    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
+    descending: bool = True,
+) -> Page[ItemT]:
+    """Run `statement` as one keyset page. `order_by` holds non-null columns, the last of which is unique."""
+    if page.cursor:
+        cursor_values = decode_cursor(page.cursor, tuple(column.type.python_type for column in order_by))
+        sort_key = tuple_(*order_by)
+        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
+    statement = (
+        statement.add_columns(*(column.label(f"sort_key_{index}") for index, column in enumerate(order_by)))
+        .order_by(*(column.desc() if descending else column.asc() for column in order_by))
+        .limit(page.limit + 1)
+    )
+    rows = (await db_session.execute(statement)).all()
+    page_rows = rows[: page.limit]
+    next_cursor = encode_cursor(page_rows[-1][-len(order_by) :]) if len(rows) > page.limit else None
+    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)

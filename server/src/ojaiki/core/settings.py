@@ -1,0 +1,23 @@
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    """Process-wide settings, read from environment variables of the same name in upper case.
+
+    Each integration declares its own settings class beside its client.
+    """
+
+    database_url: str
+    database_pool_size: int = 20
+    redis_url: str
+    # Separates deployments and test runs that share one Redis server.
+    redis_key_prefix: str = "ojaiki"
+    # Signs session tokens and file URLs, and keys the hashes that outlive a deleted account.
+    secret_key: SecretStr = Field(min_length=32)
+    # The origin at which phones and browsers reach this server, with no trailing slash.
+    public_url: str
+    cors_origins: list[str] = []
+    support_email: str
+    bcrypt_rounds: int = 12
+    log_level: str = "INFO"

@@ -1,0 +1,9 @@
+from ojaiki.core.settings import Settings
+
+
+class PaystackClient:
+    pass
+
+
+def build_paystack(settings: Settings) -> PaystackClient:
+    return PaystackClient()

@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def mount_socket_server(app: FastAPI) -> None:
+    pass

@@ -1,0 +1,56 @@
+import secrets
+from datetime import date, timedelta
+from uuid import UUID
+
+from ojaiki.core.context import CoreContext
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import NotFoundError
+from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.users.models import AuthProvider, User
+
+# Omits 0, O, 1 and I, which readers confuse.
+REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
+REFERRAL_CODE_LENGTH = 8
+CONTACT_VIEW_LIMIT = RateLimit("contact_view", max_count=300, window=timedelta(hours=1))
+
+
+def generate_referral_code() -> str:
+    return "".join(secrets.choice(REFERRAL_CODE_ALPHABET) for _ in range(REFERRAL_CODE_LENGTH))
+
+
+async def create_user(
+    db_session: DatabaseSession,
+    *,
+    name: str,
+    email: str,
+    date_of_birth: date,
+    terms_version: str,
+    password_hash: str | None = None,
+    google_subject: str | None = None,
+) -> User:
+    user = User(
+        name=name,
+        email=email,
+        date_of_birth=date_of_birth,
+        terms_version=terms_version,
+        password_hash=password_hash,
+        google_subject=google_subject,
+        auth_provider=AuthProvider.GOOGLE if google_subject else AuthProvider.EMAIL,
+        referral_code=generate_referral_code(),
+    )
+    db_session.add(user)
+    await db_session.flush()
+    return user
+
+
+async def lock_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
+    """Lock and reload the row. FOR NO KEY UPDATE still admits inserts that reference the user."""
+    user = await db_session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user
+
+
+async def enforce_contact_view_limit(context: CoreContext, *, viewer_id: UUID) -> None:
+    """Count one response that contains another user's contact details, to limit harvesting."""
+    await enforce_rate_limit(context, CONTACT_VIEW_LIMIT, subject=viewer_id)

@@ -1,0 +1,62 @@
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+
+from ojaiki.core.clock import get_current_time
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import UnauthenticatedError
+from ojaiki.core.settings import Settings
+from ojaiki.core.side_effects import SessionRevocation
+from ojaiki.users.models import AuthSession, User, UserStatus
+
+SESSION_LIFETIME = timedelta(days=30)
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "ojaiki-app"
+
+SESSION_USER_STATEMENT = (
+    select(User)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.id == bindparam("session_id"), User.status != UserStatus.DELETED)
+)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def create_session(db_session: DatabaseSession, settings: Settings, *, user_id: UUID) -> str:
+    """Add a session row and return the bearer token that names it."""
+    session = AuthSession(id=uuid4(), user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    db_session.add(session)
+    claims = {"jti": str(session.id), "aud": TOKEN_AUDIENCE, "exp": session.expires_at}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("the bearer token is invalid or expired") from error
+    return UUID(claims["jti"])
+
+
+async def get_session_user(db_session: DatabaseSession, *, session_id: UUID) -> User:
+    user = await db_session.scalar(SESSION_USER_STATEMENT, {"session_id": session_id})
+    if user is None:
+        raise UnauthenticatedError(f"session_id={session_id} is revoked")
+    return user
+
+
+async def revoke_session(db_session: DatabaseSession, *, session_id: UUID) -> None:
+    await db_session.execute(delete(AuthSession).filter_by(id=session_id))
+    db_session.add_side_effect(SessionRevocation(session_id))
+
+
+async def revoke_user_sessions(
+    db_session: DatabaseSession, *, user_id: UUID, except_session_id: UUID | None = None
+) -> None:
+    statement = delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != except_session_id)
+    for session_id in await db_session.scalars(statement.returning(AuthSession.id)):
+        db_session.add_side_effect(SessionRevocation(session_id))

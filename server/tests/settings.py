@@ -1,0 +1,1 @@
+TEST_SECRET_KEY = "test-secret-key-with-at-least-32-bytes"
