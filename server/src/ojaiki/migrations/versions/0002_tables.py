@@ -77,3 +77,187 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")),
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price_kobo", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "phones",
+                "computers",
+                "home",
+                "fashion",
+                "electronics",
+                "power",
+                "vehicles",
+                "beauty",
+                "children",
+                "sport",
+                "food",
+                "equipment",
+                "property",
+                "other",
+                name="productcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "condition", sa.Enum("new", "used", name="productcondition", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("photo_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "sold", "removed", name="productstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint("price_kobo > 0", name=op.f("ck_products_positive_price")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_products_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_category_created_at_id"),
+        "products",
+        ["category", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_category_price_kobo_id"),
+        "products",
+        ["category", "price_kobo", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_created_at_id"),
+        "products",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_price_kobo_id"),
+        "products",
+        ["price_kobo", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_seller_id_created_at_id"), "products", ["seller_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_state_category_created_at_id"),
+        "products",
+        ["state", "category", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_state_city_created_at_id"),
+        "products",
+        ["state", "city", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_state_created_at_id"),
+        "products",
+        ["state", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_state_price_kobo_id"),
+        "products",
+        ["state", "price_kobo", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_table(
+        "service_profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("professional", "artisan", name="profilekind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("trade", sa.Text(), nullable=False),
+        sa.Column("skills", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("experience_years", sa.BigInteger(), nullable=False),
+        sa.Column("rate_text", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("photo_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column(
+            "verification_status",
+            sa.Enum(
+                "none", "requested", "verified", "rejected", name="verificationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_service_profiles_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_profiles")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_service_profiles_user_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_service_profiles_kind_created_at_id"),
+        "service_profiles",
+        ["kind", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_profiles_kind_state_created_at_id"),
+        "service_profiles",
+        ["kind", "state", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_profiles_kind_trade_created_at_id"),
+        "service_profiles",
+        ["kind", "trade", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_profiles_kind_verification_status_created_at_id"),
+        "service_profiles",
+        ["kind", "verification_status", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_table(
+        "saved_products",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_saved_products_product_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_products_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_saved_products")),
+    )
+    op.create_index(op.f("ix_saved_products_product_id"), "saved_products", ["product_id"], unique=False)
+    op.create_index(
+        op.f("ix_saved_products_user_id_created_at_product_id"),
+        "saved_products",
+        ["user_id", "created_at", "product_id"],
+        unique=False,
+    )
