@@ -246,6 +246,31 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
     )
     op.create_table(
+        "verification_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "password_reset",
+                "email_confirmation",
+                "email_change_current_address",
+                "email_change_new_address",
+                "google_link",
+                "pin_reset",
+                "staff_sign_in",
+                "account_deletion",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_verification_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
         "saved_products",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
