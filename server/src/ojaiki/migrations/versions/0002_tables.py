@@ -9,6 +9,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "ledger_audit_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("violation_count", sa.BigInteger(), nullable=False),
+        sa.Column("violations", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_audit_runs")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -57,6 +65,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "bank_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("recipient_code", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bank_accounts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_accounts")),
+        sa.UniqueConstraint(
+            "user_id", "bank_code", "account_number", name=op.f("uq_bank_accounts_user_id_bank_code_account_number")
+        ),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -68,6 +93,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
     op.create_table(
+        "chargebacks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("amount_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("shortfall_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "shortfall_kobo BETWEEN 0 AND amount_kobo", name=op.f("ck_chargebacks_shortfall_within_amount")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chargebacks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chargebacks")),
+        sa.UniqueConstraint("reference", name=op.f("uq_chargebacks_reference")),
+    )
+    op.create_index(op.f("ix_chargebacks_user_id"), "chargebacks", ["user_id"], unique=False)
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Uuid(), nullable=False),
@@ -77,6 +119,60 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")),
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
     )
+    op.create_table(
+        "ledger_transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "source_account",
+            sa.Enum(
+                "wallet",
+                "held",
+                "provider",
+                "escrow",
+                "fee_revenue",
+                "referral_expense",
+                "clearing",
+                name="ledgeraccount",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "destination_account",
+            sa.Enum(
+                "wallet",
+                "held",
+                "provider",
+                "escrow",
+                "fee_revenue",
+                "referral_expense",
+                "clearing",
+                name="ledgeraccount",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("amount_kobo > 0", name=op.f("ck_ledger_transfers_positive_amount")),
+        sa.CheckConstraint("source_account <> destination_account", name=op.f("ck_ledger_transfers_distinct_accounts")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_transfers_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_transfers")),
+        sa.UniqueConstraint("reference", name=op.f("uq_ledger_transfers_reference")),
+    )
+    op.create_index(
+        op.f("ix_ledger_transfers_campaign_id"),
+        "ledger_transfers",
+        ["campaign_id"],
+        unique=False,
+        postgresql_where=sa.text("campaign_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_ledger_transfers_user_id"), "ledger_transfers", ["user_id"], unique=False)
     op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -269,6 +365,115 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_verification_codes_user_id")),
         sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "fund",
+                "task_earning",
+                "campaign_debit",
+                "campaign_refund",
+                "withdrawal",
+                "withdrawal_reversal",
+                "referral_bonus",
+                "fee",
+                "adjustment",
+                name="transactiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "success", "failed", name="transactionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("amount_kobo <> 0", name=op.f("ck_wallet_transactions_non_zero_amount")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+        sa.UniqueConstraint("reference", name=op.f("uq_wallet_transactions_reference")),
+    )
+    op.create_index(
+        "ix_wallet_transactions_pending",
+        "wallet_transactions",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "ix_wallet_transactions_statement", "wallet_transactions", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "wallets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("balance_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("held_kobo", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("balance_kobo >= 0 AND held_kobo >= 0", name=op.f("ck_wallets_non_negative_amounts")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
+    )
+    op.create_table(
+        "withdrawal_pins",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("pin_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawal_pins_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_withdrawal_pins")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "attention_reason",
+            sa.Enum(
+                "amount_mismatch",
+                "currency_mismatch",
+                "mode_mismatch",
+                "reference_mismatch",
+                "dispute_open",
+                "otp_required",
+                "pending_too_long",
+                "status_mismatch",
+                name="attentionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("recipient_code", sa.Text(), nullable=True),
+        sa.Column("account_name", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["wallet_transactions.id"], name=op.f("fk_payments_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        "ix_payments_attention",
+        "payments",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("attention_reason IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payments_created_at"), "payments", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_next_check_at"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
     op.create_table(
         "saved_products",

@@ -1,0 +1,28 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from ojaiki.core.schemas import ApiModel
+from ojaiki.wallet.models import TransactionStatus, TransactionType
+
+
+class WalletBalances(ApiModel):
+    balance_kobo: int
+    held_kobo: int
+
+
+class StatementFilter(StrEnum):
+    MONEY_IN = "money_in"
+    MONEY_OUT = "money_out"
+    PENDING = "pending"
+
+
+class TransactionSummary(ApiModel):
+    id: UUID
+    type: TransactionType
+    status: TransactionStatus
+    amount_kobo: int
+    reference: str
+    description: str
+    failure_reason: str | None
+    created_at: datetime
