@@ -1,6 +1,6 @@
 from dev.settings import DevSettings
-from ojaiki.integrations.file_storage import FileStorage
+from ojaiki.integrations.file_storage import DirectoryFileStorage, FileStorage
 
 
 def build_dev_file_storage(settings: DevSettings) -> FileStorage:
-    return FileStorage()
+    return DirectoryFileStorage(settings.data_directory / "files")

@@ -1,3 +1,80 @@
-from fastapi import APIRouter
+from datetime import timedelta
+from typing import Annotated
+from urllib.parse import quote
+from uuid import UUID
+
+from fastapi import APIRouter, Form, Query, Response, UploadFile
+
+from ojaiki.core.context import DbSession
+from ojaiki.core.errors import NotFoundError
+from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.integrations.context import AppContext, Context
+from ojaiki.uploads import service
+from ojaiki.uploads.models import Upload, UploadPurpose
+from ojaiki.uploads.schemas import UploadSummary
+from ojaiki.uploads.service import JPEG_CONTENT_TYPE, THUMBNAIL_CONTENT_TYPE, build_storage_key
+from ojaiki.uploads.urls import SIGNED_URL_LIFETIME, verify_signed_url
+from ojaiki.users.dependencies import ActiveUser
+
+UPLOAD_LIMIT = RateLimit("upload", max_count=300, window=timedelta(hours=1))
+PUBLIC_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 
 router = APIRouter(tags=["uploads"])
+
+
+async def build_file_response(context: AppContext, key: str, content_type: str, headers: dict[str, str]) -> Response:
+    content = await context.integrations.file_storage.read_file(key)
+    if content is None:
+        raise NotFoundError("file", key)
+    return Response(content, media_type=content_type, headers=headers)
+
+
+@router.post("/uploads", status_code=201)
+async def create_upload(
+    purpose: Annotated[UploadPurpose, Form()],
+    file: UploadFile,
+    user: ActiveUser,
+    db_session: DbSession,
+    context: Context,
+) -> UploadSummary:
+    await enforce_rate_limit(context, UPLOAD_LIMIT, subject=user.id)
+    upload = await service.create_upload(
+        db_session, context, owner_id=user.id, purpose=purpose, content=await file.read(), file_name=file.filename or ""
+    )
+    return UploadSummary.model_validate(upload)
+
+
+@router.get("/images/{upload_id}.jpg", response_class=Response)
+async def get_public_image(upload_id: UUID, context: Context) -> Response:
+    key = build_storage_key(upload_id, is_public=True)
+    return await build_file_response(context, key, JPEG_CONTENT_TYPE, PUBLIC_HEADERS)
+
+
+@router.get("/thumbnails/{upload_id}.webp", response_class=Response)
+async def get_public_thumbnail(upload_id: UUID, context: Context) -> Response:
+    key = build_storage_key(upload_id, is_public=True, is_thumbnail=True)
+    return await build_file_response(context, key, THUMBNAIL_CONTENT_TYPE, PUBLIC_HEADERS)
+
+
+@router.get("/files/{upload_id}", response_class=Response)
+async def get_signed_file(
+    upload_id: UUID,
+    expires: Annotated[int, Query(ge=0, lt=2**63)],
+    signature: Annotated[str, Query(max_length=64)],
+    db_session: DbSession,
+    context: Context,
+    thumbnail: bool = False,
+) -> Response:
+    verify_signed_url(context.settings, upload_id=upload_id, expires=expires, signature=signature)
+    upload = await db_session.get(Upload, upload_id)
+    if upload is None:
+        raise NotFoundError("file", upload_id)
+    await db_session.commit()
+    headers = {
+        "Cache-Control": f"private, max-age={SIGNED_URL_LIFETIME.seconds}",
+        "Content-Disposition": f"inline; filename*=UTF-8''{quote(upload.file_name)}",
+    }
+    key = build_storage_key(upload_id, is_public=upload.purpose.is_public, is_thumbnail=thumbnail)
+    return await build_file_response(
+        context, key, THUMBNAIL_CONTENT_TYPE if thumbnail else upload.content_type, headers
+    )

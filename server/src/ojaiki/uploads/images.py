@@ -1,0 +1,61 @@
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+from ojaiki.reference_data.uploads import MAX_IMAGE_PIXELS
+from ojaiki.uploads.errors import InvalidFileError
+
+ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
+# The JPEG encoder refuses a side of more than 65,500 pixels.
+MAX_SIDE_PIXELS = 30_000
+JPEG_QUALITY = 80
+THUMBNAIL_SIZE = (360, 360)
+# Twenty thumbnails, one page of a feed, total at most 270,000 bytes.
+MAX_THUMBNAIL_BYTES = 13_500
+THUMBNAIL_QUALITIES = (75, 60, 45, 30, 15, 5)
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    jpeg: bytes
+    webp_thumbnail: bytes
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Return the upright pixels of `content`. The dimensions are checked from the header, before decoding."""
+    too_many_pixels = InvalidFileError("too_many_pixels", f"the image exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
+    try:
+        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_IMAGE_PIXELS or max(image.size) > MAX_SIDE_PIXELS:
+            raise too_many_pixels
+        return ImageOps.exif_transpose(image).convert("RGBA")
+    except Image.DecompressionBombError as error:
+        raise too_many_pixels from error
+    except UnidentifiedImageError as error:
+        raise InvalidFileError("unsupported_image_type", f"the content is none of {ACCEPTED_FORMATS}") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidFileError("corrupt_image", "the image is truncated or malformed") from error
+
+
+def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, image_format, quality=quality)
+    return buffer.getvalue()
+
+
+def encode_thumbnail(image: Image.Image) -> bytes:
+    thumbnail = ImageOps.fit(image, THUMBNAIL_SIZE)
+    for quality in THUMBNAIL_QUALITIES:
+        content = encode_image(thumbnail, "WEBP", quality)
+        if len(content) <= MAX_THUMBNAIL_BYTES:
+            break
+    return content
+
+
+def reencode_image(content: bytes) -> EncodedImage:
+    decoded_image = decode_image(content)
+    # A new image has no metadata, and shows transparent pixels as white.
+    image = Image.new("RGB", decoded_image.size, "white")
+    image.paste(decoded_image, mask=decoded_image)
+    return EncodedImage(encode_image(image, "JPEG", JPEG_QUALITY), encode_thumbnail(image))
