@@ -55,6 +55,15 @@ def upgrade() -> None:
     )
     op.create_index("ix_users_inactive", "users", ["id"], unique=False, postgresql_where=sa.text("status <> 'active'"))
     op.create_table(
+        "advertiser_totals",
+        sa.Column("advertiser_id", sa.Uuid(), nullable=False),
+        sa.Column("decision_count", sa.BigInteger(), nullable=False),
+        sa.Column("approval_count", sa.BigInteger(), nullable=False),
+        sa.Column("review_seconds", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["advertiser_id"], ["users.id"], name=op.f("fk_advertiser_totals_advertiser_id")),
+        sa.PrimaryKeyConstraint("advertiser_id", name=op.f("pk_advertiser_totals")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -92,6 +101,96 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id_blocker_id"), "blocks", ["blocked_id", "blocker_id"], unique=False)
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("advertiser_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "paused", "completed", "cancelled", name="campaignstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                "facebook",
+                "x",
+                "whatsapp",
+                "telegram",
+                name="platform",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "follow",
+                "subscribe",
+                "like",
+                "comment",
+                "share",
+                "review",
+                name="taskaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_url", sa.Text(), nullable=False),
+        sa.Column("target_name", sa.Text(), nullable=False),
+        sa.Column("target_key", sa.Uuid(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("reward_kobo", sa.BigInteger(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.Column("approved_count", sa.BigInteger(), nullable=False),
+        sa.Column("held_count", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_advertiser_deleted", sa.Boolean(), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint(
+            "approved_count + held_count + refunded_count <= quantity", name=op.f("ck_campaigns_counts_within_quantity")
+        ),
+        sa.CheckConstraint(
+            "least(approved_count, held_count, refunded_count) >= 0", name=op.f("ck_campaigns_counts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["advertiser_id"], ["users.id"], name=op.f("fk_campaigns_advertiser_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_advertiser_id_created_at_id"),
+        "campaigns",
+        ["advertiser_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_campaigns_created_at_id"),
+        "campaigns",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaigns_platform_action_created_at_id"),
+        "campaigns",
+        ["platform", "action", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaigns_reward_kobo_created_at_id"),
+        "campaigns",
+        ["reward_kobo", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
     op.create_table(
         "chargebacks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -532,3 +631,132 @@ def upgrade() -> None:
         ["user_id", "created_at", "product_id"],
         unique=False,
     )
+    op.create_table(
+        "slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("earner_id", sa.Uuid(), nullable=False),
+        sa.Column("target_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "reserved",
+                "pending",
+                "rejected",
+                "disputed",
+                "approved",
+                "released",
+                name="slotstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_earner_deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_slots_campaign_id")),
+        sa.ForeignKeyConstraint(["earner_id"], ["users.id"], name=op.f("fk_slots_earner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slots")),
+        sa.UniqueConstraint("campaign_id", "earner_id", name=op.f("uq_slots_campaign_id_earner_id")),
+    )
+    op.create_index(op.f("ix_slots_earner_id_target_key"), "slots", ["earner_id", "target_key"], unique=False)
+    op.create_index(
+        op.f("ix_slots_expires_at"),
+        "slots",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_slots_paid_target",
+        "slots",
+        ["earner_id", "target_key"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'released'"),
+    )
+    op.create_index(
+        "ix_slots_unsettled",
+        "slots",
+        ["earner_id"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('approved', 'released')"),
+    )
+    op.create_table(
+        "submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("earner_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", name="submissionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("image_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("image_hashes", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=True),
+        sa.Column("handle_key", sa.Text(), nullable=True),
+        sa.Column("proof_text", sa.Text(), nullable=True),
+        sa.Column("is_image_reused", sa.Boolean(), nullable=False),
+        sa.Column("is_handle_reused", sa.Boolean(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_auto_approved", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["campaign_id"], ["campaigns.id"], name=op.f("fk_submissions_campaign_id")),
+        sa.ForeignKeyConstraint(["earner_id"], ["users.id"], name=op.f("fk_submissions_earner_id")),
+        sa.ForeignKeyConstraint(["slot_id"], ["slots.id"], name=op.f("fk_submissions_slot_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
+        sa.UniqueConstraint("slot_id", "attempt", name=op.f("uq_submissions_slot_id_attempt")),
+    )
+    op.create_index(
+        op.f("ix_submissions_campaign_id_status_created_at_id"),
+        "submissions",
+        ["campaign_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_submissions_earner_id_created_at_id"), "submissions", ["earner_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_submissions_handle_key"),
+        "submissions",
+        ["handle_key"],
+        unique=False,
+        postgresql_where=sa.text("handle_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_submissions_image_hashes"), "submissions", ["image_hashes"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        "ix_submissions_unreminded",
+        "submissions",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND reminded_at IS NULL"),
+    )
+    op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "upheld", "dismissed", name="disputestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["slot_id"], ["slots.id"], name=op.f("fk_disputes_slot_id")),
+        sa.ForeignKeyConstraint(["submission_id"], ["submissions.id"], name=op.f("fk_disputes_submission_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+        sa.UniqueConstraint("slot_id", name=op.f("uq_disputes_slot_id")),
+    )
+    op.create_index(op.f("ix_disputes_status_created_at_id"), "disputes", ["status", "created_at", "id"], unique=False)
