@@ -17,6 +17,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_audit_runs")),
     )
     op.create_table(
+        "referral_fingerprints",
+        sa.Column("keyed_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("keyed_hash", name=op.f("pk_referral_fingerprints")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -273,6 +278,103 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ledger_transfers_user_id"), "ledger_transfers", ["user_id"], unique=False)
     op.create_table(
+        "muted_push_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "tasks",
+                "campaigns",
+                "wallet",
+                "job_alerts",
+                "applications",
+                "account",
+                name="pushcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_push_categories_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_push_categories")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "task_approved",
+                "task_rejected",
+                "dispute_result",
+                "proofs_waiting",
+                "review_reminder",
+                "campaign_finished",
+                "funding",
+                "payout",
+                "withdrawal_failed",
+                "wallet_adjustment",
+                "referral_bonus",
+                "new_job",
+                "application_update",
+                "new_applicant",
+                "job_closing",
+                "membership",
+                "verification_result",
+                "moderation",
+                "security",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "submission",
+                "campaign",
+                "transaction",
+                "job",
+                "job_applicants",
+                "product",
+                "service_profile",
+                "wallet",
+                "my_applications",
+                "my_listings",
+                "referrals",
+                "membership",
+                "identity_verification",
+                "account",
+                "security",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("event_count", sa.BigInteger(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_notifications_group",
+        "notifications",
+        ["user_id", "kind", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -379,6 +481,35 @@ def upgrade() -> None:
         ["state", "price_kobo", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_table(
+        "referrals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("referrer_id", sa.Uuid(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "joined",
+                "member_paid",
+                "bonus_paid",
+                "bonus_reversed",
+                name="referralstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("bonus_kobo", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("referrer_id <> invitee_id", name=op.f("ck_referrals_distinct_users")),
+        sa.ForeignKeyConstraint(["invitee_id"], ["users.id"], name=op.f("fk_referrals_invitee_id")),
+        sa.ForeignKeyConstraint(["referrer_id"], ["users.id"], name=op.f("fk_referrals_referrer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
+        sa.UniqueConstraint("invitee_id", name=op.f("uq_referrals_invitee_id")),
+    )
+    op.create_index(
+        op.f("ix_referrals_referrer_id_created_at_id"), "referrals", ["referrer_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "service_profiles",
@@ -615,6 +746,22 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
+    op.create_table(
+        "push_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform", sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["auth_sessions.id"], name=op.f("fk_push_devices_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False)
     op.create_table(
         "saved_products",
         sa.Column("user_id", sa.Uuid(), nullable=False),
