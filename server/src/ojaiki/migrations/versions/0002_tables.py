@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -213,6 +214,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_chargebacks_reference")),
     )
     op.create_index(op.f("ix_chargebacks_user_id"), "chargebacks", ["user_id"], unique=False)
+    op.create_table(
+        "deleted_accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_deleted_accounts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_deleted_accounts")),
+    )
+    op.create_index(op.f("ix_deleted_accounts_email_hash"), "deleted_accounts", ["email_hash"], unique=False)
     op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -512,6 +522,60 @@ def upgrade() -> None:
         op.f("ix_referrals_referrer_id_created_at_id"), "referrals", ["referrer_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "product", "job", "profile", "campaign", "user", name="reporttargettype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "asks_for_payment",
+                "asks_for_secrets",
+                "dictates_opinion",
+                "prohibited",
+                "misleading",
+                "impersonation",
+                "offensive",
+                "broken_link",
+                "scam_flag",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_reports_owner_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("reporter_id", "target_id", name=op.f("uq_reports_reporter_id_target_id")),
+    )
+    op.create_index(
+        op.f("ix_reports_created_at_id"),
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_reports_owner_id"), "reports", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_id_status"), "reports", ["target_id", "status"], unique=False)
+    op.create_table(
         "service_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -637,6 +701,62 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_verification_codes_user_id")),
         sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_verification_codes")),
     )
+    op.create_table(
+        "verification_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("identity", "listing", name="verificationkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "national_id",
+                "voters_card",
+                "drivers_licence",
+                "passport",
+                name="identitydocumenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("upload_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "none", "requested", "verified", "rejected", name="verificationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'listing') = (profile_id IS NOT NULL)", name=op.f("ck_verification_requests_listing_has_profile")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_verification_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_decided_at"),
+        "verification_requests",
+        ["decided_at"],
+        unique=False,
+        postgresql_where=sa.text("upload_ids <> '{}'"),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_kind_created_at_id"),
+        "verification_requests",
+        ["kind", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
+    )
+    op.create_index(op.f("ix_verification_requests_user_id"), "verification_requests", ["user_id"], unique=False)
     op.create_table(
         "wallet_transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
