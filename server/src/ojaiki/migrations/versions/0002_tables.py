@@ -59,6 +59,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
+    op.create_index("ix_users_created_at_id", "users", ["created_at", "id"], unique=False)
     op.create_index("ix_users_inactive", "users", ["id"], unique=False, postgresql_where=sa.text("status <> 'active'"))
     op.create_table(
         "advertiser_totals",
@@ -285,6 +286,13 @@ def upgrade() -> None:
         ["campaign_id"],
         unique=False,
         postgresql_where=sa.text("campaign_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_ledger_transfers_fee_refunds",
+        "ledger_transfers",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("source_account = 'fee_revenue'"),
     )
     op.create_index(op.f("ix_ledger_transfers_user_id"), "ledger_transfers", ["user_id"], unique=False)
     op.create_table(
@@ -636,6 +644,58 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
     )
     op.create_table(
+        "staff_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "dismiss_reports",
+                "remove_listing",
+                "suspend_member",
+                "restore_member",
+                "approve_verification",
+                "reject_verification",
+                "uphold_dispute",
+                "dismiss_dispute",
+                "verify_payment",
+                "dismiss_payment",
+                "clear_withdrawal_suspension",
+                "return_remainder",
+                name="staffactionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("amount_kobo", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["member_id"], ["users.id"], name=op.f("fk_staff_actions_member_id")),
+        sa.ForeignKeyConstraint(["staff_id"], ["users.id"], name=op.f("fk_staff_actions_staff_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_actions")),
+    )
+    op.create_index(op.f("ix_staff_actions_created_at_id"), "staff_actions", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_staff_actions_member_id_created_at_id"),
+        "staff_actions",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("password_fingerprint", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["staff_id"], ["users.id"], name=op.f("fk_staff_sessions_staff_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False)
+    op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -794,6 +854,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
         sa.UniqueConstraint("reference", name=op.f("uq_wallet_transactions_reference")),
     )
+    op.create_index("ix_wallet_transactions_created_at_id", "wallet_transactions", ["created_at", "id"], unique=False)
     op.create_index(
         "ix_wallet_transactions_pending",
         "wallet_transactions",

@@ -1,0 +1,64 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from ojaiki.auth.fields import EmailAddress, NewPassword, Password, PersonName
+from ojaiki.core.schemas import ApiModel, CleanText
+from ojaiki.staff.models import StaffActionKind
+from ojaiki.verification_codes.schemas import EmailedCode
+
+MIN_STAFF_PASSWORD_LENGTH = 12
+MIN_REASON_LENGTH = 5
+MAX_REASON_LENGTH = 500
+
+
+class StaffCreate(ApiModel):
+    email: EmailAddress
+    name: PersonName
+    date_of_birth: date
+    password: Annotated[NewPassword, Field(min_length=MIN_STAFF_PASSWORD_LENGTH)]
+
+
+class StaffCodeRequest(ApiModel):
+    email: EmailAddress
+    password: Password
+
+
+class StaffSignIn(StaffCodeRequest):
+    code: EmailedCode
+
+
+class StaffSessionGrant(ApiModel):
+    token: str
+
+
+class StaffAccount(ApiModel):
+    id: UUID
+    name: str
+    email: str
+
+
+class StaffReason(ApiModel):
+    """The body of every staff action."""
+
+    reason: Annotated[CleanText, Field(min_length=MIN_REASON_LENGTH, max_length=MAX_REASON_LENGTH)]
+
+
+class AuditLogEntry(ApiModel):
+    id: UUID
+    created_at: datetime
+    kind: StaffActionKind
+    staff_name: str
+    member_id: UUID
+    member_name: str
+    target_id: UUID
+    reason: str
+    amount_kobo: int | None
+
+
+class LedgerAuditReport(ApiModel):
+    created_at: datetime
+    violation_count: int
+    violations: list[str]
