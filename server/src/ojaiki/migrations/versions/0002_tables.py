@@ -23,6 +23,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("keyed_hash", name=op.f("pk_referral_fingerprints")),
     )
     op.create_table(
+        "search_words",
+        sa.Column(
+            "section",
+            sa.Enum("jobs", "marketplace", "directory", name="searchsection", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("section", "word", name=op.f("pk_search_words")),
+    )
+    op.create_index(
+        "ix_search_words_trigrams",
+        "search_words",
+        ["word"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"word": "gin_trgm_ops"},
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -233,6 +251,226 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")),
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "job_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("query", sa.Text(), nullable=True),
+        sa.Column("text_query", postgresql.TSQUERY(), nullable=True),
+        sa.Column("kind", sa.Enum("job", "gig", name="jobkind", native_enum=False, length=40), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "full_time",
+                "part_time",
+                "contract",
+                "internship",
+                "remote",
+                "project",
+                name="jobtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_remote", sa.Boolean(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "design",
+                "writing",
+                "web_development",
+                "marketing",
+                "video",
+                "data",
+                "technology",
+                "sales",
+                "finance",
+                "administration",
+                "customer_service",
+                "education",
+                "health",
+                "engineering",
+                "logistics",
+                "hospitality",
+                "trades",
+                "agriculture",
+                "security",
+                "domestic",
+                "legal",
+                "other",
+                name="jobcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("state", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("min_salary_kobo", sa.BigInteger(), nullable=True),
+        sa.Column("max_salary_kobo", sa.BigInteger(), nullable=True),
+        sa.Column("last_pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_job_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_alerts")),
+    )
+    op.create_index(op.f("ix_job_alerts_user_id"), "job_alerts", ["user_id"], unique=False)
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("poster_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("job", "gig", name="jobkind", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "full_time",
+                "part_time",
+                "contract",
+                "internship",
+                "remote",
+                "project",
+                name="jobtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "design",
+                "writing",
+                "web_development",
+                "marketing",
+                "video",
+                "data",
+                "technology",
+                "sales",
+                "finance",
+                "administration",
+                "customer_service",
+                "education",
+                "health",
+                "engineering",
+                "logistics",
+                "hospitality",
+                "trades",
+                "agriculture",
+                "security",
+                "domestic",
+                "legal",
+                "other",
+                name="jobcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("company_name", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("skills", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_remote", sa.Boolean(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("salary_min_kobo", sa.BigInteger(), nullable=True),
+        sa.Column("salary_max_kobo", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "salary_period",
+            sa.Enum("hour", "day", "week", "month", "year", name="salaryperiod", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("budget_kobo", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "monthly_pay_kobo",
+            sa.BigInteger(),
+            sa.Computed(
+                "coalesce(budget_kobo, coalesce(salary_max_kobo, salary_min_kobo) * CASE salary_period WHEN 'hour' THEN 2112 WHEN 'day' THEN 264 WHEN 'week' THEN 52 WHEN 'month' THEN 12 WHEN 'year' THEN 1 END / 12)",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline", sa.Date(), nullable=False),
+        sa.Column("reminded_deadline", sa.Date(), nullable=True),
+        sa.Column("status", sa.Enum("open", "closed", name="jobstatus", native_enum=False, length=40), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_reason", sa.Text(), nullable=True),
+        sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
+        sa.CheckConstraint("is_remote OR state IS NOT NULL", name=op.f("ck_jobs_located_or_remote")),
+        sa.CheckConstraint("salary_min_kobo <= salary_max_kobo", name=op.f("ck_jobs_salary_range")),
+        sa.ForeignKeyConstraint(["poster_id"], ["users.id"], name=op.f("fk_jobs_poster_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(
+        op.f("ix_jobs_category_created_at_id"),
+        "jobs",
+        ["category", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_created_at_id"),
+        "jobs",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_deadline"), "jobs", ["deadline"], unique=False, postgresql_where=sa.text("status = 'open'")
+    )
+    op.create_index(
+        op.f("ix_jobs_is_remote_created_at_id"),
+        "jobs",
+        ["is_remote", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_kind_created_at_id"),
+        "jobs",
+        ["kind", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_monthly_pay_kobo"),
+        "jobs",
+        ["monthly_pay_kobo"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(op.f("ix_jobs_poster_id_created_at_id"), "jobs", ["poster_id", "created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_search_vector_category_state"),
+        "jobs",
+        ["search_vector", "category", "state"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_state_city_created_at_id"),
+        "jobs",
+        ["state", "city", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_state_created_at_id"),
+        "jobs",
+        ["state", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_jobs_type_created_at_id"),
+        "jobs",
+        ["type", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
     )
     op.create_table(
         "ledger_transfers",
@@ -883,6 +1121,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_withdrawal_pins")),
     )
     op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("applicant_id", sa.Uuid(), nullable=False),
+        sa.Column("cover_letter", sa.Text(), nullable=False),
+        sa.Column("cv_id", sa.Uuid(), nullable=False),
+        sa.Column("phone_number", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "accepted", "rejected", name="applicationstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["applicant_id"], ["users.id"], name=op.f("fk_applications_applicant_id")),
+        sa.ForeignKeyConstraint(["cv_id"], ["uploads.id"], name=op.f("fk_applications_cv_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_applications_job_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+        sa.UniqueConstraint("job_id", "applicant_id", name=op.f("uq_applications_job_id_applicant_id")),
+    )
+    op.create_index(
+        op.f("ix_applications_applicant_id_created_at_id"),
+        "applications",
+        ["applicant_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_applications_cv_id"), "applications", ["cv_id"], unique=False)
+    op.create_index(
+        op.f("ix_applications_job_id_created_at_id"), "applications", ["job_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -928,6 +1197,16 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
     op.create_table(
+        "pending_alert_matches",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_pending_alert_matches_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_pending_alert_matches")),
+    )
+    op.create_table(
         "push_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -943,6 +1222,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
     )
     op.create_index(op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False)
+    op.create_table(
+        "saved_cvs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cv_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["cv_id"], ["uploads.id"], name=op.f("fk_saved_cvs_cv_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_cvs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_saved_cvs")),
+    )
+    op.create_index(op.f("ix_saved_cvs_cv_id"), "saved_cvs", ["cv_id"], unique=False)
     op.create_table(
         "saved_products",
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,63 @@
+"""The conditions that decide which jobs a user is offered, shared by search and alerts."""
+
+from collections.abc import Callable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+
+from ojaiki.core.clock import get_lagos_date
+from ojaiki.core.search import build_text_match
+from ojaiki.jobs.models import Job, JobAlert, JobStatus, JobType
+from ojaiki.jobs.schemas import JobFilters
+from ojaiki.users.visibility import build_visibility_filter
+
+# Each takes a filter's value: a constant for a search, or the JobAlert column of the same name for alerts.
+FILTER_CONDITIONS: dict[str, Callable[[Any], ColumnElement[bool]]] = {
+    "kind": lambda kind: Job.kind == kind,
+    "type": lambda job_type: or_(Job.type == job_type, and_(job_type == JobType.REMOTE, Job.is_remote)),
+    "is_remote": lambda is_remote: Job.is_remote == is_remote,
+    "category": lambda category: Job.category == category,
+    "state": lambda state: Job.state == state,
+    "city": lambda city: Job.city == city,
+    "min_salary_kobo": lambda amount_kobo: Job.monthly_pay_kobo >= amount_kobo,
+    "max_salary_kobo": lambda amount_kobo: Job.monthly_pay_kobo <= amount_kobo,
+}
+
+
+def build_open_filter() -> ColumnElement[bool]:
+    return and_(Job.status == JobStatus.OPEN, Job.deadline >= get_lagos_date())
+
+
+def build_listed_filter() -> ColumnElement[bool]:
+    return and_(build_open_filter(), Job.hidden_at.is_(None))
+
+
+def build_readable_filter(viewer_id: UUID) -> ColumnElement[bool]:
+    """Match the jobs, open or closed, whose details `viewer_id` may read."""
+    is_visible = and_(Job.hidden_at.is_(None), build_visibility_filter(viewer_id, Job.poster_id))
+    return or_(Job.poster_id == viewer_id, is_visible)
+
+
+def build_offered_filter(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return and_(build_listed_filter(), build_visibility_filter(viewer_id, Job.poster_id))
+
+
+def build_search_predicate(viewer_id: UUID, filters: JobFilters) -> ColumnElement[bool]:
+    """Match the jobs that satisfy `filters`. `fetch_search_page` adds the text match."""
+    conditions = [
+        build_condition(value)
+        for name, build_condition in FILTER_CONDITIONS.items()
+        if (value := getattr(filters, name)) is not None
+    ]
+    return and_(build_offered_filter(viewer_id), *conditions)
+
+
+def build_alert_predicate() -> ColumnElement[bool]:
+    """Match each pair of an alert and a job that the alert's owner would find with the same search."""
+    conditions = [
+        or_(getattr(JobAlert, name).is_(None), build_condition(getattr(JobAlert, name)))
+        for name, build_condition in FILTER_CONDITIONS.items()
+    ]
+    text_condition = or_(JobAlert.text_query.is_(None), build_text_match(Job, JobAlert.text_query))
+    return and_(build_offered_filter(JobAlert.user_id), *conditions, text_condition)
