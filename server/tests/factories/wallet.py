@@ -16,7 +16,7 @@ async def fund_wallet(db_session, user, amount_kobo):
         source=LedgerAccount.PROVIDER,
         amount_kobo=amount_kobo,
         reference=f"fund-{uuid4().hex}",
-        description="Paystack checkout",
+        description="Paystack",
     )
     db_session.add(Payment(transaction=transaction, succeeded_at=get_current_time()))
     await db_session.commit()

@@ -43,12 +43,14 @@ class Payment(Base):
 
     # Funding. The URL is null once the checkout can no longer be resumed.
     checkout_url: Mapped[str | None]
+    # Paystack returned the whole payment to the payer, so no later answer can credit it.
+    is_reversed: Mapped[bool] = mapped_column(default=False)
 
     # Withdrawal. The account name is erased with the user's account.
     recipient_code: Mapped[str | None]
     account_name: Mapped[str | None]
-    # The transfer requests sent or about to be sent. Only the first one's rejection proves that no transfer exists.
-    attempt_count: Mapped[int] = mapped_column(default=0)
+    # The transfer requests that Paystack has not rejected. Any of them may have paid.
+    open_attempt_count: Mapped[int] = mapped_column(default=0)
 
     transaction: Mapped[WalletTransaction] = relationship(lazy="joined", innerjoin=True)
 

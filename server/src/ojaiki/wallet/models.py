@@ -59,7 +59,6 @@ class WalletTransaction(Record):
     __table_args__ = (
         CheckConstraint("amount_kobo <> 0", name="non_zero_amount"),
         Index("ix_wallet_transactions_statement", "user_id", "created_at", "id"),
-        Index("ix_wallet_transactions_pending", "user_id", postgresql_where=text("status = 'pending'")),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -12,9 +12,10 @@ class WalletBalances(ApiModel):
 
 
 class StatementFilter(StrEnum):
-    MONEY_IN = "money_in"
-    MONEY_OUT = "money_out"
-    PENDING = "pending"
+    EARNINGS = "earnings"
+    FUNDING = "funding"
+    WITHDRAWALS = "withdrawals"
+    CAMPAIGNS = "campaigns"
 
 
 class TransactionSummary(ApiModel):

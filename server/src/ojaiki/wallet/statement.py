@@ -5,13 +5,14 @@ from sqlalchemy import Select, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PageRequest, fetch_page
-from ojaiki.wallet.models import TransactionStatus, Wallet, WalletTransaction
+from ojaiki.wallet.models import TransactionType, Wallet, WalletTransaction
 from ojaiki.wallet.schemas import StatementFilter, TransactionSummary, WalletBalances
 
-STATEMENT_CONDITIONS = {
-    StatementFilter.MONEY_IN: WalletTransaction.amount_kobo > 0,
-    StatementFilter.MONEY_OUT: WalletTransaction.amount_kobo < 0,
-    StatementFilter.PENDING: WalletTransaction.status == TransactionStatus.PENDING,
+TYPES_BY_FILTER = {
+    StatementFilter.EARNINGS: [TransactionType.TASK_EARNING, TransactionType.REFERRAL_BONUS],
+    StatementFilter.FUNDING: [TransactionType.FUND, TransactionType.ADJUSTMENT],
+    StatementFilter.WITHDRAWALS: [TransactionType.WITHDRAWAL, TransactionType.WITHDRAWAL_REVERSAL],
+    StatementFilter.CAMPAIGNS: [TransactionType.CAMPAIGN_DEBIT, TransactionType.FEE, TransactionType.CAMPAIGN_REFUND],
 }
 SUMMARY_COLUMNS = [getattr(WalletTransaction, field_name) for field_name in TransactionSummary.model_fields]
 
@@ -32,7 +33,7 @@ async def list_transactions(
 ) -> Page[TransactionSummary]:
     statement = select_transactions(user_id)
     if statement_filter:
-        statement = statement.where(STATEMENT_CONDITIONS[statement_filter])
+        statement = statement.where(WalletTransaction.type.in_(TYPES_BY_FILTER[statement_filter]))
     return await fetch_page(
         db_session,
         statement,

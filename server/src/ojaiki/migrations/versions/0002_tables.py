@@ -1094,13 +1094,6 @@ def upgrade() -> None:
     )
     op.create_index("ix_wallet_transactions_created_at_id", "wallet_transactions", ["created_at", "id"], unique=False)
     op.create_index(
-        "ix_wallet_transactions_pending",
-        "wallet_transactions",
-        ["user_id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
-    )
-    op.create_index(
         "ix_wallet_transactions_statement", "wallet_transactions", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
@@ -1175,9 +1168,10 @@ def upgrade() -> None:
         ),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
         sa.Column("recipient_code", sa.Text(), nullable=True),
         sa.Column("account_name", sa.Text(), nullable=True),
-        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("open_attempt_count", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["wallet_transactions.id"], name=op.f("fk_payments_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
