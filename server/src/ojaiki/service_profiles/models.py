@@ -1,12 +1,13 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ojaiki.core.models import ModerationMixin, Record
+from ojaiki.core.models import ModerationMixin
+from ojaiki.core.search_models import SearchableRecord, SearchSection
 
-IS_LISTED = text("NOT is_paused AND hidden_at IS NULL")
+LISTED_ROWS = text("NOT is_paused AND hidden_at IS NULL")
 
 
 class ProfileKind(StrEnum):
@@ -21,17 +22,19 @@ class VerificationStatus(StrEnum):
     REJECTED = "rejected"
 
 
-class ServiceProfile(ModerationMixin, Record):
+class ServiceProfile(SearchableRecord, ModerationMixin):
     """A member's listing in the Hire or the Artisans directory. A member has at most one of each kind."""
 
     __tablename__ = "service_profiles"
     __table_args__ = (
         UniqueConstraint("user_id", "kind"),
-        Index(None, "kind", "created_at", "id", postgresql_where=IS_LISTED),
-        Index(None, "kind", "trade", "created_at", "id", postgresql_where=IS_LISTED),
-        Index(None, "kind", "state", "created_at", "id", postgresql_where=IS_LISTED),
-        Index(None, "kind", "verification_status", "created_at", "id", postgresql_where=IS_LISTED),
+        Index(None, "kind", "created_at", "id", postgresql_where=LISTED_ROWS),
+        Index(None, "kind", "trade", "created_at", "id", postgresql_where=LISTED_ROWS),
+        Index(None, "kind", "state", "created_at", "id", postgresql_where=LISTED_ROWS),
+        Index(None, "kind", "verification_status", "created_at", "id", postgresql_where=LISTED_ROWS),
+        Index(None, "search_vector", "kind", "state", postgresql_using="gin", postgresql_where=LISTED_ROWS),
     )
+    search_section = SearchSection.DIRECTORY
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[ProfileKind]
@@ -43,7 +46,7 @@ class ServiceProfile(ModerationMixin, Record):
     experience_years: Mapped[int]
     rate_text: Mapped[str]
     bio: Mapped[str]
-    photo_keys: Mapped[list[str]]
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     state: Mapped[str]
     city: Mapped[str]
     is_paused: Mapped[bool] = mapped_column(default=False)
@@ -52,3 +55,7 @@ class ServiceProfile(ModerationMixin, Record):
     @property
     def is_verified(self) -> bool:
         return self.verification_status == VerificationStatus.VERIFIED
+
+
+# Implies LISTED_ROWS, so a query that applies it can use the partial indexes.
+IS_PROFILE_LISTED = and_(~ServiceProfile.is_paused, ServiceProfile.hidden_at.is_(None))
