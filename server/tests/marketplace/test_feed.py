@@ -50,7 +50,8 @@ async def test_feed_filters_by_owner(list_titles, seller):
 
 
 @pytest.mark.parametrize(
-    "params", [{"minPriceKobo": 10**30}, {"maxPriceKobo": -1}, {"order": "random"}, {"cursor": "abc"}, {"state": "\x00"}]
+    "params",
+    [{"minPriceKobo": 10**30}, {"maxPriceKobo": -1}, {"order": "random"}, {"cursor": "abc"}, {"state": "\x00"}],
 )
 async def test_invalid_parameter_is_named(client, buyer_headers, params):
     response = await client.get("/products", params=params, headers=buyer_headers)

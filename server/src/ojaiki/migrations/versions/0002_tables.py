@@ -664,7 +664,7 @@ def upgrade() -> None:
         sa.Column(
             "condition", sa.Enum("new", "used", name="productcondition", native_enum=False, length=40), nullable=False
         ),
-        sa.Column("photo_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column(
@@ -675,6 +675,7 @@ def upgrade() -> None:
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden_reason", sa.Text(), nullable=True),
         sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.CheckConstraint("price_kobo > 0", name=op.f("ck_products_positive_price")),
         sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_products_seller_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
@@ -705,6 +706,14 @@ def upgrade() -> None:
         "products",
         ["price_kobo", "id"],
         unique=False,
+        postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_products_search_vector_category_state"),
+        "products",
+        ["search_vector", "category", "state"],
+        unique=False,
+        postgresql_using="gin",
         postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
     )
     op.create_index(
@@ -835,7 +844,7 @@ def upgrade() -> None:
         sa.Column("experience_years", sa.BigInteger(), nullable=False),
         sa.Column("rate_text", sa.Text(), nullable=False),
         sa.Column("bio", sa.Text(), nullable=False),
-        sa.Column("photo_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("is_paused", sa.Boolean(), nullable=False),
@@ -849,6 +858,7 @@ def upgrade() -> None:
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden_reason", sa.Text(), nullable=True),
         sa.Column("is_scam_flagged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_service_profiles_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_service_profiles")),
         sa.UniqueConstraint("user_id", "kind", name=op.f("uq_service_profiles_user_id_kind")),
@@ -879,6 +889,14 @@ def upgrade() -> None:
         "service_profiles",
         ["kind", "verification_status", "created_at", "id"],
         unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_service_profiles_search_vector_kind_state"),
+        "service_profiles",
+        ["search_vector", "kind", "state"],
+        unique=False,
+        postgresql_using="gin",
         postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
     )
     op.create_table(
@@ -1230,7 +1248,9 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_saved_products_product_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_saved_products_product_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_products_user_id")),
         sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_saved_products")),
     )
