@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
 from ojaiki.core.schemas import ApiModel
+from ojaiki.core.settings import Settings
 from ojaiki.reference_data.accounts import AccountsReference, build_accounts_reference
 from ojaiki.reference_data.campaigns import CampaignsReference, build_campaigns_reference
 from ojaiki.reference_data.jobs import JobsReference, build_jobs_reference
@@ -30,9 +31,7 @@ class ReferenceData(ApiModel):
     uploads: UploadsReference
 
 
-@router.get("/reference-data")
-async def get_reference_data(request: Request) -> ReferenceData:
-    settings = request.app.state.context.settings
+def build_reference_data(settings: Settings) -> ReferenceData:
     return ReferenceData(
         accounts=build_accounts_reference(settings),
         campaigns=build_campaigns_reference(settings),
@@ -45,3 +44,8 @@ async def get_reference_data(request: Request) -> ReferenceData:
         service_profiles=build_service_profiles_reference(settings),
         uploads=build_uploads_reference(settings),
     )
+
+
+@router.get("/reference-data")
+async def get_reference_data(request: Request) -> ReferenceData:
+    return build_reference_data(request.app.state.context.settings)

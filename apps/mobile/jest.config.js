@@ -1,0 +1,23 @@
+const { dirname, join } = require('node:path');
+
+const lucideDirectory = dirname(require.resolve('lucide-react-native'));
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: ['android', 'ios'].map((platform) => {
+    const preset = `jest-expo/${platform}`;
+    const [ignoredPackages] = require(`${preset}/jest-preset`).transformIgnorePatterns;
+    return {
+      preset,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+      transformIgnorePatterns: [ignoredPackages.replace('(?!(', '(?!(@iconify-icons|')],
+      moduleNameMapper: {
+        '^axios$': require.resolve('axios'),
+        '^lucide-react-native/icons/(.*)$': join(lucideDirectory, 'icons/$1.js'),
+      },
+    };
+  }),
+};

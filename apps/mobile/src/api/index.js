@@ -1,0 +1,7 @@
+export * from './account';
+export * from './client';
+export * from './errors';
+export * from './pagedQueries';
+export * from './referenceData';
+export * from './useIdempotentMutation';
+export * from './useIsOnline';

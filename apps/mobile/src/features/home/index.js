@@ -1,0 +1,4 @@
+export const homeScreens = [];
+export function HomeScreen() {
+  return null;
+}

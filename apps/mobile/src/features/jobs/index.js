@@ -1,0 +1,4 @@
+export const jobsScreens = [];
+export function JobsScreen() {
+  return null;
+}

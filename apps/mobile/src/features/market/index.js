@@ -1,0 +1,4 @@
+export const marketScreens = [];
+export function MarketScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+export const notificationsScreens = [];
+export function NotificationListeners() {
+  return null;
+}

@@ -1,0 +1,4 @@
+export const tasksScreens = [];
+export function TasksScreen() {
+  return null;
+}
