@@ -32,3 +32,16 @@ class InvalidCredentialsError(ForbiddenError):
 class WrongPasswordError(InvalidFieldError):
     def __init__(self) -> None:
         super().__init__("password", "wrong_password", "password does not match the account's password")
+
+
+class UnknownReferralCodeError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__("referralCode", "unknown_referral_code", "referralCode belongs to no active account")
+
+
+class GoogleTokenRefusedError(ForbiddenError):
+    code = "invalid_google_token"
+
+
+class LinkUnavailableError(AppError):
+    code = "google_link_unavailable"

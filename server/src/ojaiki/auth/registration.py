@@ -2,7 +2,7 @@ from datetime import date
 
 from sqlalchemy.exc import IntegrityError
 
-from ojaiki.auth.errors import EmailTakenError, OutdatedTermsError, UnderAgeError
+from ojaiki.auth.errors import EmailTakenError, OutdatedTermsError, UnderAgeError, UnknownReferralCodeError
 from ojaiki.auth.schemas import Registration, SignUpRequest
 from ojaiki.core.clock import get_lagos_date
 from ojaiki.core.database import DatabaseSession
@@ -10,6 +10,7 @@ from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.hashing import hash_secret
 from ojaiki.integrations.context import AppContext
 from ojaiki.reference_data.accounts import MAX_AGE_YEARS, MIN_AGE_YEARS, TERMS_VERSION
+from ojaiki.referrals.service import find_referrer, record_referral
 from ojaiki.users.models import User
 from ojaiki.users.service import create_user
 
@@ -40,6 +41,11 @@ async def register_user(
     google_subject: str | None = None,
 ) -> User:
     validate_registration(registration)
+    referrer = None
+    if registration.referral_code:
+        referrer = await find_referrer(db_session, code_text=registration.referral_code)
+        if referrer is None:
+            raise UnknownReferralCodeError
     try:
         user = await create_user(
             db_session,
@@ -52,6 +58,9 @@ async def register_user(
         )
     except IntegrityError as error:
         raise EmailTakenError from error
+    await record_referral(
+        db_session, context.settings, invitee=user, referrer=referrer, device_id=registration.device_id
+    )
     return user
 
 

@@ -8,6 +8,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import hash_secret, verify_secret
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import AppContext
+from ojaiki.referrals.fingerprints import record_device
 from ojaiki.users.models import User
 from ojaiki.users.schemas import Account
 from ojaiki.users.service import lock_user
@@ -18,6 +19,10 @@ PASSWORD_ATTEMPT_LIMIT = RateLimit("password_attempt", max_count=10, window=time
 
 async def find_user_by_email(db_session: DatabaseSession, *, email: str | None) -> User | None:
     return await db_session.scalar(select(User).where(User.email == email, User.email.is_not(None)))
+
+
+async def reset_password_attempts(context: AppContext, *, email: str | None) -> None:
+    await context.redis.delete(context.build_redis_key("rate_limit", PASSWORD_ATTEMPT_LIMIT.name, email))
 
 
 async def authenticate_user(
@@ -38,7 +43,7 @@ async def authenticate_user(
     # A reset that committed during the verification has revoked this password.
     if user.password_hash != password_hash:
         raise InvalidCredentialsError
-    await context.redis.delete(context.build_redis_key("rate_limit", PASSWORD_ATTEMPT_LIMIT.name, email))
+    await reset_password_attempts(context, email=email)
     return user
 
 
@@ -50,6 +55,9 @@ async def confirm_password(db_session: DatabaseSession, context: AppContext, *, 
         raise WrongPasswordError from error
 
 
-def grant_session(db_session: DatabaseSession, context: AppContext, *, user: User) -> SessionGrant:
+async def grant_session(
+    db_session: DatabaseSession, context: AppContext, *, user: User, device_id: str
+) -> SessionGrant:
+    await record_device(db_session, context.settings, device_id=device_id)
     token = create_session(db_session, context.settings, user_id=user.id)
     return SessionGrant(token=token, account=Account.model_validate(user))

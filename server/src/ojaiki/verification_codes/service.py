@@ -36,8 +36,15 @@ async def enforce_code_request_limits(context: CoreContext, *, email: str | None
 async def issue_code(
     db_session: DatabaseSession, context: CoreContext, *, user_id: UUID, email: str | None, purpose: CodePurpose
 ) -> str:
-    """Replace the user's code for `purpose` and return the new one, which the caller mails to `email`."""
+    """Count a request, then return a new code, which the caller mails to `email`."""
     await enforce_code_request_limits(context, email=email, purpose=purpose)
+    return await replace_code(db_session, context, user_id=user_id, email=email, purpose=purpose)
+
+
+async def replace_code(
+    db_session: DatabaseSession, context: CoreContext, *, user_id: UUID, email: str | None, purpose: CodePurpose
+) -> str:
+    """Return a new code, which invalidates the user's previous one for `purpose`. The caller limits the rate."""
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     values = {
         "code_hash": hash_code(context, user_id=user_id, email=email, purpose=purpose, code=code),
