@@ -31,7 +31,9 @@ module.exports = defineConfig([
           zones: [
             ...featureZones,
             {
-              target: ['api', 'components', 'services', 'stores', 'theme', 'utils'].map((name) => `${APP_SOURCE}/${name}`),
+              target: ['api', 'components', 'services', 'stores', 'theme', 'utils'].map(
+                (name) => `${APP_SOURCE}/${name}`,
+              ),
               from: `${APP_SOURCE}/features`,
             },
             { target: 'apps/mobile', from: 'dev' },

@@ -22,7 +22,9 @@ function printSummary(publicHost, isForPhone) {
     ['Fakes and mail', `http://${publicHost}:${PORTS.fakes}`],
     ...Object.entries(logins).map(([role, { email, password }]) => [`Login: ${role}`, `${email}  ${password}`]),
   ];
-  console.log(`\nOjaiki is running. Ctrl-C stops it.\n\n${rows.map(([name, value]) => `  ${name.padEnd(20)}${value}`).join('\n')}\n`);
+  console.log(
+    `\nOjaiki is running. Ctrl-C stops it.\n\n${rows.map(([name, value]) => `  ${name.padEnd(20)}${value}`).join('\n')}\n`,
+  );
 }
 
 async function startDevelopment(isForPhone) {

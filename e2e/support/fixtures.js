@@ -65,7 +65,9 @@ export async function goOffline(page) {
 export function waitForCachedText(page, text) {
   return page.waitForFunction(
     (expectedText) =>
-      Object.entries(localStorage).some(([key, value]) => key.startsWith('query-cache') && value.includes(expectedText)),
+      Object.entries(localStorage).some(
+        ([key, value]) => key.startsWith('query-cache') && value.includes(expectedText),
+      ),
     text,
   );
 }

@@ -20,7 +20,10 @@ const DEV_DIRECTORY = join(REPOSITORY_DIRECTORY, 'dev');
 
 function exportApp() {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  return promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], { cwd: DEV_DIRECTORY, env });
+  return promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: DEV_DIRECTORY,
+    env,
+  });
 }
 
 /** Starts the real API, worker and scheduler on a new seeded database, and serves the app and the console. */

@@ -51,7 +51,13 @@ function Tab({ name, isSelected, navigation }) {
   const Icon = TAB_ICONS[name];
   const color = isSelected ? 'link' : 'muted';
   return (
-    <Touchable role="tab" label={name} aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
       {isSelected && <View style={styles.indicator} />}
       <Icon size={23} color={colors[color]} />
       <Text

@@ -35,3 +35,7 @@ async def enforce_rate_limit(context: CoreContext, limit: RateLimit, *, subject:
     request_count, _, remaining_seconds = await pipeline.execute()
     if request_count > limit.max_count:
         raise RateLimitedError(limit, remaining_seconds)
+
+
+async def reset_rate_limit(context: CoreContext, limit: RateLimit, *, subject: object) -> None:
+    await context.redis.delete(context.build_redis_key("rate_limit", limit.name, subject))

@@ -22,3 +22,10 @@ class SelfBlockError(AppError):
 
     def __init__(self, user_id: UUID) -> None:
         super().__init__(f"blocked_id={user_id} equals blocker_id")
+
+
+class ContactRequiredError(AppError):
+    code = "contact_required"
+
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"user_id={user_id} has published no contact method")

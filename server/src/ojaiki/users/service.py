@@ -6,6 +6,7 @@ from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.users.errors import ContactRequiredError
 from ojaiki.users.models import AuthProvider, User
 
 # Omits 0, O, 1 and I, which readers confuse.
@@ -54,3 +55,8 @@ async def lock_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
 async def enforce_contact_view_limit(context: CoreContext, *, viewer_id: UUID) -> None:
     """Count one response that contains another user's contact details, to limit harvesting."""
     await enforce_rate_limit(context, CONTACT_VIEW_LIMIT, subject=viewer_id)
+
+
+def require_contact_method(user: User) -> None:
+    if not (user.phone_number or user.whatsapp_number or user.contact_email):
+        raise ContactRequiredError(user.id)

@@ -59,7 +59,13 @@ export function CheckboxField({ name, label, hint }) {
   return (
     <Field name={name} hint={hint}>
       {({ value, onChange }) => (
-        <Touchable role="checkbox" label={label} aria-checked={value} onPress={() => onChange(!value)} style={styles.checkbox}>
+        <Touchable
+          role="checkbox"
+          label={label}
+          aria-checked={value}
+          onPress={() => onChange(!value)}
+          style={styles.checkbox}
+        >
           {value ? <SquareCheck size={24} color={colors.link} /> : <Square size={24} color={colors.fieldBorder} />}
           <Text style={styles.checkboxLabel}>{label}</Text>
         </Touchable>

@@ -9,7 +9,16 @@ import { FormSubmit } from './FormSubmit';
  * A form with its submit button pinned below it. Other props go to FormSubmit. `confirmDiscard` asks before the user
  * leaves with changes, for a form that has no draft.
  */
-export function FormScreen({ title, actions, form, submitLabel, footerNote, confirmDiscard, children, ...submitProps }) {
+export function FormScreen({
+  title,
+  actions,
+  form,
+  submitLabel,
+  footerNote,
+  confirmDiscard,
+  children,
+  ...submitProps
+}) {
   const footer = (
     <>
       {footerNote}

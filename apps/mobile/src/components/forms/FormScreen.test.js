@@ -99,7 +99,10 @@ test('completes from the server’s record after a lost response', async () => {
 });
 
 test('resends the same key after a request that never arrived', async () => {
-  const api = { 'POST /payments': NETWORK_ERROR, [`GET /idempotency-keys/${KEY}`]: buildErrorResponse(404, 'not_found') };
+  const api = {
+    'POST /payments': NETWORK_ERROR,
+    [`GET /idempotency-keys/${KEY}`]: buildErrorResponse(404, 'not_found'),
+  };
   const { user, getRequests } = renderForm({ api });
   await submitAmount(user);
   await screen.findByText(/We haven’t received this yet/);

@@ -41,7 +41,12 @@ export function OptionField({ options, placeholder = 'Choose one', ...fieldProps
             valueText={options.find((option) => option.value === value)?.label}
             onPress={() => setIsOpen(true)}
           />
-          <OptionSheet {...{ isOpen, options, value }} title={label} onSelect={onChange} onClose={() => setIsOpen(false)} />
+          <OptionSheet
+            {...{ isOpen, options, value }}
+            title={label}
+            onSelect={onChange}
+            onClose={() => setIsOpen(false)}
+          />
         </>
       )}
     </Field>

@@ -51,7 +51,9 @@ export function SearchInput({ value, onChangeText, label = 'Search', style, ...p
       autoCapitalize="none"
       boxStyle={[styles.search, style]}
       leading={<Search size={18} color={colors.muted} />}
-      trailing={value ? <IconButton icon={X} label="Clear search" color="muted" onPress={() => onChangeText('')} /> : null}
+      trailing={
+        value ? <IconButton icon={X} label="Clear search" color="muted" onPress={() => onChangeText('')} /> : null
+      }
       {...props}
     />
   );

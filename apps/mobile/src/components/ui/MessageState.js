@@ -14,7 +14,12 @@ const RINGS_SIZE = 168;
 
 /** An empty, success or failure state. `action` and `secondaryAction` are Button props. */
 export function MessageState({ icon, tint = 'green', title, message, action, secondaryAction }) {
-  const ring = { cx: RINGS_SIZE / 2, cy: RINGS_SIZE / 2, fill: 'none', stroke: useTheme().colors.tints[tint].foreground };
+  const ring = {
+    cx: RINGS_SIZE / 2,
+    cy: RINGS_SIZE / 2,
+    fill: 'none',
+    stroke: useTheme().colors.tints[tint].foreground,
+  };
   return (
     <Stack gap="xl" align="center" style={styles.state}>
       <View aria-hidden style={styles.illustration}>

@@ -31,7 +31,15 @@ function getEntryKey(entry) {
  * `renderItem(item)` should return a memoised component. `onClearFilters` is passed only while a filter is active,
  * and replaces `emptyState` with the no-matches state.
  */
-export function QueryList({ query, renderItem, layout = 'grouped', getGroupTitle, header, emptyState, onClearFilters }) {
+export function QueryList({
+  query,
+  renderItem,
+  layout = 'grouped',
+  getGroupTitle,
+  header,
+  emptyState,
+  onClearFilters,
+}) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(query);
@@ -39,7 +47,8 @@ export function QueryList({ query, renderItem, layout = 'grouped', getGroupTitle
   const hasBanner = query.data !== undefined && (!isOnline || query.isRefetchError);
 
   function renderEntry({ item: { item, title, isFirst, isLast }, index }) {
-    if (layout === 'grid') return <View style={index % 2 ? styles.rightTile : styles.leftTile}>{renderItem(item)}</View>;
+    if (layout === 'grid')
+      return <View style={index % 2 ? styles.rightTile : styles.leftTile}>{renderItem(item)}</View>;
     const rowStyle = [styles.row, isFirst && styles.firstRow, isLast && styles.lastRow];
     return (
       <View>
