@@ -13,7 +13,7 @@ router = APIRouter(prefix="/.well-known")
 class AppLinkSettings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="APP_LINK_")
 
-    android_package_name: str = "com.ojaiki.app"
+    android_package_name: str = "ng.ojaiki.app"
     # SHA-256 fingerprints of the signing certificates, as colon-separated hexadecimal.
     android_certificate_fingerprints: list[str] = []
     # Each is "<team id>.<bundle id>".
