@@ -5,7 +5,6 @@ from typing import Annotated, Any, Generic
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, literal_column
-from sqlalchemy.dialects.postgresql import to_tsquery, to_tsvector
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import ItemT, Page, PageRequest, SortColumn, fetch_page
@@ -29,7 +28,8 @@ class SearchPage(Page[ItemT], Generic[ItemT]):
 
 
 def build_weighted_vector(words: list[str], weight: str) -> ColumnElement[Any]:
-    return func.setweight(to_tsvector(TEXT_SEARCH_CONFIGURATION, join_lexemes(words)), literal_column(f"'{weight}'"))
+    vector = func.to_tsvector(TEXT_SEARCH_CONFIGURATION, join_lexemes(words))
+    return func.setweight(vector, literal_column(f"'{weight}'"))
 
 
 async def index_record(
@@ -54,7 +54,7 @@ def split_query(query: str) -> list[str]:
 def build_text_query(section: SearchSection, words: list[str]) -> ColumnElement[Any]:
     """Return the tsquery that requires each term of `words`, or one of its synonyms."""
     clauses = [" | ".join(join_lexemes(term, " <-> ") for term in terms) for terms in expand_synonyms(section, words)]
-    return to_tsquery(TEXT_SEARCH_CONFIGURATION, " & ".join(f"({clause})" for clause in clauses))
+    return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, " & ".join(f"({clause})" for clause in clauses))
 
 
 def build_text_match(model: type[SearchableRecord], text_query: SQLColumnExpression[Any]) -> ColumnElement[bool]:

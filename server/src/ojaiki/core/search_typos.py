@@ -46,11 +46,11 @@ async def fetch_similar_words(db_session: DatabaseSession, *, section: SearchSec
 
 
 def choose_correction(word: str, vocabulary: Set[str]) -> str:
-    """Return the most similar word of `vocabulary`, else the shortest that `word` starts, else `word`."""
+    """Return the shortest word of `vocabulary` that starts with `word`, else the most similar one, else `word`."""
     close_matches = get_close_matches(word, vocabulary, n=1, cutoff=MIN_SIMILARITY)
     completions = sorted((candidate for candidate in sorted(vocabulary) if candidate.startswith(word)), key=len)
     transpositions = [candidate for candidate in list_transpositions(word) if candidate in vocabulary]
-    return [*close_matches, *completions, *transpositions, word][0]
+    return [*completions, *close_matches, *transpositions, word][0]
 
 
 async def correct_typos(db_session: DatabaseSession, *, section: SearchSection, words: list[str]) -> list[str]:

@@ -27,7 +27,7 @@ class JobFields(ApiModel):
     description: Annotated[
         CleanText, Field(min_length=limits.MIN_DESCRIPTION_LENGTH, max_length=limits.MAX_DESCRIPTION_LENGTH)
     ]
-    skills: Annotated[list[Skill], Field(max_length=limits.MAX_SKILL_COUNT)] = []
+    skills: list[Skill] = Field(default_factory=list, max_length=limits.MAX_SKILL_COUNT)
     is_remote: bool = False
     state: StateName | None = None
     city: CityName | None = None

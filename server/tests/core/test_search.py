@@ -1,0 +1,137 @@
+import pytest
+from sqlalchemy import select
+
+from ojaiki.core import search_ranking
+from ojaiki.core.pagination import PageRequest
+from ojaiki.core.search import fetch_search_page
+from ojaiki.core.search_models import SearchSection
+from ojaiki.core.search_text import split_words
+from ojaiki.jobs.models import Job
+from tests.factories.jobs import create_job
+from tests.factories.users import create_member
+
+# For each section, the queries and the only title that each must find among all of the section's titles.
+EXPECTED_TITLES = {
+    SearchSection.MARKETPLACE: {
+        "Haier refrigerator": ["fridge", "fridges", "refridgerator"],
+        "Firman generator": ["gen", "genarator", "GENERATORS", "gen for sale", "firm"],
+        "Samsung television": ["tv", "T.V", "samsng", "televison"],
+        "Bajaj motorcycle": ["okada", "ọ̀kadà"],
+        "TVR tricycle": ["keke", "keke napep"],
+        "Hisense A/C": ["ac", "air conditioner"],
+        "Tokunbo Corolla": ["fairly used corolla", "uk used corola"],
+        "UK used iPhone 13": ["iphone13", "tokunbo iphone", "ｉＰｈｏｎｅ\u200b 13", "iphnoe"],
+        "Dell 11th gen laptop 256GB": ["256 gb", "11th generation"],
+        "Never used blender": ["blender"],
+        "General goods": ["general"],
+        "Aṣọ òkè": ["aso oke", "asooke"],
+    },
+    SearchSection.DIRECTORY: {
+        "Plumbing services": ["plumber", "plummer", "plumbers near me"],
+        "Fashion designer": ["tailor"],
+        "Electrical works": ["electrician", "eletrician"],
+        "Tyre repair": ["vulcanizer", "vulcaniser"],
+        "P.O.P ceiling": ["pop"],
+        "Popcorn": ["popcorn"],
+        "Carpenter": ["capenter", "carp", "carpentry"],
+        "Sa'adu Ɗanƙano": ["saadu dankano"],
+    },
+    SearchSection.JOBS: {
+        "IT support": ["IT", "it", "I.T.", "ict"],
+        "Corper": ["NYSC", "corps member"],
+        "Delivery rider": ["dispatch rider", "dispach rider", "dispatch riders needed"],
+        "C# developer": ["c#", "C# dev"],
+        "C++ developer": ["c++"],
+        "ASP.NET lead": [".net"],
+        "Generator technician": ["gen"],
+        "General manager": ["general manager jobs in Lagos"],
+        "A/C installer": ["ac"],
+        "Accountant": ["acountant", "bookkeeper"],
+        "Legal intern": ["internship"],
+        "International buyer": ["international"],
+        "Driver": ["drvier", "driver vacancy"],
+    },
+}
+
+
+async def search(db_session, query, page=None):
+    return await fetch_search_page(
+        db_session,
+        select(Job.title),
+        model=Job,
+        query=query,
+        page=page or PageRequest(),
+        build_item=lambda row: row.title,
+    )
+
+
+async def create_listings(db_session, titles):
+    poster = await create_member(db_session)
+    for title in titles:
+        await create_job(db_session, poster, title=title, description="It is useful, and we generate value from it.")
+
+
+@pytest.mark.parametrize("section", SearchSection)
+async def test_each_query_finds_only_its_listing(db_session, monkeypatch, section):
+    monkeypatch.setattr(Job, "search_section", section)
+    await create_listings(db_session, EXPECTED_TITLES[section])
+    expected_results = {query: [title] for title, queries in EXPECTED_TITLES[section].items() for query in queries}
+
+    assert {query: (await search(db_session, query)).items for query in expected_results} == expected_results
+
+
+@pytest.mark.parametrize("query", ["tokunbo", "fairly used", "uk used"])
+async def test_terms_for_used_items_find_each_other(db_session, monkeypatch, query):
+    monkeypatch.setattr(Job, "search_section", SearchSection.MARKETPLACE)
+    used_titles = ["Tokunbo Camry", "Fairly used sofa", "UK-used iPad", "Used desk"]
+    await create_listings(db_session, [*used_titles, "Never used blender", "New fan"])
+
+    assert sorted((await search(db_session, query)).items) == sorted(used_titles)
+
+
+@pytest.mark.parametrize("query", ["gen", "ac", "pop", "c#"])
+async def test_abbreviation_is_not_corrected_to_a_longer_word(db_session, query):
+    await create_listings(db_session, ["General manager", "Accountant", "Popcorn seller", "C++ developer"])
+
+    assert (await search(db_session, query)).items == []
+
+
+async def test_corrected_query_is_reported(db_session):
+    await create_listings(db_session, ["Carpenter"])
+
+    assert (await search(db_session, "Capenter Ikeja")).corrected_query == "carpenter ikeja"
+
+
+async def test_query_with_matches_is_not_corrected(db_session):
+    await create_listings(db_session, ["Waiter", "Writer"])
+
+    page = await search(db_session, "waiter")
+
+    assert (page.items, page.corrected_query) == (["Waiter"], None)
+
+
+async def test_title_match_ranks_above_newer_description_match(db_session):
+    await create_job(db_session, title="Cashier")
+    await create_job(db_session, title="Supervisor", description="You will train each new cashier.")
+
+    assert (await search(db_session, "cashier")).items == ["Cashier", "Supervisor"]
+
+
+@pytest.mark.parametrize("match_count", [7, 8, 9])
+async def test_pages_return_each_match_once_across_ranking_windows(db_session, monkeypatch, match_count):
+    monkeypatch.setattr(search_ranking, "RANKING_WINDOW_SIZE", 4)
+    expected_titles = [f"{'Cashier ' * (1 + index % 3)}{index}" for index in range(match_count)]
+    await create_listings(db_session, expected_titles)
+
+    page = await search(db_session, "cashier", PageRequest(limit=3))
+    titles = page.items
+    await create_listings(db_session, ["Cashier posted between two pages"])
+    while page.next_cursor:
+        page = await search(db_session, "cashier", PageRequest(page.next_cursor, limit=3))
+        titles += page.items
+
+    assert sorted(titles) == sorted(expected_titles)
+
+
+def test_split_words_removes_tsquery_operators():
+    assert split_words("a:* & !(b | 'c') <-> d\\") == ["a", "b", "c", "d"]
