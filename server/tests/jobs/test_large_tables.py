@@ -17,7 +17,8 @@ from tests.factories.users import add_idempotency_key
 TITLES = ["driver", "cashier", "accountant", "teacher", "carpenter", "nurse", "delivery rider"]
 LOAD_STATEMENTS = [
     """INSERT INTO users (id, created_at, name, status, is_staff, is_identity_verified, auth_provider, terms_version)
-    SELECT md5(n::text)::uuid, now(), 'Member', 'active', false, false, 'email', '1' FROM generate_series(0, 19999) n""",
+    SELECT md5(n::text)::uuid, now(), 'Member', 'active', false, false, 'email', '1'
+    FROM generate_series(0, 19999) n""",
     # One job in 10,007 mentions a rare word, and two in five are in Lagos.
     """INSERT INTO jobs (id, created_at, poster_id, kind, type, category, title, description, skills, is_remote, state,
         city, salary_max_kobo, salary_period, deadline, status, search_vector)
@@ -59,6 +60,8 @@ async def large_tables(base_settings):
         await connection.execute(text("ANALYZE users, jobs, job_alerts, search_words"))
     yield
     async with engine.begin() as connection:
+        # Disables the append-only triggers of the empty tables that the cascade reaches.
+        await connection.execute(text("SET LOCAL session_replication_role = replica"))
         await connection.execute(text("TRUNCATE users, search_words CASCADE"))
     await engine.dispose()
 
