@@ -7,10 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ojaiki.core.database import DatabaseSession
 from ojaiki.ledger_audit.campaign_checks import CAMPAIGN_CHECKS
 from ojaiki.ledger_audit.models import LedgerAuditRun
+from ojaiki.ledger_audit.payment_checks import PAYMENT_CHECKS
 from ojaiki.ledger_audit.referral_checks import REFERRAL_CHECKS
 from ojaiki.ledger_audit.wallet_checks import WALLET_CHECKS
 
-CHECKS = [*WALLET_CHECKS, *CAMPAIGN_CHECKS, *REFERRAL_CHECKS]
+CHECKS = [*WALLET_CHECKS, *PAYMENT_CHECKS, *CAMPAIGN_CHECKS, *REFERRAL_CHECKS]
 MAX_STORED_VIOLATIONS = 100
 
 logger = structlog.get_logger()

@@ -34,7 +34,8 @@ TRANSACTION_MATCHES_TRANSFER = """
     FROM (
         SELECT reference, user_id, amount_kobo FROM wallet_transactions WHERE status = 'success' OR type = 'withdrawal'
     ) AS transaction FULL JOIN (
-        SELECT reference, user_id, CASE source_account WHEN 'wallet' THEN -amount_kobo ELSE amount_kobo END AS amount_kobo
+        SELECT reference, user_id,
+            CASE source_account WHEN 'wallet' THEN -amount_kobo ELSE amount_kobo END AS amount_kobo
         FROM ledger_transfers WHERE 'wallet' IN (source_account, destination_account)
     ) AS transfer USING (reference)
     WHERE (transaction.user_id, transaction.amount_kobo) IS DISTINCT FROM (transfer.user_id, transfer.amount_kobo)

@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, exists, select, update
+from sqlalchemy import and_, exists, select, update
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -43,8 +43,8 @@ async def apply_chargeback(
     return chargeback
 
 
-def build_withdrawal_suspension_check(user_id: UUID) -> ColumnElement[bool]:
-    return exists().where(Chargeback.user_id == user_id, IS_OPEN_SHORTFALL)
+async def is_withdrawal_suspended(db_session: DatabaseSession, *, user_id: UUID) -> bool:
+    return bool(await db_session.scalar(select(exists().where(Chargeback.user_id == user_id, IS_OPEN_SHORTFALL))))
 
 
 async def clear_withdrawal_suspension(db_session: DatabaseSession, *, user_id: UUID) -> int:

@@ -1,0 +1,83 @@
+"""The withdrawal PIN. Its row changes only under the user's row lock, so concurrent guesses are counted in turn."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ojaiki.core.clock import get_current_time
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.hashing import hash_secret, verify_secret
+from ojaiki.integrations.context import AppContext
+from ojaiki.integrations.tasks import enqueue_mail
+from ojaiki.payments.errors import PinLockedError, PinResetTooSoonError, WrongPinError
+from ojaiki.payments.messages import send_security_alert
+from ojaiki.payments.models import WithdrawalPin
+from ojaiki.reference_data.money import MAX_PIN_ATTEMPTS
+from ojaiki.users.models import User
+from ojaiki.users.service import lock_user
+from ojaiki.verification_codes.models import CodePurpose
+from ojaiki.verification_codes.service import issue_code, verify_code
+
+# Gives the owner time to notice a stolen account whose email was replaced.
+PIN_RESET_DELAY = timedelta(hours=24)
+
+
+async def get_remaining_pin_attempts(db_session: DatabaseSession, *, user_id: UUID) -> int | None:
+    statement = select(MAX_PIN_ATTEMPTS - WithdrawalPin.failed_attempt_count).where(WithdrawalPin.user_id == user_id)
+    return await db_session.scalar(statement)
+
+
+async def store_pin(db_session: DatabaseSession, context: AppContext, *, user_id: UUID, pin: str) -> None:
+    pin_hash = await hash_secret(context.settings, pin)
+    await db_session.merge(WithdrawalPin(user_id=user_id, pin_hash=pin_hash, failed_attempt_count=0))
+
+
+async def confirm_pin(db_session: DatabaseSession, context: AppContext, *, user: User, pin: str) -> None:
+    """Check `pin` for the locked `user`, or store it if they have none. On PinError the caller must commit."""
+    stored_pin = await db_session.get(WithdrawalPin, user.id, populate_existing=True)
+    if stored_pin is None:
+        await store_pin(db_session, context, user_id=user.id, pin=pin)
+        return
+    if stored_pin.failed_attempt_count >= MAX_PIN_ATTEMPTS:
+        raise PinLockedError
+    if await verify_secret(pin, stored_pin.pin_hash):
+        stored_pin.failed_attempt_count = 0
+        return
+    stored_pin.failed_attempt_count += 1
+    if stored_pin.failed_attempt_count < MAX_PIN_ATTEMPTS:
+        raise WrongPinError(stored_pin.failed_attempt_count)
+    await send_security_alert(
+        db_session,
+        user,
+        title="Your withdrawal PIN is locked",
+        body=f"A wrong PIN was entered {MAX_PIN_ATTEMPTS} times. Reset it from Withdraw.",
+    )
+    raise PinLockedError
+
+
+def check_reset_delay(user: User) -> None:
+    if user.email_changed_at and get_current_time() < user.email_changed_at + PIN_RESET_DELAY:
+        raise PinResetTooSoonError(user.id)
+
+
+async def send_reset_code(db_session: DatabaseSession, context: AppContext, *, user: User) -> None:
+    check_reset_delay(user)
+    code = await issue_code(db_session, context, user_id=user.id, email=user.email, purpose=CodePurpose.PIN_RESET)
+    enqueue_mail(
+        db_session,
+        to=user.email,
+        subject="Reset your withdrawal PIN",
+        paragraphs=["Enter this code in the Ojaiki app to choose a new withdrawal PIN."],
+        code=code,
+    )
+
+
+async def reset_pin(db_session: DatabaseSession, context: AppContext, *, user_id: UUID, code: str, pin: str) -> None:
+    user = await lock_user(db_session, user_id=user_id)
+    check_reset_delay(user)
+    await verify_code(db_session, context, user_id=user.id, email=user.email, purpose=CodePurpose.PIN_RESET, code=code)
+    await store_pin(db_session, context, user_id=user.id, pin=pin)
+    await send_security_alert(
+        db_session, user, title="Your withdrawal PIN was changed", body="Your new PIN now confirms each withdrawal."
+    )

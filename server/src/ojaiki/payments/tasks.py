@@ -1,0 +1,61 @@
+from datetime import timedelta
+from uuid import UUID
+
+from celery.schedules import crontab
+from sqlalchemy import select, update
+
+from ojaiki.core.clock import get_current_time
+from ojaiki.core.task_queue import enqueue_task, register_task
+from ojaiki.integrations.context import AppContext
+from ojaiki.payments import records
+from ojaiki.payments.models import AttentionReason, Payment
+from ojaiki.payments.settlement import try_verify_payment
+from ojaiki.wallet.models import TransactionStatus, TransactionType
+
+# With one batch per MIN_CHECK_INTERVAL, this stays below Paystack's limit of 600 calls a minute.
+CHECK_BATCH_SIZE = 100
+RECONCILIATION_PERIOD = timedelta(days=3)
+
+
+@register_task()
+async def check_payment(context: AppContext, *, payment_id: UUID) -> None:
+    await try_verify_payment(context, payment_id=payment_id)
+
+
+@register_task(schedule=records.MIN_CHECK_INTERVAL)
+async def enqueue_due_checks(context: AppContext) -> None:
+    """Queue a check of each payment that is due, newest first, because those have a user waiting."""
+    async with context.open_session() as db_session:
+        payments = await db_session.scalars(
+            select(Payment)
+            .where(Payment.next_check_at <= get_current_time())
+            .order_by(Payment.created_at.desc())
+            .limit(CHECK_BATCH_SIZE)
+            .with_for_update(key_share=True, skip_locked=True, of=Payment)
+        )
+        for payment in payments:
+            payment.next_check_at = records.compute_next_check_time(payment.created_at)
+            flag_overdue_withdrawal(payment)
+            enqueue_task(db_session, check_payment, payment_id=payment.id)
+        await db_session.commit()
+
+
+def flag_overdue_withdrawal(payment: Payment) -> None:
+    """Reach staff even while Paystack answers no check."""
+    transaction = payment.transaction
+    is_held = (transaction.type, transaction.status) == (TransactionType.WITHDRAWAL, TransactionStatus.PENDING)
+    if is_held and records.is_overdue(payment) and payment.attention_reason is None:
+        records.set_attention_reason(payment, AttentionReason.PENDING_TOO_LONG)
+
+
+@register_task(schedule=crontab(hour=2, minute=0))
+async def reconcile_recent_payments(context: AppContext) -> None:
+    """Make each recently settled payment due again, which finds the changes whose webhooks were lost."""
+    current_time = get_current_time()
+    async with context.open_session() as db_session:
+        await db_session.execute(
+            update(Payment)
+            .where(Payment.created_at > current_time - RECONCILIATION_PERIOD, Payment.next_check_at.is_(None))
+            .values(next_check_at=current_time)
+        )
+        await db_session.commit()
