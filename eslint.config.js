@@ -54,5 +54,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js', '**/scripts/**', 'e2e/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
+    // Metro does not bundle these files, so it inlines nothing in them.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

@@ -10,6 +10,7 @@ module.exports = {
     const [ignoredPackages] = require(`${preset}/jest-preset`).transformIgnorePatterns;
     return {
       preset,
+      displayName: platform,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.js'],

@@ -42,6 +42,10 @@ beforeEach(() => {
   hideToast();
 });
 
+function PreviousScreen() {
+  return null;
+}
+
 function getActiveRoute(state) {
   const route = state.routes[state.index ?? state.routes.length - 1];
   return route.state ? getActiveRoute(route.state) : route;
@@ -67,7 +71,7 @@ export function renderScreen(name, { params, api = {}, account = {}, services, i
   onlineManager.setOnline(!isOffline);
 
   const screens = [
-    { name: 'Previous', component: () => null },
+    { name: 'Previous', component: PreviousScreen },
     ...(component ? [{ name, component }] : []),
     ...(currentAccount ? signedInScreens : signedOutScreens),
   ];
