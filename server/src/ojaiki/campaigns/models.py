@@ -2,10 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base, ModerationMixin, Record
 from ojaiki.reference_data.campaigns import Platform, TaskAction
 
@@ -42,6 +44,8 @@ class DisputeStatus(StrEnum):
 
 LIVE_CAMPAIGN_STATUSES = (CampaignStatus.ACTIVE, CampaignStatus.PAUSED)
 HELD_SLOT_STATUSES = (SlotStatus.RESERVED, SlotStatus.PENDING, SlotStatus.REJECTED, SlotStatus.DISPUTED)
+# Held slots that wait for their earner, who can submit proof or release them.
+IDLE_SLOT_STATUSES = (SlotStatus.RESERVED, SlotStatus.REJECTED)
 
 
 class Campaign(ModerationMixin, Record):
@@ -107,6 +111,10 @@ class Slot(Record):
     # The proofs are erased when the slot ends.
     is_earner_deleted: Mapped[bool] = mapped_column(default=False)
 
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at is not None and self.expires_at <= get_current_time()
+
 
 class Submission(Record):
     """One attempt at proving a task. An upheld dispute changes a rejected attempt to approved."""
@@ -131,8 +139,8 @@ class Submission(Record):
     attempt: Mapped[int]
     status: Mapped[SubmissionStatus] = mapped_column(default=SubmissionStatus.PENDING)
 
-    image_keys: Mapped[list[str]]
-    image_hashes: Mapped[list[str]]
+    image_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    image_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text))
     handle: Mapped[str | None]
     # The platform and the normalised handle.
     handle_key: Mapped[str | None]

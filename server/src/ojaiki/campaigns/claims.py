@@ -1,0 +1,171 @@
+"""How an earner takes a slot: by reserving it, or by submitting proof."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy.orm import aliased
+
+from ojaiki.campaigns import notices
+from ojaiki.campaigns.errors import ClaimRefusal, ClaimRefusedError, ReservationLimitError
+from ojaiki.campaigns.lifecycle import lock_active_user
+from ojaiki.campaigns.locks import load_slots, lock_campaign
+from ojaiki.campaigns.models import IDLE_SLOT_STATUSES, Campaign, CampaignStatus, Slot, SlotStatus, Submission
+from ojaiki.campaigns.reuse import build_handle_key, flag_reuse
+from ojaiki.campaigns.slots import release_slot, set_slot_status
+from ojaiki.campaigns.task_schemas import ProofCreate
+from ojaiki.core.clock import get_current_time
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import NotFoundError
+from ojaiki.reference_data.campaigns import (
+    AUTO_APPROVAL_DELAY,
+    MAX_ATTEMPT_COUNT,
+    MAX_RESERVATION_COUNT,
+    RESERVATION_DURATION,
+    campaign_settings,
+)
+from ojaiki.uploads.attachments import attach_uploads
+from ojaiki.uploads.models import UploadPurpose
+from ojaiki.users.visibility import build_visibility_filter
+
+SLOT_STATUS_REFUSALS = {
+    SlotStatus.APPROVED: ClaimRefusal.ALREADY_PAID,
+    SlotStatus.PENDING: ClaimRefusal.PROOF_PENDING,
+    SlotStatus.DISPUTED: ClaimRefusal.DISPUTE_OPEN,
+}
+OtherSlot = aliased(Slot)
+
+
+@dataclass(frozen=True)
+class Claim:
+    """One earner's standing in one campaign. An earner with no history has an unsaved, released slot."""
+
+    campaign: Campaign
+    slot: Slot
+    is_visible: bool
+    is_target_taken: bool
+
+    @property
+    def is_slot_kept(self) -> bool:
+        return self.slot.status in IDLE_SLOT_STATUSES and not self.slot.is_expired
+
+    def find_refusal(self) -> ClaimRefusal | None:
+        campaign, slot = self.campaign, self.slot
+        if campaign.advertiser_id == slot.earner_id:
+            return ClaimRefusal.OWN_CAMPAIGN
+        if slot.status in SLOT_STATUS_REFUSALS:
+            return SLOT_STATUS_REFUSALS[slot.status]
+        if slot.attempt_count >= MAX_ATTEMPT_COUNT:
+            return ClaimRefusal.NO_ATTEMPTS_LEFT
+        if self.is_slot_kept:
+            return None
+        if self.is_target_taken:
+            return ClaimRefusal.TARGET_ALREADY_TAKEN
+        if campaign.status == CampaignStatus.PAUSED:
+            return ClaimRefusal.CAMPAIGN_PAUSED
+        if campaign.status != CampaignStatus.ACTIVE or not self.is_visible:
+            return ClaimRefusal.CAMPAIGN_CLOSED
+        # An expired slot that the worker has not released yet is still counted as held, and can be reused.
+        if campaign.slots_left == 0 and slot.status == SlotStatus.RELEASED:
+            return ClaimRefusal.NO_SLOTS_LEFT
+        return None
+
+
+def build_campaign_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        Campaign.hidden_at.is_(None),
+        Campaign.platform.in_(campaign_settings.enabled_platforms),
+        build_visibility_filter(viewer_id, Campaign.advertiser_id),
+    )
+
+
+async def load_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> Claim:
+    """Read the claim. A hidden or blocked campaign is found only by its owner and by earners who started it."""
+    is_target_taken = exists().where(
+        OtherSlot.earner_id == earner_id,
+        OtherSlot.target_key == Campaign.target_key,
+        OtherSlot.campaign_id != Campaign.id,
+        OtherSlot.status != SlotStatus.RELEASED,
+    )
+    statement = (
+        select(Campaign, Slot, build_campaign_visibility_filter(earner_id), is_target_taken)
+        .outerjoin(Slot, and_(Slot.campaign_id == Campaign.id, Slot.earner_id == earner_id))
+        .where(Campaign.id == campaign_id)
+        .execution_options(populate_existing=True)
+    )
+    if row := (await db_session.execute(statement)).first():
+        campaign, saved_slot, is_visible, is_taken = row
+        slot = saved_slot or Slot(
+            id=uuid4(),
+            campaign_id=campaign_id,
+            earner_id=earner_id,
+            target_key=campaign.target_key,
+            status=SlotStatus.RELEASED,
+            attempt_count=0,
+        )
+        claim = Claim(campaign, slot, is_visible, is_taken)
+        if is_visible or claim.is_slot_kept or slot.attempt_count > 0 or campaign.advertiser_id == earner_id:
+            return claim
+    raise NotFoundError("campaign", campaign_id)
+
+
+async def lock_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> Claim:
+    # The earner's lock serialises the rules that span campaigns: the reservation limit and one payment per target.
+    await lock_active_user(db_session, user_id=earner_id)
+    await lock_campaign(db_session, campaign_id)
+    claim = await load_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
+    if refusal := claim.find_refusal():
+        raise ClaimRefusedError(campaign_id, refusal)
+    return claim
+
+
+def build_reservation_filter(earner_id: UUID) -> ColumnElement[bool]:
+    return and_(Slot.earner_id == earner_id, Slot.status == SlotStatus.RESERVED, Slot.expires_at > get_current_time())
+
+
+async def reserve_slot(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> None:
+    """Keep a slot for `RESERVATION_DURATION`. A slot that is already kept is not extended."""
+    claim = await lock_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
+    if claim.is_slot_kept:
+        return
+    count_result = await db_session.execute(select(func.count()).where(build_reservation_filter(earner_id)))
+    if count_result.scalar_one() >= MAX_RESERVATION_COUNT:
+        raise ReservationLimitError(f"earner_id={earner_id} has MAX_RESERVATION_COUNT={MAX_RESERVATION_COUNT}")
+    set_slot_status(db_session, claim.campaign, claim.slot, SlotStatus.RESERVED, RESERVATION_DURATION)
+    db_session.add(claim.slot)
+
+
+async def release_reservation(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> None:
+    campaign = await lock_campaign(db_session, campaign_id)
+    conditions = [Slot.campaign_id == campaign_id, Slot.earner_id == earner_id, Slot.status == SlotStatus.RESERVED]
+    for slot in await load_slots(db_session, *conditions):
+        await release_slot(db_session, campaign, slot)
+
+
+async def submit_proof(
+    db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID, fields: ProofCreate, submission_id: UUID
+) -> Submission:
+    claim = await lock_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
+    campaign, slot = claim.campaign, claim.slot
+    uploads = await attach_uploads(
+        db_session, owner_id=earner_id, purpose=UploadPurpose.PROOF, upload_ids=fields.image_ids, field_name="imageIds"
+    )
+    set_slot_status(db_session, campaign, slot, SlotStatus.PENDING, AUTO_APPROVAL_DELAY)
+    slot.attempt_count += 1
+    db_session.add(slot)
+    submission = Submission(
+        id=submission_id,
+        slot_id=slot.id,
+        campaign_id=campaign_id,
+        earner_id=earner_id,
+        attempt=slot.attempt_count,
+        image_ids=fields.image_ids,
+        image_hashes=[upload.sha256 for upload in uploads],
+        handle=fields.handle or None,
+        handle_key=build_handle_key(campaign.platform, fields.handle),
+        proof_text=fields.proof_text or None,
+    )
+    await flag_reuse(db_session, submission)
+    db_session.add(submission)
+    await notices.notify_proof_submitted(db_session, campaign)
+    return submission

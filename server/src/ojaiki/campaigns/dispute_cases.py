@@ -1,0 +1,89 @@
+"""What staff see of a dispute. The caller checks that its user is staff."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
+from ojaiki.campaigns.campaign_schemas import FlaggedAttempt
+from ojaiki.campaigns.earnings import build_attempt, list_slot_submissions
+from ojaiki.campaigns.feed import TERMS_COLUMNS
+from ojaiki.campaigns.labels import format_task_title
+from ojaiki.campaigns.models import Campaign, CampaignStatus, Dispute, DisputeStatus, Slot
+from ojaiki.campaigns.records import get_advertiser_record, get_earner_records
+from ojaiki.campaigns.task_schemas import DisputeDetail, MemberRecord, TaskTerms
+from ojaiki.core.context import CoreContext
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import NotFoundError
+from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.users.models import User
+
+Earner = aliased(User)
+Advertiser = aliased(User)
+
+
+class DisputeSummary(TaskTerms):
+    id: UUID
+    note: str
+    created_at: datetime
+    earner_name: str
+    advertiser_name: str
+
+
+class DisputedCampaign(TaskTerms):
+    id: UUID
+    status: CampaignStatus
+    instructions: str
+
+
+class DisputeCase(DisputeDetail):
+    task_title: str
+    campaign: DisputedCampaign
+    attempts: list[FlaggedAttempt]
+    earner: MemberRecord
+    advertiser: MemberRecord
+
+
+async def list_open_disputes(db_session: DatabaseSession, *, page: PageRequest) -> Page[DisputeSummary]:
+    """List open disputes, oldest first."""
+    statement = (
+        select(
+            Dispute.id,
+            Dispute.note,
+            Dispute.created_at,
+            Earner.name.label("earner_name"),
+            Advertiser.name.label("advertiser_name"),
+            *TERMS_COLUMNS,
+        )
+        .join_from(Dispute, Slot)
+        .join(Campaign, Campaign.id == Slot.campaign_id)
+        .join(Earner, Earner.id == Slot.earner_id)
+        .join(Advertiser, Advertiser.id == Campaign.advertiser_id)
+        .where(Dispute.status == DisputeStatus.OPEN)
+    )
+    return await fetch_page(
+        db_session,
+        statement,
+        page=page,
+        order_by=(Dispute.created_at, Dispute.id),
+        build_item=DisputeSummary.model_validate,
+        descending=False,
+    )
+
+
+async def get_dispute_case(db_session: DatabaseSession, context: CoreContext, *, dispute_id: UUID) -> DisputeCase:
+    statement = select(Dispute, Campaign, Slot.earner_id).join_from(Dispute, Slot).join_from(Slot, Campaign)
+    row = (await db_session.execute(statement.where(Dispute.id == dispute_id))).first()
+    if row is None:
+        raise NotFoundError("dispute", dispute_id)
+    dispute, campaign, earner_id = row
+    submissions = await list_slot_submissions(db_session, slot_id=dispute.slot_id)
+    return DisputeCase(
+        **dict(DisputeDetail.model_validate(dispute)),
+        task_title=format_task_title(campaign),
+        campaign=DisputedCampaign.model_validate(campaign),
+        attempts=[build_attempt(FlaggedAttempt, context.settings, submission) for submission in submissions],
+        earner=(await get_earner_records(db_session, earner_ids=[earner_id]))[earner_id],
+        advertiser=await get_advertiser_record(db_session, advertiser_id=campaign.advertiser_id),
+    )

@@ -1,0 +1,89 @@
+"""The tasks that are open to an earner."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, case, exists, func, select
+
+from ojaiki.campaigns.claims import build_campaign_visibility_filter
+from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, Slot, SlotStatus
+from ojaiki.campaigns.task_schemas import OpenTaskTotals, TaskOrder, TaskSummary, TaskTerms
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.pagination import Page, PageRequest, SortColumn, fetch_page
+from ojaiki.reference_data.campaigns import MIN_RATED_DECISION_COUNT, Platform, TaskAction
+
+TERMS_COLUMNS = [getattr(Campaign, field_name) for field_name in TaskTerms.model_fields]
+# Null for a new advertiser, which makes both averages null.
+RATED_DECISION_COUNT = case((AdvertiserTotals.decision_count >= MIN_RATED_DECISION_COUNT, AdvertiserTotals.decision_count))
+TASK_SUMMARIES: Select[*tuple[Any, ...]] = select(
+    Campaign.id,
+    *TERMS_COLUMNS,
+    Campaign.quantity,
+    Campaign.slots_left.label("slots_left"),
+    Campaign.is_scam_flagged,
+    (AdvertiserTotals.approval_count * 100 // RATED_DECISION_COUNT).label("approval_percent"),
+    (AdvertiserTotals.review_seconds // RATED_DECISION_COUNT).label("usual_review_seconds"),
+).join(AdvertiserTotals, AdvertiserTotals.advertiser_id == Campaign.advertiser_id)
+
+SORT_COLUMNS: dict[TaskOrder, list[SortColumn]] = {
+    TaskOrder.NEWEST: [Campaign.created_at, Campaign.id],
+    TaskOrder.HIGHEST_REWARD: [Campaign.reward_kobo, Campaign.created_at, Campaign.id],
+}
+IS_OPEN = and_(Campaign.status == CampaignStatus.ACTIVE, Campaign.slots_left > 0)
+# A slot rules out its own campaign once it has a proof, and other campaigns for the same target until it is released.
+RULES_OUT_CAMPAIGN = and_(
+    Slot.target_key == Campaign.target_key,
+    case((Slot.campaign_id == Campaign.id, Slot.attempt_count > 0), else_=Slot.status != SlotStatus.RELEASED),
+)
+
+
+def build_open_task_filter(viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        IS_OPEN,
+        Campaign.advertiser_id != viewer_id,
+        build_campaign_visibility_filter(viewer_id),
+        ~exists().where(Slot.earner_id == viewer_id, RULES_OUT_CAMPAIGN),
+    )
+
+
+async def list_tasks(
+    db_session: DatabaseSession,
+    *,
+    viewer_id: UUID,
+    page: PageRequest,
+    order: TaskOrder = TaskOrder.NEWEST,
+    platform: Platform | None = None,
+    action: TaskAction | None = None,
+) -> Page[TaskSummary]:
+    statement = TASK_SUMMARIES.where(build_open_task_filter(viewer_id))
+    if platform:
+        statement = statement.where(Campaign.platform == platform)
+    if action:
+        statement = statement.where(Campaign.action == action)
+    return await fetch_page(
+        db_session, statement, page=page, order_by=SORT_COLUMNS[order], build_item=TaskSummary.model_validate
+    )
+
+
+async def list_top_tasks(db_session: DatabaseSession, *, viewer_id: UUID, limit: int = 3) -> list[TaskSummary]:
+    """Return the best-paid open tasks. One that looks like a scam is listed in the feed, but never recommended."""
+    statement = (
+        TASK_SUMMARIES.where(build_open_task_filter(viewer_id), ~Campaign.is_scam_flagged)
+        .order_by(*(column.desc() for column in SORT_COLUMNS[TaskOrder.HIGHEST_REWARD]))
+        .limit(limit)
+    )
+    return [TaskSummary.model_validate(row) for row in await db_session.execute(statement)]
+
+
+async def get_open_task_totals(db_session: DatabaseSession, *, viewer_id: UUID) -> OpenTaskTotals:
+    """Count what the viewer can earn. Campaigns for the same target pay once, so they count once, at the best reward."""
+    targets = (
+        select(func.max(Campaign.reward_kobo).label("reward_kobo"))
+        .where(build_open_task_filter(viewer_id))
+        .group_by(Campaign.target_key)
+        .subquery()
+    )
+    statement = select(
+        func.count().label("task_count"), func.coalesce(func.sum(targets.c.reward_kobo), 0).label("total_reward_kobo")
+    )
+    return OpenTaskTotals.model_validate((await db_session.execute(statement)).one())

@@ -1,0 +1,63 @@
+from uuid import uuid4
+
+from ojaiki.campaigns import claims, disputes, lifecycle, reviews
+from ojaiki.campaigns.campaign_schemas import CampaignCreate
+from ojaiki.campaigns.task_schemas import ProofCreate
+from tests.factories.uploads import create_upload
+from tests.factories.users import create_member, create_user
+from tests.factories.wallet import fund_wallet
+
+
+def build_campaign_body(**fields):
+    """Return a request for ten Instagram followers at ₦50, which costs ₦550."""
+    defaults = {
+        "platform": "instagram",
+        "action": "follow",
+        "target_url": f"https://instagram.com/shop_{uuid4().hex[:8]}",
+        "reward_kobo": 5_000,
+        "quantity": 10,
+    }
+    return CampaignCreate(**defaults | fields).model_dump(mode="json", by_alias=True)
+
+
+async def create_campaign(db_session, advertiser=None, **fields):
+    """Fund the advertiser with the exact total and start a campaign. Other `fields` are set as columns."""
+    advertiser = advertiser or await create_user(db_session)
+    columns = {name: fields.pop(name) for name in list(fields) if name not in CampaignCreate.model_fields}
+    body = CampaignCreate.model_validate(build_campaign_body(**fields))
+    await fund_wallet(db_session, advertiser, body.reward_kobo * body.quantity * 11 // 10)
+    campaign = await lifecycle.create_campaign(db_session, advertiser_id=advertiser.id, fields=body, campaign_id=uuid4())
+    for column_name, value in columns.items():
+        setattr(campaign, column_name, value)
+    await db_session.commit()
+    return campaign
+
+
+async def create_reservation(db_session, campaign, earner=None):
+    """Reserve a slot and return its earner."""
+    earner = earner or await create_member(db_session)
+    await claims.reserve_slot(db_session, campaign_id=campaign.id, earner_id=earner.id)
+    await db_session.commit()
+    return earner
+
+
+async def create_submission(db_session, campaign, earner=None, status="pending", upload=None, **fields):
+    """Submit proof and take it to `status`: pending, approved, rejected or disputed."""
+    earner = earner or await create_member(db_session)
+    upload = upload or await create_upload(db_session, earner, "proof")
+    submission = await claims.submit_proof(
+        db_session,
+        campaign_id=campaign.id,
+        earner_id=earner.id,
+        fields=ProofCreate(image_ids=[upload.id], **fields),
+        submission_id=uuid4(),
+    )
+    review = {"submission_id": submission.id, "advertiser_id": campaign.advertiser_id}
+    if status == "approved":
+        await reviews.approve_submission(db_session, **review)
+    if status in ("rejected", "disputed"):
+        await reviews.reject_submission(db_session, **review, reason="The screenshot shows another page")
+    if status == "disputed":
+        await disputes.open_dispute(db_session, submission_id=submission.id, earner_id=earner.id, note="I did follow")
+    await db_session.commit()
+    return submission
