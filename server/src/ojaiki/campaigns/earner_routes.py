@@ -40,7 +40,9 @@ async def list_tasks(
     platform: Platform | None = None,
     action: TaskAction | None = None,
 ) -> Page[TaskSummary]:
-    return await feed.list_tasks(db_session, viewer_id=user.id, page=page, order=order, platform=platform, action=action)
+    return await feed.list_tasks(
+        db_session, viewer_id=user.id, page=page, order=order, platform=platform, action=action
+    )
 
 
 @router.get("/tasks/totals")

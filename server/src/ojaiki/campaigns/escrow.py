@@ -3,9 +3,9 @@
 from ojaiki.campaigns.labels import format_campaign_title, format_task_title
 from ojaiki.campaigns.models import Campaign, Submission
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.money import format_naira
 from ojaiki.reference_data.campaigns import FEE_PERCENT
 from ojaiki.wallet.errors import InsufficientBalanceError
+from ojaiki.wallet.formatting import format_naira
 from ojaiki.wallet.ledger import credit_wallet, debit_wallet, lock_wallet, post_transfer
 from ojaiki.wallet.models import LedgerAccount, TransactionType
 

@@ -14,7 +14,9 @@ from ojaiki.reference_data.campaigns import MIN_RATED_DECISION_COUNT, Platform, 
 
 TERMS_COLUMNS = [getattr(Campaign, field_name) for field_name in TaskTerms.model_fields]
 # Null for a new advertiser, which makes both averages null.
-RATED_DECISION_COUNT = case((AdvertiserTotals.decision_count >= MIN_RATED_DECISION_COUNT, AdvertiserTotals.decision_count))
+RATED_DECISION_COUNT = case(
+    (AdvertiserTotals.decision_count >= MIN_RATED_DECISION_COUNT, AdvertiserTotals.decision_count)
+)
 TASK_SUMMARIES: Select[*tuple[Any, ...]] = select(
     Campaign.id,
     *TERMS_COLUMNS,
@@ -76,7 +78,7 @@ async def list_top_tasks(db_session: DatabaseSession, *, viewer_id: UUID, limit:
 
 
 async def get_open_task_totals(db_session: DatabaseSession, *, viewer_id: UUID) -> OpenTaskTotals:
-    """Count what the viewer can earn. Campaigns for the same target pay once, so they count once, at the best reward."""
+    """Count what the viewer can earn. Campaigns for one target pay once, so they count once, at the best reward."""
     targets = (
         select(func.max(Campaign.reward_kobo).label("reward_kobo"))
         .where(build_open_task_filter(viewer_id))

@@ -6,10 +6,10 @@ from ojaiki.campaigns.labels import format_campaign_title, format_task_title
 from ojaiki.campaigns.locks import Proof
 from ojaiki.campaigns.models import Campaign, Submission
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.money import format_naira
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY, REJECTION_HOLD_DURATION
+from ojaiki.wallet.formatting import format_naira
 
 
 def format_hours(duration: timedelta) -> str:
@@ -20,7 +20,9 @@ async def notify_earner(
     db_session: DatabaseSession, submission: Submission, kind: NotificationKind, title: str, body: str
 ) -> None:
     target = NotificationTarget(TargetType.SUBMISSION, submission.id)
-    await create_notification(db_session, user_id=submission.earner_id, kind=kind, title=title, body=body, target=target)
+    await create_notification(
+        db_session, user_id=submission.earner_id, kind=kind, title=title, body=body, target=target
+    )
 
 
 async def notify_advertiser(

@@ -44,7 +44,9 @@ async def list_campaigns(
     if is_live is not None:
         statement = statement.where(Campaign.status.in_(LIVE_CAMPAIGN_STATUSES) == is_live)
     order_by = (Campaign.created_at, Campaign.id)
-    return await fetch_page(db_session, statement, page=page, order_by=order_by, build_item=CampaignSummary.model_validate)
+    return await fetch_page(
+        db_session, statement, page=page, order_by=order_by, build_item=CampaignSummary.model_validate
+    )
 
 
 async def list_daily_approvals(db_session: DatabaseSession, campaign: Campaign) -> list[DailyApprovals]:
@@ -60,7 +62,7 @@ async def list_daily_approvals(db_session: DatabaseSession, campaign: Campaign) 
         .where(is_approved, Submission.approved_at >= datetime.combine(days[0], time.min, LAGOS_TIMEZONE))
         .group_by("approval_day")
     )
-    count_by_day = {day: count for day, count in await db_session.execute(statement)}
+    count_by_day = dict((await db_session.execute(statement)).all())
     return [DailyApprovals(day=day, approved_count=count_by_day.get(day, 0)) for day in days]
 
 

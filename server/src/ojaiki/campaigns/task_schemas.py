@@ -95,7 +95,7 @@ class Attempt(ApiModel):
     id: UUID
     attempt: int
     status: SubmissionStatus
-    photos: list[Photo] = []
+    photos: list[Photo] = Field(default_factory=list)
     handle: str | None
     proof_text: str | None
     created_at: datetime
