@@ -1,0 +1,3 @@
+export { LocationField } from './components/LocationField';
+export { LocationFilterSheet } from './components/LocationSheet';
+export { findLocation, formatLocation } from './locationSearch';
