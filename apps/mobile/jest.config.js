@@ -14,7 +14,7 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-      transformIgnorePatterns: [ignoredPackages.replace('(?!(', '(?!(@iconify-icons|')],
+      transformIgnorePatterns: [ignoredPackages.replace('(?!(', '(?!(@gorhom|@iconify-icons|')],
       moduleNameMapper: {
         '^axios$': require.resolve('axios'),
         '^lucide-react-native/icons/(.*)$': join(lucideDirectory, 'icons/$1.js'),
