@@ -17,6 +17,8 @@ module.exports = {
       transformIgnorePatterns: [ignoredPackages.replace('(?!(', '(?!(@gorhom|@iconify-icons|')],
       moduleNameMapper: {
         '^axios$': require.resolve('axios'),
+        // Its source, as Metro loads it: the CommonJS build's worklets capture all of react-native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
         '^lucide-react-native/icons/(.*)$': join(lucideDirectory, 'icons/$1.js'),
       },
     };
