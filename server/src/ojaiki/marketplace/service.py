@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.errors import InvalidFieldError, NotFoundError
+from ojaiki.core.errors import NotFoundError
 from ojaiki.core.scam_detection import detect_scam_request
 from ojaiki.core.search import index_record
 from ojaiki.marketplace.models import Product, ProductStatus, SavedProduct
@@ -15,6 +15,7 @@ from ojaiki.reference_data.marketplace import PRODUCT_CATEGORY_LABELS
 from ojaiki.uploads.attachments import attach_uploads, release_uploads
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
+from ojaiki.users.service import require_contact_method
 
 
 async def write_fields(db_session: DatabaseSession, product: Product, fields: ProductFields) -> None:
@@ -41,8 +42,7 @@ async def write_fields(db_session: DatabaseSession, product: Product, fields: Pr
 async def create_product(
     db_session: DatabaseSession, *, product_id: UUID, seller: User, fields: ProductFields
 ) -> Product:
-    if not (seller.phone_number or seller.whatsapp_number or seller.contact_email):
-        raise InvalidFieldError("phoneNumber", "contact_required", f"user_id={seller.id} has no contact method")
+    require_contact_method(seller)
     product = Product(id=product_id, seller_id=seller.id, photo_ids=[])
     await write_fields(db_session, product, fields)
     return product

@@ -13,7 +13,7 @@ from ojaiki.service_profiles.schemas import ServiceProfileFields
 from ojaiki.uploads.attachments import attach_uploads
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_user, require_contact_method
 
 TRADES_BY_KIND = {ProfileKind.PROFESSIONAL: PROFESSIONS, ProfileKind.ARTISAN: TRADES}
 
@@ -52,8 +52,7 @@ async def save_profile(
     user = await lock_user(db_session, user_id=user_id)
     profile = await lock_own_profile(db_session, user_id=user_id, kind=kind)
     if profile is None:
-        if not (user.phone_number or user.whatsapp_number or user.contact_email):
-            raise InvalidFieldError("phoneNumber", "contact_required", f"user_id={user.id} has no contact method")
+        require_contact_method(user)
         profile = ServiceProfile(id=uuid4(), user_id=user_id, kind=kind, photo_ids=[])
     elif profile.trade != fields.trade or (kind == ProfileKind.ARTISAN and profile.title != fields.title):
         remove_badge(profile)

@@ -1,0 +1,2 @@
+export { CorrectedQueryNote } from './CorrectedQueryNote';
+export { useListingSearch } from './useListingSearch';

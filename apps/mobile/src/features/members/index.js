@@ -1,0 +1,7 @@
+export { ContactBar } from './components/ContactBar';
+export { ContactMethodFields } from './components/ContactMethodFields';
+export { MemberCard, MemberName } from './components/MemberCard';
+export { describeMember } from './describeMember';
+export { memberKeys, useMemberQuery } from './queries';
+export { useContactMethod } from './useContactMethod';
+export { useShareListing } from './useShareListing';
