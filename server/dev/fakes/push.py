@@ -18,9 +18,12 @@ class FakeGorush:
         self.notifications: deque[dict[str, Any]] = deque(maxlen=MAX_RETAINED_NOTIFICATIONS)
         self.errors_by_token: dict[str, str] = {}
         self.is_available = True
-        self.router = APIRouter()
-        self.router.post("/api/push")(self.push_notifications)
-        self.router.post("/devices/{token}/receive")(self.receive_notifications)
+
+    def create_router(self) -> APIRouter:
+        router = APIRouter()
+        router.post("/api/push")(self.push_notifications)
+        router.post("/devices/{token}/receive")(self.receive_notifications)
+        return router
 
     async def push_notifications(self, body: dict[str, list[dict[str, Any]]]) -> dict[str, Any]:
         if not self.is_available:
@@ -54,7 +57,7 @@ class FakeGorush:
 
 
 def create_push_router(settings: DevSettings) -> APIRouter:
-    return FakeGorush().router
+    return FakeGorush().create_router()
 
 
 def build_dev_push_sender(settings: DevSettings) -> PushSender:

@@ -64,7 +64,7 @@ async def test_push_carries_text_and_target(db_session, user, headers, fake_goru
 async def test_ios_push_names_the_topic(push_sender, fake_gorush):
     await push_sender.send_messages([PushMessage(uuid4(), PushPlatform.IOS, "token-1", "Title", "Body", {})])
 
-    assert [(push["platform"], push["topic"]) for push in fake_gorush.notifications] == [(1, "ng.ojaiki.app")]
+    assert [(push["platform"], push["topic"]) for push in fake_gorush.notifications] == [(1, "com.ojaiki.app")]
 
 
 async def test_messages_are_split_at_the_relay_limit(push_sender, fake_gorush):

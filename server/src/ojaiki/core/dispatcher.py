@@ -7,9 +7,20 @@ from ojaiki.core.side_effects import RealtimeEvent, SessionRevocation, SideEffec
 from ojaiki.core.task_queue import create_celery_app
 
 
-def create_socket_manager(settings: Settings, *, write_only: bool) -> socketio.AsyncRedisManager:
-    channel = f"{settings.redis_key_prefix}:socketio"
-    return socketio.AsyncRedisManager(settings.redis_url, channel=channel, write_only=write_only)
+class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Closing a room also disconnects this process's sockets in it."""
+
+    async def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            await self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
+        await super().close_room(room, namespace)
+
+
+class SocketManager(socketio.AsyncRedisManager, DisconnectingManager):  # type: ignore[misc]
+    """Relays each call through Redis to every API process, where `DisconnectingManager` applies it."""
+
+    def __init__(self, settings: Settings, *, write_only: bool) -> None:
+        super().__init__(settings.redis_url, channel=f"{settings.redis_key_prefix}:socketio", write_only=write_only)
 
 
 class RedisDispatcher:
@@ -17,7 +28,7 @@ class RedisDispatcher:
 
     def __init__(self, settings: Settings) -> None:
         self._celery_app = create_celery_app(settings)
-        self._socket_manager = create_socket_manager(settings, write_only=True)
+        self._socket_manager = SocketManager(settings, write_only=True)
 
     async def dispatch(self, side_effect: SideEffect) -> None:
         match side_effect:
@@ -26,4 +37,4 @@ class RedisDispatcher:
             case RealtimeEvent(user_id, name):
                 await self._socket_manager.emit(name, {}, room=str(user_id))
             case SessionRevocation(session_id):
-                await self._socket_manager.emit("session:revoked", {}, room=str(session_id))
+                await self._socket_manager.close_room(str(session_id))

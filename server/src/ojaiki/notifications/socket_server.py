@@ -1,5 +1,48 @@
+"""The Socket.IO endpoint. A client only listens: it joins the rooms of its user id and its session id."""
+
+from typing import Any
+
+import socketio
 from fastapi import FastAPI
+
+from ojaiki.core.dispatcher import SocketManager
+from ojaiki.core.errors import UnauthenticatedError
+from ojaiki.integrations.context import AppContext
+from ojaiki.users.sessions import decode_session_id, get_session_user
+
+SOCKET_PATH = "/socket.io/"
+# The only message that a client sends is its token.
+MAX_MESSAGE_BYTES = 4096
 
 
 def mount_socket_server(app: FastAPI) -> None:
-    pass
+    server = socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=SocketManager(app.state.context.settings, write_only=False),
+        # Long polling would need sticky sessions at the load balancer.
+        transports=["websocket"],
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        # Authentication uses a token and no cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+    )
+
+    async def authenticate_socket(socket_id: str, environ: dict[str, Any], auth: object) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            await join_rooms(server, app.state.context, socket_id=socket_id, token=str(token))
+        except UnauthenticatedError as error:
+            raise socketio.exceptions.ConnectionRefusedError(error.code) from error
+
+    server.on("connect", authenticate_socket)
+    app.router.add_websocket_route(SOCKET_PATH, socketio.ASGIApp(server))
+
+
+async def join_rooms(server: socketio.AsyncServer, context: AppContext, *, socket_id: str, token: str) -> None:
+    session_id = decode_session_id(context.settings, token)
+    # Entered before the query, so that a revocation which commits during the query is seen as a closed room.
+    await server.enter_room(socket_id, str(session_id))
+    async with context.open_read_session() as db_session:
+        user = await get_session_user(db_session, session_id=session_id)
+    if str(session_id) not in server.rooms(socket_id):
+        raise UnauthenticatedError(f"session_id={session_id} is revoked")
+    await server.enter_room(socket_id, str(user.id))

@@ -1219,6 +1219,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id", name=op.f("pk_pending_alert_matches")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store", sa.Enum("google_play", "app_store", name="store", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("store_transaction_id", sa.Text(), nullable=False),
+        sa.Column("product_sku", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("ordinary", "test", "promotional", name="purchasekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("referral_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["referral_id"], ["referrals.id"], name=op.f("fk_purchases_referral_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_purchases_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("referral_id", name=op.f("uq_purchases_referral_id")),
+        sa.UniqueConstraint("store", "store_transaction_id", name=op.f("uq_purchases_store_store_transaction_id")),
+    )
+    op.create_index(
+        "ix_purchases_unacknowledged",
+        "purchases",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("needs_acknowledgement"),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "push_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -1,0 +1,151 @@
+"""Runs two API processes that share Redis, and speaks the Socket.IO wire protocol to them."""
+
+import asyncio
+import json
+import os
+import socket
+import subprocess
+import sys
+from contextlib import AsyncExitStack
+
+import httpx
+import pytest
+from websockets.asyncio.client import connect
+
+from dev.settings import SERVER_DIRECTORY
+from ojaiki.core.dispatcher import RedisDispatcher
+from ojaiki.core.side_effects import RealtimeEvent
+from ojaiki.users.sessions import revoke_user_sessions
+from tests.factories.users import create_user, sign_in
+from tests.settings import TEST_SECRET_KEY
+
+TIMEOUT_SECONDS = 60
+# Engine.IO's message type, followed by Socket.IO's packet type.
+CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
+
+
+@pytest.fixture(scope="module")
+def server_addresses(base_settings):
+    environment = os.environ | {
+        "DATABASE_URL": base_settings.database_url,
+        "REDIS_KEY_PREFIX": base_settings.redis_key_prefix,
+        "SECRET_KEY": TEST_SECRET_KEY,
+    }
+    # The sockets listen before the processes start, so the first connection waits in the backlog.
+    listeners = [socket.create_server(("127.0.0.1", 0)) for _ in range(2)]
+    processes = [
+        subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", "dev.main:app", "--fd", str(listener.fileno())],
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+        )
+        for listener in listeners
+    ]
+    yield [f"127.0.0.1:{listener.getsockname()[1]}" for listener in listeners]
+    for process, listener in zip(processes, listeners, strict=True):
+        process.kill()
+        process.wait()
+        listener.close()
+
+
+@pytest.fixture
+async def open_socket():
+    """An async function that sends the CONNECT packet with `auth`, and returns the open WebSocket."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_socket(address, auth):
+            url = f"ws://{address}/socket.io/?EIO=4&transport=websocket"
+            websocket = await exit_stack.enter_async_context(connect(url, open_timeout=TIMEOUT_SECONDS, proxy=None))
+            await receive_packet(websocket)
+            await websocket.send(CONNECT + json.dumps(auth))
+            return websocket
+
+        yield open_socket
+
+
+@pytest.fixture
+def connect_session(open_socket, context, base_settings, server_addresses):
+    """An async function that connects a session to each server, and waits until both have subscribed to Redis."""
+
+    async def connect_session(headers):
+        websockets = [await open_socket(address, build_auth(headers)) for address in server_addresses]
+        assert [(await receive_packet(websocket))[:2] for websocket in websockets] == [CONNECT, CONNECT]
+        channel = f"{base_settings.redis_key_prefix}:socketio"
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            while await context.redis.pubsub_numsub(channel) != [(channel, 2)]:  # noqa: ASYNC110
+                await asyncio.sleep(0.01)
+        return websockets
+
+    return connect_session
+
+
+@pytest.fixture
+def worker_dispatcher(base_settings):
+    """The dispatcher of a third process, which has no sockets of its own."""
+    return RedisDispatcher(base_settings)
+
+
+def build_auth(headers):
+    return {"token": headers["Authorization"].removeprefix("Bearer ")}
+
+
+async def receive_packet(websocket):
+    return await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS)
+
+
+async def receive_event_name(websocket):
+    return json.loads((await receive_packet(websocket)).removeprefix(EVENT))[0]
+
+
+async def test_event_from_a_worker_reaches_sockets_on_both_servers(db_session, connect_session, worker_dispatcher):
+    user = await create_user(db_session)
+    websockets = await connect_session(await sign_in(db_session, user))
+
+    await worker_dispatcher.dispatch(RealtimeEvent(user.id, "wallet:updated"))
+
+    assert [await receive_event_name(websocket) for websocket in websockets] == ["wallet:updated"] * 2
+
+
+async def test_event_reaches_only_its_user(db_session, connect_session, worker_dispatcher):
+    user, other_user = await create_user(db_session), await create_user(db_session)
+    websocket, _ = await connect_session(await sign_in(db_session, user))
+
+    await worker_dispatcher.dispatch(RealtimeEvent(other_user.id, "wallet:updated"))
+    await worker_dispatcher.dispatch(RealtimeEvent(user.id, "notification"))
+
+    assert await receive_event_name(websocket) == "notification"
+
+
+async def test_sign_out_disconnects_only_that_session_on_both_servers(
+    db_session, connect_session, server_addresses, worker_dispatcher
+):
+    user = await create_user(db_session)
+    headers = await sign_in(db_session, user)
+    revoked_websockets = await connect_session(headers)
+    other_websocket, _ = await connect_session(await sign_in(db_session, user))
+
+    async with httpx.AsyncClient(trust_env=False) as http_client:
+        await http_client.post(f"http://{server_addresses[0]}/api/v1/auth/sign-out", headers=headers)
+    await worker_dispatcher.dispatch(RealtimeEvent(user.id, "notification"))
+
+    assert [await receive_packet(websocket) for websocket in revoked_websockets] == [DISCONNECT, DISCONNECT]
+    assert await receive_event_name(other_websocket) == "notification"
+
+
+async def test_revoked_session_cannot_connect(db_session, open_socket, server_addresses):
+    user = await create_user(db_session)
+    headers = await sign_in(db_session, user)
+    await revoke_user_sessions(db_session, user_id=user.id)
+    await db_session.commit()
+
+    websocket = await open_socket(server_addresses[0], build_auth(headers))
+
+    assert await receive_packet(websocket) == CONNECT_ERROR + '{"message":"unauthenticated"}'
+
+
+@pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": ["a"]}, "token"])
+async def test_socket_without_a_valid_token_is_refused(open_socket, server_addresses, auth):
+    websocket = await open_socket(server_addresses[0], auth)
+
+    assert (await receive_packet(websocket)).startswith(CONNECT_ERROR)
