@@ -1,0 +1,16 @@
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Brand, RingPattern } from './Brand';
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { DescriptionList } from './DescriptionList';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { CONTROL_CLASSES, Field } from './Field';
+export { IconTile } from './IconTile';
+export { ImageGallery } from './ImageGallery';
+export { Notice } from './Notice';
+export { BackLink, Columns, Page } from './Page';
+export { PageSkeleton, TableSkeleton } from './Skeleton';
+export { Table } from './Table';
+export { ToastProvider, useShowToast } from './Toast';
