@@ -6,7 +6,7 @@ from ojaiki.core.text import normalize_text
 
 AMOUNT = r"(?:(?:₦|#|\bn|\bngn) ?\d[\d,.]*k?|\b\d[\d,.]* ?(?:k|naira)\b|\b\d{1,3},?000\b)"
 FEE_REASON = (
-    r"(?:reg|registration|application|processing|form|training|commitment|activation|verification|screening|"
+    r"(?:reg\.?|registration|application|processing|form|training|commitment|activation|verification|screening|"
     r"interview|clearance|acceptance|admin|administrative|onboarding|joining|uniform|medical|reservation|"
     r"refundable|upfront|advance|token)"
 )
@@ -35,8 +35,8 @@ SECRET_REQUEST_PATTERNS = [
 ]
 REQUEST_PATTERN = re.compile("|".join([*ADVANCE_PAYMENT_PATTERNS, *SECRET_REQUEST_PATTERNS]))
 NEGATION_PATTERN = re.compile(r"\b(?:no|not|never|without|zero|free of|don['’]?t|won['’]?t|beware)\b")
-# A full stop inside "B.V.N" or a comma inside "5,000" does not end a clause.
-CLAUSE_SEPARATOR = re.compile(r"[.,](?=\s|$)|[!?;\n]|\bbut\b|\bjust\b")
+# The punctuation in "B.V.N", "5,000" and "reg. fee" does not end a clause.
+CLAUSE_SEPARATOR = re.compile(r"(?<!\breg)[.,](?=\s|$)|[!?;\n]|\bbut\b|\bjust\b")
 
 
 def is_request(clause: str) -> bool:

@@ -6,9 +6,12 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from ojaiki.campaigns.models import Campaign
 from ojaiki.core.models import Record
+from ojaiki.jobs.models import Job
+from ojaiki.marketplace.models import Product
 from ojaiki.reference_data.moderation import IdentityDocumentType, ReportReason, ReportTargetType
-from ojaiki.service_profiles.models import VerificationStatus
+from ojaiki.service_profiles.models import ServiceProfile, VerificationStatus
 
 IS_OPEN = text("status = 'open'")
 IS_REQUESTED = text("status = 'requested'")
@@ -68,3 +71,12 @@ class VerificationRequest(Record):
     status: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.REQUESTED)
     rejection_reason: Mapped[str | None]
     decided_at: Mapped[datetime | None]
+
+
+# Lets `queue_scam_flags` find its rows without a table scan.
+for listing_model in (Campaign, Job, Product, ServiceProfile):
+    Index(
+        f"ix_{listing_model.__tablename__}_scam_flagged",
+        listing_model.id,
+        postgresql_where=text("is_scam_flagged AND hidden_at IS NULL"),
+    )

@@ -216,6 +216,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
     )
+    op.create_index(
+        "ix_campaigns_scam_flagged",
+        "campaigns",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_scam_flagged AND hidden_at IS NULL"),
+    )
     op.create_table(
         "chargebacks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -443,6 +450,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'open' AND hidden_at IS NULL"),
     )
     op.create_index(op.f("ix_jobs_poster_id_created_at_id"), "jobs", ["poster_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_jobs_scam_flagged",
+        "jobs",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_scam_flagged AND hidden_at IS NULL"),
+    )
     op.create_index(
         op.f("ix_jobs_search_vector_category_state"),
         "jobs",
@@ -709,6 +723,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND hidden_at IS NULL"),
     )
     op.create_index(
+        "ix_products_scam_flagged",
+        "products",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_scam_flagged AND hidden_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_products_search_vector_category_state"),
         "products",
         ["search_vector", "category", "state"],
@@ -890,6 +911,13 @@ def upgrade() -> None:
         ["kind", "verification_status", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
+        "ix_service_profiles_scam_flagged",
+        "service_profiles",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_scam_flagged AND hidden_at IS NULL"),
     )
     op.create_index(
         op.f("ix_service_profiles_search_vector_kind_state"),
