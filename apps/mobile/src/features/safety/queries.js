@@ -81,7 +81,7 @@ export function useVerificationQuery(profileId) {
   });
 }
 
-export function useVerificationMutation(profileId) {
+export function useVerificationMutation({ profileId, onRequested }) {
   const queryClient = useQueryClient();
   return useMutation({
     /** @param {Schemas['IdentityVerificationCreate'] | Schemas['ListingVerificationCreate']} body */
@@ -89,7 +89,10 @@ export function useVerificationMutation(profileId) {
       profileId
         ? apiClient.post(`/verifications/listings/${profileId}`, body)
         : apiClient.post('/verifications/identity', body),
-    onSuccess: (verification) => queryClient.setQueryData(['verifications', profileId], verification),
+    onSuccess: (verification) => {
+      onRequested();
+      queryClient.setQueryData(['verifications', profileId], verification);
+    },
     // Also after a failure, whose request the server may have received.
     onSettled: () => invalidateUnpinnedQueries(queryClient),
   });
