@@ -3,7 +3,7 @@ const { version } = require('./package.json');
 const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
 const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = process.env;
 
-const APPLICATION_ID = 'com.ojaiki.app';
+const APPLICATION_ID = 'ng.ojaiki.app';
 const BRAND_COLOR = '#14532D';
 const LINK_PATH_PREFIXES = ['/products/', '/jobs/', '/profiles/', '/invite/'];
 

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { TextInput } from 'react-native';
 
+import { createFakeMedia } from './fakeMedia';
+
 /** Selects the date that the user enters as `fireEvent.changeText(screen.getByLabelText('Date picker'), isoDate)`. */
 function FakeDatePicker({ onSelect }) {
   return <TextInput aria-label="Date picker" onChangeText={(isoDate) => onSelect(new Date(`${isoDate}T12:00`))} />;
@@ -16,6 +18,7 @@ export function createFakeServices() {
     generateUuid: randomUUID,
     getDeviceId: async () => 'test-device',
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    media: createFakeMedia(),
     shareText: jest.fn(async () => {}),
     SheetTextInput: TextInput,
   };

@@ -5,19 +5,16 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from ojaiki import api
 from ojaiki.core.dispatcher import RedisDispatcher
 from ojaiki.core.error_handlers import register_error_handlers
-from ojaiki.core.middleware import RequestMiddleware
+from ojaiki.core.middleware import BodyLimitMiddleware, RequestMiddleware
+from ojaiki.core.monitoring import router as monitoring_router
 from ojaiki.core.settings import Settings
 from ojaiki.integrations.context import AppContext, Integrations
 from ojaiki.notifications.socket_server import mount_socket_server
 from ojaiki.public_pages.router import router as public_pages_router
-
-# Above the largest upload, so that the upload route can name the limit that a file exceeds.
-MAX_BODY_BYTES = 8 * 2**20
 
 
 def build_operation_id(route: APIRoute) -> str:
@@ -41,9 +38,10 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app.state.context = AppContext(settings, RedisDispatcher(settings), integrations)
     app.include_router(api.router)
     app.include_router(public_pages_router)
+    app.include_router(monitoring_router)
     mount_socket_server(app)
     register_error_handlers(app)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware, upload_path=f"{api.router.prefix}/uploads")
     app.add_middleware(RequestMiddleware)
     app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"])
     return app

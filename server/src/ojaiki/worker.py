@@ -7,4 +7,4 @@ from ojaiki.worker_app import create_worker_app
 
 settings = Settings()
 configure_logging(settings.log_level)
-app = create_worker_app(settings, build_integrations)
+app = create_worker_app(settings, build_integrations(settings))

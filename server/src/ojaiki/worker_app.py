@@ -1,5 +1,4 @@
 import asyncio
-from collections.abc import Callable
 from functools import cache
 from typing import Any
 
@@ -14,7 +13,7 @@ from ojaiki.integrations.context import AppContext, Integrations
 MAX_TASK_RETRIES = 8
 
 
-def create_worker_app(settings: Settings, build_integrations: Callable[[Settings], Integrations]) -> Celery:
+def create_worker_app(settings: Settings, integrations: Integrations) -> Celery:
     import_domain_modules("models")
     import_domain_modules("tasks")
     celery_app = create_celery_app(settings)
@@ -22,7 +21,7 @@ def create_worker_app(settings: Settings, build_integrations: Callable[[Settings
     @cache
     def get_process_state() -> tuple[asyncio.Runner, AppContext]:
         # Created on first use, after the fork: pooled connections belong to one process and one event loop.
-        return asyncio.Runner(), AppContext(settings, RedisDispatcher(settings), build_integrations(settings))
+        return asyncio.Runner(), AppContext(settings, RedisDispatcher(settings), integrations)
 
     def add_task(task_name: str, definition: TaskDefinition) -> None:
         def run_task(**arguments: Any) -> None:

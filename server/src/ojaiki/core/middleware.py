@@ -2,10 +2,15 @@ from secrets import token_hex
 from time import perf_counter
 
 import structlog
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from ojaiki.core.error_handlers import build_status_response
+from ojaiki.core.monitoring import REQUEST_DURATION
 
+MAX_BODY_BYTES = 128 * 2**10
+# Above the largest file, so that the upload route can name the limit that a file exceeds.
+MAX_UPLOAD_BODY_BYTES = 8 * 2**20
 SECURITY_HEADERS = [
     (b"x-content-type-options", b"nosniff"),
     (b"x-frame-options", b"DENY"),
@@ -47,11 +52,27 @@ class RequestMiddleware:
                 raise
             await build_status_response(500, f"request_id={request_id} failed")(scope, receive, send_with_headers)
         finally:
-            # The route's name is logged instead of its path, which can contain a code or a token.
+            duration_seconds = perf_counter() - start_time
+            # The route's name stands for its path, which can contain a code or a token.
+            route_name = getattr(scope.get("route"), "name", None)
+            REQUEST_DURATION.labels(route_name, status_code).observe(duration_seconds)
             logger.info(
                 "request",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "name", None),
+                route=route_name,
                 status_code=status_code,
-                duration_ms=round((perf_counter() - start_time) * 1000, 1),
+                duration_ms=round(duration_seconds * 1000, 1),
             )
+
+
+class BodyLimitMiddleware:
+    """Answers 413 to a body above its limit, which is higher for `upload_path`."""
+
+    def __init__(self, app: ASGIApp, upload_path: str) -> None:
+        self.upload_path = upload_path
+        self.upload_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_UPLOAD_BODY_BYTES)
+        self.default_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_BODY_BYTES)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        app = self.upload_app if scope.get("path") == self.upload_path else self.default_app
+        await app(scope, receive, send)

@@ -1,5 +1,5 @@
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Settings(BaseSettings):
@@ -7,6 +7,8 @@ class Settings(BaseSettings):
 
     Each integration declares its own settings class beside its client.
     """
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
     database_pool_size: int = 20
@@ -19,5 +21,7 @@ class Settings(BaseSettings):
     public_url: str
     cors_origins: list[str] = []
     support_email: str
+    # The bearer token of GET /metrics, which answers 404 without it.
+    metrics_token: SecretStr | None = None
     bcrypt_rounds: int = 12
     log_level: str = "INFO"
