@@ -37,4 +37,4 @@ class RedisDispatcher:
             case RealtimeEvent(user_id, name):
                 await self._socket_manager.emit(name, {}, room=str(user_id))
             case SessionRevocation(session_id):
-                await self._socket_manager.close_room(str(session_id))
+                await self._socket_manager.close_room(str(session_id), namespace="/")

@@ -83,7 +83,7 @@ class GorushClient:
         return invalid_device_ids
 
     def _build_notification(self, message: PushMessage) -> dict[str, Any]:
-        platform_fields = {
+        platform_fields: dict[PushPlatform, dict[str, Any]] = {
             PushPlatform.IOS: {"platform": 1, "topic": self._ios_topic},
             PushPlatform.ANDROID: {"platform": 2, "android": {"notification": {"channel_id": ANDROID_CHANNEL_ID}}},
         }

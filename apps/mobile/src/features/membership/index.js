@@ -1,8 +1,6 @@
-export const membershipScreens = [];
-export function PurchaseRecovery() {
-  return null;
-}
+import { MembershipScreen } from './screens/MembershipScreen';
 
-export function useMembershipGate() {
-  return (action) => action();
-}
+export { PurchaseRecovery } from './components/PurchaseRecovery';
+export { useMembershipGate } from './gate';
+
+export const membershipScreens = [{ name: 'Membership', component: MembershipScreen, path: 'membership' }];

@@ -1,1 +1,3 @@
-export const referralsScreens = [];
+import { ReferScreen } from './screens/ReferScreen';
+
+export const referralsScreens = [{ name: 'Refer', component: ReferScreen, path: 'refer' }];
