@@ -3,10 +3,11 @@ from uuid import UUID
 from ojaiki.auth.ownership import lock_user_by_code
 from ojaiki.auth.schemas import PasswordChangeRequest, PasswordResetRequest
 from ojaiki.auth.security_mail import send_security_alert
-from ojaiki.auth.sign_in import confirm_password, reset_password_attempts
+from ojaiki.auth.sign_in import PASSWORD_ATTEMPT_LIMIT, confirm_password
 from ojaiki.auth.tasks import send_password_reset_code
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import hash_secret
+from ojaiki.core.rate_limits import reset_rate_limit
 from ojaiki.core.task_queue import enqueue_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.users.models import User
@@ -58,7 +59,7 @@ async def replace_password(
 ) -> None:
     user.password_hash = await hash_secret(context.settings, new_password)
     await revoke_user_sessions(db_session, user_id=user.id, except_session_id=except_session_id)
-    await reset_password_attempts(context, email=user.email)
+    await reset_rate_limit(context, PASSWORD_ATTEMPT_LIMIT, subject=user.email)
     await send_security_alert(
         db_session,
         user=user,

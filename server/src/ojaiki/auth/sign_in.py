@@ -6,7 +6,7 @@ from ojaiki.auth.errors import InvalidCredentialsError, WrongPasswordError
 from ojaiki.auth.schemas import SessionGrant
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import hash_secret, verify_secret
-from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit, reset_rate_limit
 from ojaiki.integrations.context import AppContext
 from ojaiki.referrals.fingerprints import record_device
 from ojaiki.users.models import User
@@ -19,10 +19,6 @@ PASSWORD_ATTEMPT_LIMIT = RateLimit("password_attempt", max_count=10, window=time
 
 async def find_user_by_email(db_session: DatabaseSession, *, email: str | None) -> User | None:
     return await db_session.scalar(select(User).where(User.email == email, User.email.is_not(None)))
-
-
-async def reset_password_attempts(context: AppContext, *, email: str | None) -> None:
-    await context.redis.delete(context.build_redis_key("rate_limit", PASSWORD_ATTEMPT_LIMIT.name, email))
 
 
 async def authenticate_user(
@@ -43,7 +39,7 @@ async def authenticate_user(
     # A reset that committed during the verification has revoked this password.
     if user.password_hash != password_hash:
         raise InvalidCredentialsError
-    await reset_password_attempts(context, email=email)
+    await reset_rate_limit(context, PASSWORD_ATTEMPT_LIMIT, subject=email)
     return user
 
 

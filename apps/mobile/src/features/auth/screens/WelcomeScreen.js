@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useIsOnline, useReferenceDataQuery } from '../../../api';
+import { Banner, Button, OfflineBanner, Screen, Stack, Text } from '../../../components/ui';
+import { useSessionStore } from '../../../stores/session';
+import { spacing } from '../../../theme';
+import { GoogleButton } from '../components/GoogleButton';
+import { PromptLink } from '../components/PromptLink';
+import { WelcomeHero } from '../components/WelcomeHero';
+
+export function WelcomeScreen({ navigation }) {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const openSignIn = () => navigation.navigate('SignIn');
+  // Loads the limits now, so that the sign-up form opens without waiting.
+  useReferenceDataQuery();
+
+  function renderNotice() {
+    if (!isOnline) return <OfflineBanner message="Reconnect to sign in or create an account." />;
+    if (hasExpired) return <Banner tint="amber" message="You were signed out. Sign in again to continue." />;
+    return <Text color="muted">Tasks, jobs, artisans and a market near you.</Text>;
+  }
+
+  return (
+    <Screen>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView bounces={false} contentContainerStyle={styles.container}>
+        <WelcomeHero />
+        <Stack gap="xl" style={styles.content}>
+          <Stack gap="sm">
+            <Text variant="title" role="heading">
+              {'Earn, work and trade\nwith one wallet.'}
+            </Text>
+            {renderNotice()}
+          </Stack>
+          <Stack gap="sm">
+            <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+            <GoogleButton />
+            <PromptLink prompt="Have an account?" label="Sign in" onPress={openSignIn} />
+          </Stack>
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+});
