@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { Avatar, Badge, Card, Row, Stack, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme';
-import { VerifiedBadge } from '../../safety';
+import { VerifiedIcon } from '../../safety';
 
 export function ProfileCard({ account }) {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function ProfileCard({ account }) {
           </Stack>
           <Row wrap>
             <Badge label={account.isMember ? 'Member' : 'Free account'} tint={account.isMember ? 'amber' : 'neutral'} />
-            {account.isIdentityVerified && <VerifiedBadge kind="identity" hasLabel />}
+            {account.isIdentityVerified && <VerifiedIcon size={22} />}
           </Row>
         </Stack>
         <ChevronRight size={18} color={colors.muted} />

@@ -80,7 +80,9 @@ function CodesForm({ request, onEditEmail }) {
         title="Check your email"
         message={isCurrentEmailConfirmed ? 'We sent a different code to each address.' : 'We sent you a code.'}
       />
-      {isCurrentEmailConfirmed && <CodeField name="currentEmailCode" label="Code from your current email" hint={email} />}
+      {isCurrentEmailConfirmed && (
+        <CodeField name="currentEmailCode" label="Code from your current email" hint={email} />
+      )}
       <CodeField name="newEmailCode" label="Code from your new email" hint={request.newEmail} />
       <Stack>
         <SendCodeButton label="Send again" sendCode={() => sendEmailChangeCodes(request)} />

@@ -45,7 +45,7 @@ export function EditProfileScreen() {
         <Banner tint="amber" message="If you have a verified badge, a new name removes it until we check you again." />
       )}
       <Stack>
-        <LocationField name="location" label="State and city" isOptional />
+        <LocationField name="location" label="Location" isOptional isCityRequired={false} />
         <CurrentLocationButton onLocate={(location) => form.setValue('location', location, USER_EDIT_OPTIONS)} />
       </Stack>
       <ContactFields />

@@ -52,7 +52,9 @@ function SignUpForm({ navigation, referralCode }) {
     >
       <FormIntro
         title="Create your account"
-        message={referralCode ? 'A friend invited you. Their code is filled in below.' : 'It’s free and takes a minute.'}
+        message={
+          referralCode ? 'A friend invited you. Their code is filled in below.' : 'It’s free and takes a minute.'
+        }
       />
       <GoogleButton getReferralCode={() => form.getValues('referralCode')} />
       <OrDivider />
