@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+
+import { getErrorMessage } from '../../../api';
+import { Banner, ErrorBanner } from '../../../components/ui';
+import { usePushPermissionPrompt } from '../../notifications';
+import { useSaveAlertMutation } from '../alertQueries';
+import { JOB_ERROR_MESSAGES } from '../errorMessages';
+
+/** Saves `filters` as an alert. Give it a `key` that changes with them. */
+export function SaveSearchBanner({ filters }) {
+  const navigation = useNavigation();
+  const promptForPush = usePushPermissionPrompt();
+  const saveMutation = useSaveAlertMutation();
+  const saveAlert = () => saveMutation.mutate(filters, { onSuccess: () => promptForPush() });
+
+  if (saveMutation.isSuccess) {
+    const action = { label: 'My alerts', onPress: () => navigation.navigate('JobAlerts') };
+    return <Banner tint="green" icon={BellRing} message="Alert saved. We’ll tell you first." action={action} />;
+  }
+  if (saveMutation.error) {
+    const message = getErrorMessage(saveMutation.error.code, JOB_ERROR_MESSAGES);
+    return <ErrorBanner message={message} action={{ label: 'Retry', onPress: saveAlert }} />;
+  }
+  const action = { label: saveMutation.isPending ? 'Saving…' : 'Save alert', onPress: saveAlert };
+  return <Banner icon={BellPlus} message="Hear about new jobs like these." action={action} />;
+}
