@@ -18,8 +18,8 @@ def record_action(
     staff: User,
     kind: StaffActionKind,
     member_id: UUID,
-    target_id: UUID,
     reason: str,
+    target_id: UUID | None = None,
     other_party_ids: Iterable[UUID] = (),
     amount_kobo: int | None = None,
 ) -> None:

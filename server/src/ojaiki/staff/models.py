@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.models import Record
@@ -12,7 +12,7 @@ from ojaiki.wallet.models import LedgerTransfer, WalletTransaction
 
 class StaffActionKind(StrEnum):
     DISMISS_REPORTS = "dismiss_reports"
-    REMOVE_LISTING = "remove_listing"
+    UPHOLD_REPORTS = "uphold_reports"
     SUSPEND_MEMBER = "suspend_member"
     RESTORE_MEMBER = "restore_member"
     APPROVE_VERIFICATION = "approve_verification"
@@ -46,14 +46,26 @@ class StaffAction(Record):
     kind: Mapped[StaffActionKind]
     # The member whom the action affects.
     member_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The listing, verification, dispute, payment or account that was acted on.
-    target_id: Mapped[UUID]
+    # The listing, verification, dispute, payment or deleted account. Null when the target is the member.
+    target_id: Mapped[UUID | None]
     reason: Mapped[str]
     amount_kobo: Mapped[int | None]
 
 
+# The SQL equivalent of `fold_text`. Its arguments are literals, because a query must repeat an indexed expression.
+SEARCHABLE_NAME = literal_column(
+    "translate(lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g')), 'ɓɗƙƴ''’‘ʼ`', 'bdky')", Text
+)
+
 # Only the console's searches and charts read these tables across all members.
 Index("ix_users_created_at_id", User.created_at, User.id)
+Index(
+    "ix_users_search",
+    User.email,
+    SEARCHABLE_NAME.label("searchable_name"),
+    postgresql_using="gin",
+    postgresql_ops={"email": "gin_trgm_ops", "searchable_name": "gin_trgm_ops"},
+)
 Index("ix_wallet_transactions_created_at_id", WalletTransaction.created_at, WalletTransaction.id)
 Index(
     "ix_ledger_transfers_fee_refunds",

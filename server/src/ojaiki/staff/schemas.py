@@ -2,6 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import Query
 from pydantic import Field
 
 from ojaiki.auth.fields import EmailAddress, NewPassword, Password, PersonName
@@ -12,6 +13,9 @@ from ojaiki.verification_codes.schemas import EmailedCode
 MIN_STAFF_PASSWORD_LENGTH = 12
 MIN_REASON_LENGTH = 5
 MAX_REASON_LENGTH = 500
+MAX_QUERY_LENGTH = 254
+
+StaffSearchQuery = Annotated[CleanText, Query(max_length=MAX_QUERY_LENGTH)]
 
 
 class StaffCreate(ApiModel):
@@ -46,6 +50,14 @@ class StaffReason(ApiModel):
     reason: Annotated[CleanText, Field(min_length=MIN_REASON_LENGTH, max_length=MAX_REASON_LENGTH)]
 
 
+class VerificationDecision(StaffReason):
+    is_approved: bool
+
+
+class DisputeDecision(StaffReason):
+    is_upheld: bool
+
+
 class AuditLogEntry(ApiModel):
     id: UUID
     created_at: datetime
@@ -53,7 +65,7 @@ class AuditLogEntry(ApiModel):
     staff_name: str
     member_id: UUID
     member_name: str
-    target_id: UUID
+    target_id: UUID | None
     reason: str
     amount_kobo: int | None
 

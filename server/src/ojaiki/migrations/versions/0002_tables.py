@@ -79,6 +79,19 @@ def upgrade() -> None:
     )
     op.create_index("ix_users_created_at_id", "users", ["created_at", "id"], unique=False)
     op.create_index("ix_users_inactive", "users", ["id"], unique=False, postgresql_where=sa.text("status <> 'active'"))
+    op.create_index(
+        "ix_users_search",
+        "users",
+        [
+            "email",
+            sa.literal_column(
+                "translate(lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g')), 'ɓɗƙƴ''’‘ʼ`', 'bdky')"
+            ).label("searchable_name"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops", "searchable_name": "gin_trgm_ops"},
+    )
     op.create_table(
         "advertiser_totals",
         sa.Column("advertiser_id", sa.Uuid(), nullable=False),
@@ -936,7 +949,7 @@ def upgrade() -> None:
             "kind",
             sa.Enum(
                 "dismiss_reports",
-                "remove_listing",
+                "uphold_reports",
                 "suspend_member",
                 "restore_member",
                 "approve_verification",
@@ -954,7 +967,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column("amount_kobo", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(["member_id"], ["users.id"], name=op.f("fk_staff_actions_member_id")),

@@ -1,0 +1,114 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+from sqlalchemy.orm import aliased
+
+from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import NotFoundError
+from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.settings import Settings
+from ojaiki.moderation import verification
+from ojaiki.moderation.models import VerificationKind, VerificationRequest
+from ojaiki.reference_data.moderation import IDENTITY_DOCUMENT_LABELS, ReportTargetType
+from ojaiki.service_profiles.models import ServiceProfile, VerificationStatus
+from ojaiki.staff.audit_log import record_action
+from ojaiki.staff.case_schemas import VerificationCase, VerificationCaseSummary
+from ojaiki.staff.members import get_member
+from ojaiki.staff.models import StaffActionKind
+from ojaiki.staff.snapshots import get_current_snapshot
+from ojaiki.uploads.urls import build_signed_url
+from ojaiki.users.models import User
+
+IS_REQUESTED = VerificationRequest.status == VerificationStatus.REQUESTED
+
+previous_request = aliased(VerificationRequest)
+PREVIOUS_REJECTION_REASONS = func.array(
+    select(previous_request.rejection_reason)
+    .where(
+        previous_request.user_id == VerificationRequest.user_id,
+        previous_request.profile_id.is_not_distinct_from(VerificationRequest.profile_id),
+        previous_request.rejection_reason.is_not(None),
+    )
+    .order_by(previous_request.created_at)
+    .scalar_subquery()
+).label("previous_rejection_reasons")
+
+
+def build_case_summary(row: Row[*tuple[Any, ...]]) -> VerificationCaseSummary:
+    return VerificationCaseSummary(
+        **row._mapping,
+        subject=IDENTITY_DOCUMENT_LABELS.get(row.document_type) or row.title or "Deleted listing",
+        previous_attempt_count=len(row.previous_rejection_reasons),
+    )
+
+
+async def list_verification_cases(
+    db_session: DatabaseSession, *, kind: VerificationKind, page: PageRequest
+) -> Page[VerificationCaseSummary]:
+    statement = (
+        select(
+            VerificationRequest.id,
+            VerificationRequest.created_at,
+            VerificationRequest.document_type,
+            User.name.label("member_name"),
+            ServiceProfile.title,
+            PREVIOUS_REJECTION_REASONS,
+        )
+        .join(User, User.id == VerificationRequest.user_id)
+        .outerjoin(ServiceProfile, ServiceProfile.id == VerificationRequest.profile_id)
+        .where(VerificationRequest.kind == kind, IS_REQUESTED)
+    )
+    return await fetch_page(
+        db_session,
+        statement,
+        page=page,
+        order_by=[VerificationRequest.created_at, VerificationRequest.id],
+        build_item=build_case_summary,
+        descending=False,
+    )
+
+
+async def get_verification_case(
+    db_session: DatabaseSession, settings: Settings, *, request_id: UUID
+) -> VerificationCase:
+    """Return an undecided request. The documents of a decided one are shown to nobody."""
+    statement = select(VerificationRequest, PREVIOUS_REJECTION_REASONS).where(
+        VerificationRequest.id == request_id, IS_REQUESTED
+    )
+    row = (await db_session.execute(statement)).first()
+    if row is None:
+        raise NotFoundError("undecided verification request", request_id)
+    request, previous_rejection_reasons = row
+    listing = None
+    if request.profile_id:
+        listing = await get_current_snapshot(
+            db_session, settings, target_type=ReportTargetType.PROFILE, target_id=request.profile_id
+        )
+    return VerificationCase(
+        id=request.id,
+        created_at=request.created_at,
+        kind=request.kind,
+        member=await get_member(db_session, member_id=request.user_id),
+        document_label=IDENTITY_DOCUMENT_LABELS[request.document_type] if request.document_type else None,
+        note=request.note,
+        image_urls=[build_signed_url(settings, upload_id) for upload_id in request.upload_ids],
+        listing=listing,
+        previous_rejection_reasons=previous_rejection_reasons,
+    )
+
+
+async def decide_verification(
+    db_session: DatabaseSession, *, staff: User, request_id: UUID, is_approved: bool, reason: str
+) -> None:
+    request = await verification.decide_verification(
+        db_session, request_id=request_id, is_approved=is_approved, reason=reason
+    )
+    record_action(
+        db_session,
+        staff=staff,
+        kind=StaffActionKind.APPROVE_VERIFICATION if is_approved else StaffActionKind.REJECT_VERIFICATION,
+        member_id=request.user_id,
+        target_id=request_id,
+        reason=reason,
+    )
