@@ -1,9 +1,12 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
 from ojaiki.account_lifecycle.domains import USER_DATA_MODULES
+from ojaiki.account_lifecycle.tasks import delete_unused_search_words
 from ojaiki.core.models import Base
+from ojaiki.core.search_models import SearchWord
 from ojaiki.uploads.tasks import delete_expired_uploads
 from ojaiki.uploads.urls import build_signed_url
 from ojaiki.users.models import UserStatus
@@ -116,3 +119,14 @@ async def test_deleted_earners_proof_stays_readable_until_decided(client, db_ses
     await delete_expired_uploads(context)
 
     assert (await client.get(build_signed_url(context.settings, proof.id))).status_code == 200
+
+
+async def test_vocabulary_keeps_only_words_of_remaining_listings(client, db_session, context, user, headers):
+    await create_product(db_session, user, title="Quirinus freezers")
+    await create_product(db_session, title="Freezers with generator")
+
+    await client.delete("/me", headers=headers)
+    await delete_unused_search_words(context)
+
+    words = set(await db_session.scalars(select(SearchWord.word)))
+    assert words & {"quirinus", "freezers", "with", "generator"} == {"freezers", "with", "generator"}

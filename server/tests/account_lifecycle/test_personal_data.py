@@ -6,6 +6,7 @@ import pytest
 import time_machine
 from sqlalchemy import Text, cast, func, select
 
+from ojaiki.account_lifecycle.tasks import delete_unused_search_words
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base
 from ojaiki.jobs.models import SavedCv
@@ -101,6 +102,7 @@ async def delete_and_decide_proofs(client, context, wallet):
     await approve_overdue_proofs(context)
     with time_machine.travel(get_current_time() + timedelta(days=4)):
         await delete_expired_uploads(context)
+        await delete_unused_search_words(context)
 
 
 async def test_no_table_holds_personal_data_after_deletion(client, db_session, context, wallet):

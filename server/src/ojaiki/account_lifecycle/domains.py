@@ -2,9 +2,11 @@ from ojaiki.account_lifecycle import user_data as account
 from ojaiki.campaigns import user_data as campaigns
 from ojaiki.jobs import user_data as jobs
 from ojaiki.marketplace import user_data as marketplace
+from ojaiki.membership import user_data as membership
 from ojaiki.moderation import user_data as moderation
 from ojaiki.notifications import user_data as notifications
 from ojaiki.payments import user_data as payments
+from ojaiki.referrals import user_data as referrals
 from ojaiki.service_profiles import user_data as service_profiles
 from ojaiki.uploads import user_data as uploads
 from ojaiki.verification_codes import user_data as verification_codes
@@ -18,6 +20,8 @@ USER_DATA_MODULES = {
     "marketplace": marketplace,
     "service_profiles": service_profiles,
     "moderation": moderation,
+    "membership": membership,
+    "referrals": referrals,
     "payments": payments,
     "wallet": wallet,
     "uploads": uploads,
