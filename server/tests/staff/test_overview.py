@@ -57,6 +57,7 @@ async def test_days_start_at_midnight_in_lagos(staff, db_session):
 async def test_totals_count_only_successful_payments(staff, client, db_session, fake_paystack, run_queued_tasks):
     wallet = await create_wallet_client(client, db_session, balance_kobo=900_000)
     await wallet.start_funding()
+    fake_paystack.set_outcome("transfer", "slow")
     for amount_kobo, status in [(200_000, "success"), (300_000, "failed")]:
         receipt = await wallet.start_withdrawal(amountKobo=amount_kobo)
         await run_queued_tasks()
