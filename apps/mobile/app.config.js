@@ -34,12 +34,8 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    // The storage permissions stay, because the camera needs them on Android 9 and earlier.
+    blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION', 'android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkHost && [
       {
         action: 'VIEW',

@@ -12,9 +12,9 @@ const VARIANTS = [
 ];
 
 /** Writes screenshots/<name>.<scheme>-<width>.png for each variant, once nothing is loading unless `isLoading`. */
-export async function captureScreen(page, name, { isLoading = false } = {}) {
+export async function captureScreen(page, name, { isLoading = false, variants = VARIANTS } = {}) {
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  for (const { colorScheme, width, height } of VARIANTS) {
+  for (const { colorScheme, width, height } of variants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_TIME_MS);
