@@ -1,4 +1,1 @@
-export const homeScreens = [];
-export function HomeScreen() {
-  return null;
-}
+export { HomeScreen } from './screens/HomeScreen';
