@@ -52,7 +52,6 @@ class ProductCategoryOption(ApiModel):
 class MarketplaceReference(ApiModel):
     categories: list[ProductCategoryOption]
     max_photo_count: int = MAX_PRODUCT_PHOTO_COUNT
-    min_title_length: int = MIN_PRODUCT_TITLE_LENGTH
     max_title_length: int = MAX_PRODUCT_TITLE_LENGTH
     max_description_length: int = MAX_PRODUCT_DESCRIPTION_LENGTH
     max_price_kobo: int = MAX_AMOUNT_KOBO

@@ -29,7 +29,6 @@ class ServiceProfilesReference(ApiModel):
     professions: list[str] = PROFESSIONS
     trades: list[str] = TRADES
     max_photo_count: int = MAX_PORTFOLIO_PHOTO_COUNT
-    min_title_length: int = MIN_PROFILE_TITLE_LENGTH
     max_title_length: int = MAX_PROFILE_TITLE_LENGTH
     max_bio_length: int = MAX_PROFILE_BIO_LENGTH
     max_rate_text_length: int = MAX_RATE_TEXT_LENGTH

@@ -22,7 +22,6 @@ export function useListingSearch() {
     searchText,
     setSearchText,
     params,
-    isActive,
     updateFilters: (changes) => setFilters((currentFilters) => ({ ...currentFilters, ...changes })),
     clear: isActive ? clear : undefined,
   };

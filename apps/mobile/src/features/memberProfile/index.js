@@ -1,1 +1,5 @@
-export const memberProfileScreens = [];
+import { MemberProfileScreen } from './screens/MemberProfileScreen';
+
+export const memberProfileScreens = [
+  { name: 'MemberProfile', component: MemberProfileScreen, path: 'members/:userId' },
+];

@@ -13,8 +13,8 @@ import { spacing } from '../../../theme';
 const WhatsappIcon = createLogoIcon(whatsappLogo);
 
 /** Returns the published methods. Each has the `urls` to try in order, and the `address` to show if none opens. */
-function listContactMethods({ whatsappNumber, phoneNumber, contactEmail }, listingTitle) {
-  const text = encodeURIComponent(`Hello, I saw “${listingTitle}” on Ojaiki and I’m interested.`);
+function listContactMethods({ whatsappNumber, phoneNumber, contactEmail }, listingTitle, message) {
+  const text = encodeURIComponent(message);
   const whatsappDigits = whatsappNumber?.slice(1);
   return [
     whatsappNumber && {
@@ -23,18 +23,29 @@ function listContactMethods({ whatsappNumber, phoneNumber, contactEmail }, listi
       address: formatPhoneNumber(whatsappNumber),
       urls: [`whatsapp://send?phone=${whatsappDigits}&text=${text}`, `https://wa.me/${whatsappDigits}?text=${text}`],
     },
-    phoneNumber && { label: 'Call', icon: Phone, address: formatPhoneNumber(phoneNumber), urls: [`tel:${phoneNumber}`] },
+    phoneNumber && {
+      label: 'Call',
+      icon: Phone,
+      address: formatPhoneNumber(phoneNumber),
+      urls: [`tel:${phoneNumber}`],
+    },
     contactEmail && {
       label: 'Email',
       icon: Mail,
       address: contactEmail,
-      urls: [`mailto:${encodeURIComponent(contactEmail).replace('%40', '@')}?subject=${encodeURIComponent(listingTitle)}&body=${text}`],
+      urls: [
+        `mailto:${encodeURIComponent(contactEmail).replace('%40', '@')}?subject=${encodeURIComponent(listingTitle)}&body=${text}`,
+      ],
     },
   ].filter(Boolean);
 }
 
 /** The footer of a listing. `contact` is undefined while the screen shows only a cached list row. */
-export function ContactBar({ contact, listingTitle }) {
+export function ContactBar({
+  contact,
+  listingTitle,
+  message = `Hello, I saw “${listingTitle}” on Ojaiki and I’m interested.`,
+}) {
   const { links } = useServices();
   const isOnline = useIsOnline();
 
@@ -46,7 +57,7 @@ export function ContactBar({ contact, listingTitle }) {
   if (!contact) {
     return <Button label={isOnline ? 'Loading contact details' : 'Reconnect to get in touch'} disabled />;
   }
-  const methods = listContactMethods(contact, listingTitle);
+  const methods = listContactMethods(contact, listingTitle, message);
   if (methods.length === 0) {
     return (
       <Text color="muted" align="center">

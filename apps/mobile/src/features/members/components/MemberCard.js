@@ -3,18 +3,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { Avatar, Card, Row, Stack, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme';
-import { VerifiedBadge } from '../../safety';
+import { VerifiedBadge, VerifiedIcon } from '../../safety';
 import { describeMember } from '../describeMember';
 import { useMemberQuery } from '../queries';
 
-/** A name followed by its badge. `badgeKind` is 'identity' or 'listing'; other props go to the text. */
-export function MemberName({ name, isVerified, badgeKind = 'identity', ...textProps }) {
+/** A name and its badge, which explains itself when pressed unless `isInButton`. Other props go to the text. */
+export function MemberName({ name, isVerified, badgeKind = 'identity', isInButton, ...textProps }) {
+  const Badge = isInButton ? VerifiedIcon : VerifiedBadge;
   return (
     <Row gap="xs" style={{ maxWidth: '100%' }}>
       <Text style={{ flexShrink: 1 }} {...textProps}>
         {name}
       </Text>
-      {isVerified && <VerifiedBadge kind={badgeKind} />}
+      {isVerified && <Badge kind={badgeKind} />}
     </Row>
   );
 }
@@ -29,7 +30,13 @@ export function MemberCard({ member }) {
       <Row gap="md">
         <Avatar name={member.name} />
         <Stack fill>
-          <MemberName name={member.name} isVerified={member.isIdentityVerified} weight="semibold" numberOfLines={1} />
+          <MemberName
+            name={member.name}
+            isVerified={member.isIdentityVerified}
+            isInButton
+            weight="semibold"
+            numberOfLines={1}
+          />
           <Text variant="small" color="muted">
             {describeMember(memberQuery.data ?? member)}
           </Text>

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Card, Divider, Row, Stack, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import { formatLocation } from '../../locations';
+import { MemberName } from '../../members';
+import { formatExperience } from '../formatExperience';
+import { PROFILE_KINDS } from '../profileKinds';
+
+function describeVerification({ isVerified, owner }) {
+  if (!isVerified) return { value: 'Not yet', caption: 'Verified' };
+  return { value: 'Verified', caption: owner?.isIdentityVerified ? 'ID and work' : 'Work checked' };
+}
+
+function Statistic({ value, caption }) {
+  return (
+    <Stack accessible style={styles.statistic}>
+      <Text weight="semibold" align="center">
+        {value}
+      </Text>
+      <Text variant="small" color="muted" align="center">
+        {caption}
+      </Text>
+    </Stack>
+  );
+}
+
+export function ProfileHeader({ profile }) {
+  return (
+    <Card gap="lg" style={styles.card}>
+      <Stack gap="sm" align="center">
+        <Avatar name={profile.name} tint={PROFILE_KINDS[profile.kind].tint} size={72} />
+        <Stack align="center" style={styles.names}>
+          <MemberName
+            name={profile.name}
+            isVerified={profile.isVerified}
+            badgeKind="listing"
+            variant="heading"
+            role="heading"
+            align="center"
+          />
+          {profile.kind === 'professional' && <Text align="center">{profile.title}</Text>}
+          <Text variant="small" color="muted" align="center">
+            {profile.trade} · {formatLocation(profile)}
+          </Text>
+        </Stack>
+      </Stack>
+      <Divider />
+      <Row align="flex-start">
+        <Statistic value={formatExperience(profile.experienceYears)} caption="Experience" />
+        <Statistic value={profile.rateText || 'On request'} caption="Rate" />
+        <Statistic {...describeVerification(profile)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xl },
+  names: { width: '100%', gap: 2 },
+  statistic: { flex: 1 },
+});
