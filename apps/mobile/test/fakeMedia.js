@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /** A gallery that returns one photo, and a document picker that returns a 1 MB PDF. */
 export function createFakeMedia(overrides) {
@@ -27,7 +27,11 @@ export function createUploadHandler() {
 
 /** Adds the fake gallery's photos to the PhotoField named `label`, and waits until the first is uploaded. */
 export async function addPhotos(user, label) {
+  // A closed sheet stays mounted in Jest, where its closing animation never ends.
+  const listGalleryButtons = () => screen.queryAllByRole('button', { name: 'Choose from gallery' });
+  const closedSheetCount = listGalleryButtons().length;
   await user.press(await screen.findByRole('button', { name: `Add photo: ${label}` }));
-  await user.press(await screen.findByRole('button', { name: 'Choose from gallery' }));
+  await waitFor(() => expect(listGalleryButtons()).toHaveLength(closedSheetCount + 1));
+  await user.press(listGalleryButtons().at(-1));
   await screen.findByRole('button', { name: `${label} 1, uploaded` });
 }
