@@ -10,7 +10,7 @@ import { PASSWORD, signUpUser } from '../support/users.js';
 async function openProductInMarket(openApp, { user, product }) {
   const page = await openApp({ user });
   await page.getByRole('tab', { name: 'Market' }).click();
-  await page.getByRole('searchbox').fill(product.title);
+  await getField(page, 'Search the market').fill(product.title);
   await getVisibleText(page, product.title).click();
   return page;
 }
@@ -116,7 +116,7 @@ test('the public page deletes an account with an emailed code', async ({ page })
   await getField(page, 'Email').fill(user.email);
   await pressButton(page, 'Email me a code');
 
-  await getField(page, 'Code').fill(await waitForEmailedCode(user.email, /delete your account/));
+  await getField(page, 'Code').fill(await waitForEmailedCode(user.email, 'delete your account'));
   await pressButton(page, 'Delete my account');
 
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
