@@ -53,3 +53,9 @@ export async function fillWithdrawalForm(page, { amount, accountNumber }) {
 export async function enterPin(page, pin = PIN) {
   for (const digit of pin) await pressButton(page, digit);
 }
+
+/** Presses the button that opens the hosted checkout, and returns the checkout's page. */
+export async function openCheckout(page, buttonName) {
+  const [checkoutPage] = await Promise.all([page.waitForEvent('popup'), pressButton(page, buttonName)]);
+  return checkoutPage;
+}
