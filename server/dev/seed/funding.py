@@ -8,7 +8,6 @@ from dev.seed.users import SeedUsers
 from ojaiki.core.clock import get_current_time
 from ojaiki.integrations.context import AppContext
 from ojaiki.payments.funding import create_funding
-from ojaiki.payments.records import get_receipt
 from ojaiki.payments.settlement import verify_payment
 from ojaiki.users.models import User
 
@@ -22,11 +21,11 @@ async def fund_wallet(
 ) -> None:
     """Pay on the fake checkout page and verify the payment, as if `age` ago."""
     payment_id = uuid4()
+    checkout_url = f"{context.integrations.paystack.settings.base_url}/checkout/fund-{payment_id.hex}"
     with time_machine.travel(get_current_time() - age):
         async with context.open_session() as db_session:
             await create_funding(db_session, context, user=user, amount_kobo=amount_kobo, payment_id=payment_id)
-            receipt = await get_receipt(db_session, user_id=user.id, transaction_id=payment_id)
-            await fakes_client.post(receipt.checkout_url, data={"outcome": outcome})
+            await fakes_client.post(checkout_url, data={"outcome": outcome})
             await verify_payment(db_session, context, payment_id=payment_id)
 
 

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from decimal import Decimal
 
 import structlog
 from sqlalchemy import select
@@ -26,10 +27,15 @@ class Violation:
         return f"{self.check_name}: {self.detail}"
 
 
+def format_column(column_name: str, value: object) -> str:
+    # SQL sums arrive as decimals, whose default form can be 1.0E+5.
+    return f"{column_name}={value:f}" if isinstance(value, Decimal) else f"{column_name}={value}"
+
+
 async def audit_ledger(db_session: AsyncSession) -> list[Violation]:
     """Return every violation of the ledger's invariants."""
     return [
-        Violation(check.name, " ".join(f"{column_name}={value}" for column_name, value in row.items()))
+        Violation(check.name, " ".join(format_column(column_name, value) for column_name, value in row.items()))
         for check in CHECKS
         for row in (await db_session.execute(check.statement)).mappings()
     ]

@@ -1,0 +1,54 @@
+import httpx
+import pytest
+from pydantic import ValidationError
+
+from dev.fakes.paystack import build_dev_paystack
+from dev.fakes.paystack.simulator import FakePaystack
+from ojaiki.integrations.paystack import PaystackClient, PaystackSettings, PaystackUnavailableError
+
+
+def build_client(settings, response):
+    return build_dev_paystack(settings, httpx.MockTransport(lambda request: response))
+
+
+@pytest.mark.parametrize(
+    "response",
+    [
+        httpx.Response(401, json={"status": False, "message": "Invalid key"}),
+        httpx.Response(429, json={"status": False, "message": "Rate limit exceeded"}),
+        httpx.Response(502, text="Bad gateway"),
+        httpx.Response(404, text="<html>Not found</html>"),
+        httpx.Response(200, json={"status": True, "data": None}),
+    ],
+)
+async def test_inconclusive_response_is_not_read_as_missing_transfer(settings, response):
+    with pytest.raises(PaystackUnavailableError):
+        await build_client(settings, response).verify_transfer("withdrawal-1")
+
+
+async def test_unused_fields_may_have_any_type(settings):
+    fields = {"status": "success", "reference": "fund-1", "amount": 40_333, "currency": "NGN", "domain": "test"}
+    data = {**fields, "id": 2**64 - 1, "metadata": 0, "requested_amount": "30050", "fees": None}
+
+    charge = await build_client(settings, httpx.Response(200, json={"data": data})).verify_charge("fund-1")
+
+    assert charge.amount_kobo == 40_333
+
+
+def test_live_key_selects_live_mode():
+    assert PaystackClient(PaystackSettings(secret_key="sk_live_example")).mode == "live"
+
+
+def test_public_key_is_refused_at_start_up():
+    with pytest.raises(ValidationError, match="PAYSTACK_SECRET_KEY"):
+        PaystackSettings(secret_key="pk_live_example")
+
+
+async def test_fake_keeps_charges_across_restart(settings, empty_wallet):
+    receipt = await empty_wallet.start_funding()
+
+    restarted_fake = FakePaystack(
+        base_url="", state_path=settings.data_directory / "paystack.json", deliver_webhook=None
+    )
+
+    assert list(restarted_fake.state.charges) == [receipt["reference"]]
