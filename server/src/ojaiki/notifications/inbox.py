@@ -8,8 +8,8 @@ from ojaiki.core.pagination import Page, PageRequest, fetch_page
 from ojaiki.notifications.models import Notification
 from ojaiki.notifications.schemas import InboxItem
 
-# The app shows "99+" above 99, so counting further would only cost time.
-MAX_UNREAD_COUNT = 100
+# The app's badge stops at this number, so counting further would only cost time.
+MAX_UNREAD_COUNT = 99
 INBOX_COLUMNS = [getattr(Notification, field_name) for field_name in InboxItem.model_fields]
 
 

@@ -9,6 +9,7 @@ import {
   DetailScreen,
   MessageState,
   ScrollScreen,
+  Section,
   Text,
 } from '../../../components/ui';
 import { radii, spacing } from '../../../theme';
@@ -65,8 +66,10 @@ function OfferScreen() {
             </Text>
             <Text color="onGradientMuted">No subscription and no renewal.</Text>
           </BrandGradient>
-          <Benefits />
           <OpenTaskTotals {...openTasks} />
+          <Section title="What members can do">
+            <Benefits />
+          </Section>
           <Text variant="small" color="muted">
             Applying for jobs, hiring, buying, selling, advertising and withdrawing need no membership.
           </Text>

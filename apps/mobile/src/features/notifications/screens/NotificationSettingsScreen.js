@@ -20,7 +20,7 @@ const CATEGORY_ROWS = [
     icon: CircleCheckBig,
     tint: 'green',
   },
-  { category: 'wallet', title: 'Wallet', subtitle: 'Funding, withdrawals and bonuses', icon: Wallet, tint: 'violet' },
+  { category: 'wallet', title: 'Wallet', subtitle: 'Money in and money out', icon: Wallet, tint: 'violet' },
   {
     category: 'campaigns',
     title: 'Campaigns',

@@ -17,7 +17,7 @@ export const ReferralRow = memo(function ReferralRow({ referral }) {
     <ListRow
       leading={<Avatar name={inviteeName} size={40} />}
       title={inviteeName}
-      subtitle={`${STATE_LABELS[state]} · Joined ${formatDate(createdAt)}`}
+      subtitle={`${STATE_LABELS[state]}\nJoined ${formatDate(createdAt)}`}
       trailing={state === 'bonus_paid' && <AmountText color="link">+{formatNaira(bonusKobo)}</AmountText>}
     />
   );
