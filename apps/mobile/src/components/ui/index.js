@@ -18,6 +18,7 @@ export * from './Screen';
 export * from './ScrollScreen';
 export * from './Section';
 export * from './Sheet';
+export * from './ShortcutGrid';
 export * from './Skeleton';
 export * from './Text';
 export * from './ToastHost';
