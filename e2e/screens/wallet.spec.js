@@ -80,7 +80,7 @@ test('first withdrawal, with a large balance and a long name', async ({ openApp 
   await pressButton(page, 'Done');
   await captureScreen(page, 'wallet-large-balance');
 
-  await pressButton(page, /^Withdrawal/);
+  await pressButton(page, /^Withdrawal GTBank/);
   await setPaystackStatus(reference, 'success');
   await expect(page.getByRole('heading', { name: 'Withdrawal sent' })).toBeVisible();
   await captureScreen(page, 'receipt-sent');

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import time_machine
+from sqlalchemy import update
 
 from dev.seed.funding import fakes_client
 from dev.seed.users import SeedUsers
@@ -11,6 +12,7 @@ from ojaiki.payments.schemas import AccountLookup
 from ojaiki.payments.settlement import verify_payment
 from ojaiki.payments.withdrawals import create_withdrawal, resolve_destination
 from ojaiki.users.models import User
+from ojaiki.wallet.models import WalletTransaction
 
 WITHDRAWAL_PIN = "2580"
 EARNER_BANK_ACCOUNT = AccountLookup(bank_code="058", account_number="0000000017")
@@ -45,7 +47,15 @@ async def withdraw_funds(
             result = {"reference": f"withdrawal-{payment_id.hex}", "status": status}
             await fakes_client.post(f"{control_url}/statuses", data=result)
             await verify_payment(db_session, context, payment_id=payment_id)
+            # The fake's webhook can settle the withdrawal first, in the API's process and at the real time.
+            await db_session.execute(
+                update(WalletTransaction)
+                .filter_by(reference=f"reversal-{payment_id.hex}")
+                .values(created_at=get_current_time())
+            )
+            await db_session.commit()
         if status == "pending":
+            # At the real time, this finds it overdue.
             await verify_payment(db_session, context, payment_id=payment_id)
     await fakes_client.post(f"{control_url}/outcomes", data=switch)
 

@@ -1,13 +1,14 @@
 """Validates a withdrawal and holds its amount. `transfers` then sends it."""
 
 from dataclasses import asdict, dataclass
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_current_time, get_lagos_date
 from ojaiki.core.database import DatabaseSession
+from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.core.task_queue import enqueue_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.payments import banks, pins, records
@@ -26,6 +27,9 @@ from ojaiki.wallet.formatting import format_naira
 from ojaiki.wallet.ledger import add_transaction, lock_wallet, post_transfer
 from ojaiki.wallet.models import LedgerAccount, TransactionStatus, TransactionType, WalletTransaction
 from ojaiki.wallet.statement import get_balances
+
+# A refused withdrawal to a new account still spends a Paystack quota that all users share.
+NEW_RECIPIENT_LIMIT = RateLimit("new_recipient", max_count=60, window=timedelta(hours=1))
 
 
 @dataclass(frozen=True, repr=False)
@@ -86,6 +90,7 @@ async def resolve_destination(
         return Destination(bank_code, saved.bank_name, account_number, saved.account_name, saved.recipient_code)
     bank = await banks.get_bank(context, bank_code=bank_code)
     holder = await banks.resolve_account(context, user=user, lookup=lookup)
+    await enforce_rate_limit(context, NEW_RECIPIENT_LIMIT, subject=user.id)
     recipient_code = await context.integrations.paystack.create_recipient(
         bank_code=bank_code, account_number=account_number, account_name=holder.account_name
     )

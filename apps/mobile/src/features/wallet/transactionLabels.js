@@ -50,7 +50,7 @@ export function formatSignedAmount(transaction) {
 export function listReceiptDetails(receipt) {
   return [
     { label: describeTransactionType(receipt).detailLabel, value: receipt.description },
-    { label: 'Account name', value: receipt.accountName },
+    { label: 'Name', value: receipt.accountName },
     { label: 'Date', value: formatLongDate(receipt.createdAt) },
     { label: 'Time', value: formatTime(receipt.createdAt) },
   ].filter(({ value }) => value);

@@ -12,8 +12,8 @@ import { updatePreferences, usePreferencesStore } from '../../../stores/preferen
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 
 const HIDDEN_AMOUNT = '₦ ••••';
-// From ₦10,000,000 the largest type overflows a narrow phone.
-const LONG_BALANCE_KOBO = 1_000_000_000;
+// From ₦1,000,000 the largest type overflows a narrow phone.
+const LONG_BALANCE_KOBO = 100_000_000;
 
 /** `balanceKobo` is undefined while it loads. With `onPress`, the amounts open the wallet. */
 export function BalanceCard({ balanceKobo, heldKobo, awaitingReviewKobo, onPress }) {
@@ -56,6 +56,7 @@ export function BalanceCard({ balanceKobo, heldKobo, awaitingReviewKobo, onPress
         <Button
           fill
           isCompact
+          style={styles.button}
           variant="onGradient"
           icon={Plus}
           label="Fund"
@@ -64,6 +65,7 @@ export function BalanceCard({ balanceKobo, heldKobo, awaitingReviewKobo, onPress
         <Button
           fill
           isCompact
+          style={styles.button}
           variant="onGradientSecondary"
           icon={ArrowUpRight}
           label="Withdraw"
@@ -98,6 +100,7 @@ function BalanceText({ balanceKobo, isHidden }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl, borderRadius: radii.card },
+  button: { paddingHorizontal: spacing.xs },
   rings: { top: -90, right: -70 },
   visibilityToggle: {
     minHeight: sizes.touchTarget,

@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWatch } from 'react-hook-form';
 
 import { useReferenceData } from '../../../api';
-import { AmountField, FormScreen, useAppForm } from '../../../components/forms';
-import { Card, Divider, ListRow, RowGroup, Stack, SummaryRow } from '../../../components/ui';
-import { AmountPresets } from '../components/AmountPresets';
+import { FormScreen, useAppForm } from '../../../components/forms';
+import { Card, Divider, ListRow, RowGroup, SummaryRow } from '../../../components/ui';
+import { PaymentAmountField } from '../components/PaymentAmountField';
 import { FUNDING_ERROR_MESSAGES } from '../errorMessages';
 import { buildFundingSchema, formatAmountInput } from '../formSchemas';
 import { useBalancesQuery, useFundingMutation } from '../queries';
@@ -41,15 +41,7 @@ export function FundScreen({ navigation, route }) {
       errorMessages={FUNDING_ERROR_MESSAGES}
       fieldNames={{ amountKobo: 'amount' }}
     >
-      <Stack gap="xs">
-        <AmountField
-          name="amount"
-          label="Amount"
-          placeholder="0"
-          hint={`Minimum ${formatNaira(limits.minFundingKobo)}`}
-        />
-        <AmountPresets options={PRESETS} />
-      </Stack>
+      <PaymentAmountField hint={`Minimum ${formatNaira(limits.minFundingKobo)}`} presets={PRESETS} />
       {balanceKobo !== undefined && (
         <Card>
           <SummaryRow label="Balance now" value={formatNaira(balanceKobo)} />

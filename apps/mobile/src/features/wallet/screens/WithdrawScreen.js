@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useAccount, useReferenceData } from '../../../api';
-import { AmountField, FormScreen, useAppForm } from '../../../components/forms';
-import { hasQueryContent, MessageState, QueryFallbackScreen, ScrollScreen, Stack } from '../../../components/ui';
+import { FormScreen, useAppForm } from '../../../components/forms';
+import { hasQueryContent, MessageState, QueryFallbackScreen, ScrollScreen } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { parseAccountNumber } from '../banks';
-import { AmountPresets } from '../components/AmountPresets';
 import { NewAccountFields } from '../components/NewAccountFields';
+import { PaymentAmountField } from '../components/PaymentAmountField';
 import { NEW_ACCOUNT_ID, SavedAccounts } from '../components/SavedAccounts';
 import { isPinError, WithdrawalConfirmation } from '../components/WithdrawalConfirmation';
 import { WithdrawalLimits } from '../components/WithdrawalLimits';
@@ -103,15 +103,10 @@ function WithdrawalForm({ options, banksQuery, mutation }) {
       fieldNames={{ amountKobo: 'amount' }}
     >
       <WithdrawalLimits options={options} limits={limits} />
-      <Stack gap="xs">
-        <AmountField
-          name="amount"
-          label="Amount"
-          placeholder="0"
-          hint={`${formatNaira(options.balanceKobo)} available`}
-        />
-        <AmountPresets options={listPresets(options, limits)} />
-      </Stack>
+      <PaymentAmountField
+        hint={`${formatNaira(options.balanceKobo)} available`}
+        presets={listPresets(options, limits)}
+      />
       {savedAccounts.length > 0 && (
         <SavedAccounts
           accounts={savedAccounts}
