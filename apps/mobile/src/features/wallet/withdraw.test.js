@@ -194,7 +194,7 @@ describe('confirmation', () => {
     await enterPin(user, '2580');
 
     expect(await screen.findByText(/no longer covers this amount/)).toBeOnTheScreen();
-    expect(screen.queryByRole('heading', { name: 'Enter your PIN' })).toBeNull();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Enter your PIN' })).toBeNull());
   });
 
   test('says that it is checking, not that it failed, when the response is lost', async () => {

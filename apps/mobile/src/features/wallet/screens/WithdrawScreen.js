@@ -95,7 +95,7 @@ function WithdrawalForm({ options, banksQuery, mutation }) {
     <FormScreen
       title={TITLE}
       form={form}
-      confirmDiscard
+      confirmDiscard={!withdrawal}
       submitLabel="Continue"
       onSubmit={reviewWithdrawal}
       mutation={{ ...mutation, error: formError }}
