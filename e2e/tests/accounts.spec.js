@@ -166,7 +166,7 @@ test('a second account on the phone sees nothing of the first', async ({ openApp
   await fundWallet(firstUser, 765_400);
   const page = await openApp({ user: firstUser });
   await waitForCachedText(page, '765400');
-  await pressButton(page, /^Account/);
+  await pressButton(page, 'Account');
   await pressButton(page, 'Settings');
 
   await signOutFromSettings(page);

@@ -2,6 +2,7 @@ import asyncio
 from collections import Counter
 
 import pytest
+from structlog.testing import capture_logs
 
 from ojaiki.core.clock import get_current_time
 from tests.factories.auth import PASSWORD, build_wrong_code, create_password_user
@@ -127,6 +128,18 @@ async def test_concurrent_resets_use_a_code_once(client, db_session, request_res
     responses = await asyncio.gather(*(post_reset(client, user.email, code) for _ in range(4)))
 
     assert Counter(response.status_code for response in responses) == {200: 1, 422: 3}
+
+
+async def test_logs_of_a_reset_contain_no_secret(client, db_session, request_reset_code, caplog):
+    user = await create_password_user(db_session)
+
+    with capture_logs() as log_entries, caplog.at_level("DEBUG"):
+        code = await request_reset_code(user.email)
+        token = (await post_reset(client, user.email, code)).json()["token"]
+
+    log_text = f"{log_entries} {caplog.text}"
+    assert "reset_password" in log_text
+    assert [secret for secret in (code, token, NEW_PASSWORD) if secret in log_text] == []
 
 
 async def test_change_keeps_only_the_current_session(client, db_session):

@@ -1,4 +1,5 @@
 import asyncio
+import json
 from collections import Counter
 from datetime import UTC, date, datetime
 
@@ -83,6 +84,14 @@ async def test_name_is_stored_as_typed(client, name):
 )
 async def test_invalid_field_is_named_with_its_cause(client, field_name, value, expected_code):
     assert (await post_sign_up(client, **{field_name: value})).json()["fieldErrors"] == {field_name: expected_code}
+
+
+async def test_password_with_a_lone_surrogate_is_refused(client):
+    content = json.dumps(build_sign_up_body(password="password\ud800"))
+
+    response = await client.post("/auth/sign-up", content=content, headers={"Content-Type": "application/json"})
+
+    assert response.json()["fieldErrors"] == {"password": "invalid"}
 
 
 @pytest.mark.parametrize(("password", "expected_status_code"), [(" outer spaces ", 200), ("outer spaces", 403)])

@@ -53,7 +53,7 @@ export function SecurityScreen() {
     <DetailScreen title="Security" query={useSecurityStatusQuery()}>
       {(securityStatus) => (
         <>
-          <Banner tint="green" icon={ShieldCheck} message="Ojaiki will never ask for your password, PIN or codes." />
+          <Banner tint="green" icon={ShieldCheck} message="Our staff will never ask for your password, PIN or codes." />
           <MenuGroup label="Signing in" items={buildSignInItems(account, securityStatus)} />
           <MenuGroup label="Wallet" items={[PIN_ITEM]} />
           <MenuGroup label="Devices" items={[buildSignOutItem(securityStatus)]} />

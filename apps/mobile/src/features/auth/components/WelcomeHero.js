@@ -1,19 +1,21 @@
 import instagramLogo from '@iconify-icons/simple-icons/instagram';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Store from 'lucide-react-native/icons/store';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdireRings, BrandGradient, BrandMark, createLogoIcon, IconTile, Row, Text } from '../../../components/ui';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
 
 const TILE_SIZE = 46;
+const COMPACT_WINDOW_HEIGHT = 720;
 const InstagramIcon = createLogoIcon(instagramLogo);
 
 function FeatureCard({ title, subtitle, tile, style }) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <Row gap="md" style={[styles.card, style]}>
+    <Row gap="md" style={[styles.card, isCompact && styles.compactCard, style]}>
       {tile}
       <View style={styles.cardText}>
         <Text weight="semibold">{title}</Text>
@@ -74,7 +76,7 @@ const useStyles = createStyles((colors) => ({
   upperRings: { top: 14, right: -64 },
   lowerRings: { bottom: -66, left: -74 },
   wordmark: { fontSize: 24, lineHeight: 30 },
-  cards: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xs, paddingTop: spacing.sm },
+  cards: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md, paddingTop: spacing.md },
   card: {
     alignSelf: 'flex-start',
     maxWidth: '94%',
@@ -84,6 +86,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: '0 10px 24px rgba(0, 0, 0, 0.35)',
   },
+  compactCard: { padding: 7 },
   cardText: { flexShrink: 1 },
   task: { marginLeft: spacing.xs, transform: [{ rotate: '-3deg' }] },
   job: { alignSelf: 'flex-end', marginRight: '6%', transform: [{ rotate: '2.5deg' }] },
