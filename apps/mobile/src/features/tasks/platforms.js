@@ -11,7 +11,11 @@ import { createLogoIcon } from '../../components/ui';
 const BLACK_BRAND_COLOR = '#111827';
 
 function definePlatform(name, logo, color, handleLabel = `Your ${name} username`) {
-  return { name, Logo: createLogoIcon(logo), color, isBlack: color === BLACK_BRAND_COLOR, handleLabel };
+  const Logo = createLogoIcon(logo);
+  const isBlack = color === BLACK_BRAND_COLOR;
+  // A black logo takes the text colour instead, so that it shows in dark mode.
+  const BrandLogo = isBlack ? Logo : ({ size }) => <Logo size={size} color={color} />;
+  return { name, Logo, BrandLogo, color, isBlack, handleLabel };
 }
 
 export const PLATFORMS = {

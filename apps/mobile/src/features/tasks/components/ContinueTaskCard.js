@@ -17,7 +17,7 @@ export function ContinueTaskCard({ reservation: { task, expiresAt } }) {
         task={task}
         title="Continue your task"
         subtitle={<RowSubtitle>{`${formatTaskTitle(task)} · ${task.targetName}`}</RowSubtitle>}
-        onPress={() => navigation.navigate('TaskDetail', { campaignId: task.id })}
+        onPress={() => navigation.navigate('TaskDetail', { campaignId: task.id, summary: task })}
       >
         <Badge
           label={`Slot saved for ${formatCount(remainingMinutes, 'minute')}`}

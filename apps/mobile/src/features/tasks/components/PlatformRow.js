@@ -6,7 +6,7 @@ import { spacing } from '../../../theme';
 import { PlatformTile } from './PlatformTile';
 
 /** The layout that task, submission and campaign rows share. `trailing` replaces the reward. */
-export function PlatformRow({ task, title, subtitle, trailing, onPress, children }) {
+export function PlatformRow({ task, title, subtitle, trailing, rewardColor = 'link', onPress, children }) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <PlatformTile platform={task.platform} />
@@ -17,7 +17,7 @@ export function PlatformRow({ task, title, subtitle, trailing, onPress, children
               {title}
             </Text>
             {trailing ?? (
-              <AmountText color="link" style={styles.reward}>
+              <AmountText color={rewardColor} style={styles.reward}>
                 {formatNaira(task.rewardKobo)}
               </AmountText>
             )}

@@ -19,7 +19,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
           <RowSubtitle style={{ flexShrink: 0 }}>{`· ${record}`}</RowSubtitle>
         </Row>
       }
-      onPress={() => navigation.navigate('TaskDetail', { campaignId: task.id })}
+      onPress={() => navigation.navigate('TaskDetail', { campaignId: task.id, summary: task })}
     >
       <Row gap="md" style={{ marginTop: 3 }}>
         <ProgressBar label="Slots taken" progress={1 - task.slotsLeft / task.quantity} style={{ flex: 1 }} />

@@ -1,0 +1,47 @@
+import { Badge, Row, Stack, Text } from '../../../components/ui';
+import { formatDay, formatTimeUntil } from '../../../utils/dates';
+import { formatCount } from '../../../utils/formatCount';
+import { VerifiedIcon } from '../../safety';
+
+const DISPUTE_BADGES = {
+  open: { label: 'Disputed: with our team', tint: 'blue' },
+  upheld: { label: 'Paid after a dispute', tint: 'blue' },
+  dismissed: { label: 'Dispute decided for you', tint: 'neutral' },
+};
+
+function describeRecord({ approvalCount, decisionCount }) {
+  if (decisionCount === 0) return 'No reviewed proofs yet';
+  return `${approvalCount.toLocaleString('en-US')} of ${formatCount(decisionCount, 'proof')} approved`;
+}
+
+function getStatusBadge({ status, dispute, autoApprovesAt, isAutoApproved, approvedAt, rejectedAt }) {
+  if (dispute) return DISPUTE_BADGES[dispute.status];
+  if (status === 'pending') return { label: `Auto-approves in ${formatTimeUntil(autoApprovesAt)}`, tint: 'amber' };
+  if (status === 'rejected') return { label: `Rejected · ${formatDay(rejectedAt)}`, tint: 'rose' };
+  return { label: `${isAutoApproved ? 'Auto-approved' : 'Approved'} · ${formatDay(approvedAt)}`, tint: 'green' };
+}
+
+/** Who sent a proof, their record, and its flags. */
+export function ProofDetails({ proof }) {
+  const { earner } = proof;
+  return (
+    <Stack fill gap="xs" align="flex-start">
+      <Stack style={{ maxWidth: '100%' }}>
+        <Row gap="xs">
+          <Text weight="semibold" numberOfLines={2} style={{ flexShrink: 1 }}>
+            {earner.name}
+          </Text>
+          {earner.isIdentityVerified && <VerifiedIcon kind="identity" />}
+        </Row>
+        {proof.handle && <Text selectable>{proof.handle}</Text>}
+      </Stack>
+      <Text variant="small" color="muted">
+        {describeRecord(earner)}
+      </Text>
+      <Badge {...getStatusBadge(proof)} />
+      {proof.attempt > 1 && <Badge label="Second try" />}
+      {proof.isImageReused && <Badge label="Screenshot used before" tint="rose" />}
+      {proof.isHandleReused && <Badge label="Handle used by another member" tint="rose" />}
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatNaira } from '@ojaiki/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { useReferenceData } from '../../../api';
+import { Button, Card, ProgressBar, Row, Stack, Text } from '../../../components/ui';
+import { useBalancesQuery } from '../../wallet';
+import { useEarningTotalsQuery } from '../queries';
+import { Statistic } from './Statistic';
+
+function WithdrawalProgress({ balanceKobo }) {
+  const navigation = useNavigation();
+  const { minWithdrawalKobo } = useReferenceData().money;
+  const missingKobo = minWithdrawalKobo - balanceKobo;
+  return (
+    <Stack gap="sm">
+      <ProgressBar label="Progress to the minimum withdrawal" progress={balanceKobo / minWithdrawalKobo} height={8} />
+      <Row>
+        <Text variant="small" color="muted" style={{ flex: 1 }}>
+          {missingKobo > 0
+            ? `${formatNaira(missingKobo)} more to reach the ${formatNaira(minWithdrawalKobo)} minimum withdrawal`
+            : 'You have enough to withdraw'}
+        </Text>
+        {missingKobo <= 0 && (
+          <Button
+            label="Withdraw"
+            variant="link"
+            style={{ marginVertical: -12 }}
+            onPress={() => navigation.navigate('Withdraw')}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+export function EarningsCard() {
+  const totals = useEarningTotalsQuery().data;
+  const balances = useBalancesQuery().data;
+  return (
+    <Card gap="lg">
+      <Row align="flex-start">
+        <Statistic fill label="Earned" value={totals ? formatNaira(totals.earnedKobo) : '–'} color="link" />
+        <Statistic fill label="Awaiting review" value={totals ? formatNaira(totals.awaitingReviewKobo) : '–'} />
+      </Row>
+      {balances && <WithdrawalProgress balanceKobo={balances.balanceKobo} />}
+    </Card>
+  );
+}

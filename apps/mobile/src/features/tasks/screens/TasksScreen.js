@@ -1,0 +1,72 @@
+import { formatNaira } from '@ojaiki/shared';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
+
+import { Button, MessageState, QueryList, TabScreen } from '../../../components/ui';
+import { openTab } from '../../../utils/openTab';
+import { ContinueTaskCard } from '../components/ContinueTaskCard';
+import { TaskFilters } from '../components/TaskFilters';
+import { TaskRow } from '../components/TaskRow';
+import { useOpenTaskTotalsQuery, useReservationsQuery, useTasksQuery } from '../queries';
+
+const NO_FILTERS = { platform: null, action: null };
+
+function renderTask(task) {
+  return <TaskRow task={task} />;
+}
+
+function describeTotals(totals) {
+  if (!totals?.taskCount) return 'Get paid for simple social tasks';
+  return `${totals.taskCount.toLocaleString('en-US')} open · ${formatNaira(totals.totalRewardKobo)} to earn`;
+}
+
+export function TasksScreen({ navigation }) {
+  const [filters, setFilters] = useState({ ...NO_FILTERS, order: 'highest_reward' });
+  const tasksQuery = useTasksQuery(filters);
+  const totalsQuery = useOpenTaskTotalsQuery();
+  const reservations = useReservationsQuery().data ?? [];
+
+  function refetchTasks() {
+    totalsQuery.refetch();
+    return tasksQuery.refetch();
+  }
+
+  return (
+    <TabScreen
+      title="Tasks"
+      subtitle={describeTotals(totalsQuery.data)}
+      actions={
+        <Button
+          label="My tasks"
+          variant="secondary"
+          icon={ListChecks}
+          isCompact
+          onPress={() => navigation.navigate('MyTasks')}
+        />
+      }
+    >
+      <QueryList
+        query={{ ...tasksQuery, refetch: refetchTasks }}
+        renderItem={renderTask}
+        header={
+          <>
+            <TaskFilters filters={filters} onChange={setFilters} />
+            {reservations.map((reservation) => (
+              <ContinueTaskCard key={reservation.task.id} reservation={reservation} />
+            ))}
+          </>
+        }
+        onClearFilters={(filters.platform || filters.action) && (() => setFilters({ ...filters, ...NO_FILTERS }))}
+        emptyState={
+          <MessageState
+            icon={CircleCheckBig}
+            title="No open tasks right now"
+            message="New tasks appear here as advertisers post them."
+            action={{ label: 'Browse jobs and gigs', onPress: () => openTab(navigation, 'Jobs') }}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}

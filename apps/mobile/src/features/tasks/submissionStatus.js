@@ -1,0 +1,18 @@
+import { formatTimeUntil } from '../../utils/dates';
+
+function isBeforeDeadline({ expiresAt }) {
+  return expiresAt !== null && Date.parse(expiresAt) > Date.now();
+}
+
+/** The badge of a submission, and what happens next if anything does. */
+export function describeSubmissionStatus(submission) {
+  const { status, slotStatus, expiresAt } = submission;
+  if (status === 'approved') return { label: 'Approved', tint: 'green' };
+  if (status === 'pending') {
+    const outlook = isBeforeDeadline(submission) ? `Auto-approves in ${formatTimeUntil(expiresAt)}` : 'Approving now';
+    return { label: 'Pending', tint: 'amber', outlook };
+  }
+  if (slotStatus === 'disputed') return { label: 'Disputed', tint: 'blue', outlook: 'With our team' };
+  const canRespond = slotStatus === 'rejected' && isBeforeDeadline(submission);
+  return { label: 'Rejected', tint: 'rose', outlook: canRespond ? `${formatTimeUntil(expiresAt)} to respond` : null };
+}
