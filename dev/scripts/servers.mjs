@@ -30,32 +30,61 @@ export async function waitForUrl(url) {
   }
 }
 
-/** The commands of the fake providers, the API, the worker and the scheduler. */
-export function buildServerCommands({ host, apiPort, fakesPort, env, reload = false }) {
-  const commands = {
-    fakes: `uvicorn --factory dev.fakes.app:create_fakes_app --host ${host} --port ${fakesPort} --log-level warning`,
-    api: `uvicorn dev.main:app --host ${host} --port ${apiPort} ${reload ? '--reload --reload-dir src' : ''}`,
-    worker: 'celery --quiet -A dev.worker worker --concurrency 2 --without-mingle --without-gossip',
-    scheduler: `celery --quiet -A dev.worker beat --scheduler celery.beat:Scheduler`,
-  };
-  return Object.entries(commands).map(([name, command]) => ({
-    name,
-    command: `exec .venv/bin/${command}`,
-    cwd: SERVER_DIRECTORY,
-    env,
-  }));
+function buildServerCommand(name, command, env) {
+  return { name, command: `exec .venv/bin/${command}`, cwd: SERVER_DIRECTORY, env };
 }
 
 /** Starts `commands`, and stops all of them when one exits. `exited` resolves with whether all ended cleanly. */
-export function startProcesses(commands) {
+function startProcesses(commands) {
   const processes = concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] });
   const exited = processes.result.then(
     () => true,
     () => false,
   );
-  function stop() {
-    processes.commands.forEach((command) => command.kill('SIGTERM'));
-    return exited;
+  return { exited, kill: () => processes.commands.forEach((command) => command.kill('SIGTERM')) };
+}
+
+/**
+ * Migrates and seeds the database, and starts the fakes, the API, `clientCommands`, the worker and the scheduler.
+ * `env` holds PUBLIC_URL and FAKES_URL, whose ports are used. When one process exits, all are stopped.
+ */
+export async function startServers({ host, env, clientCommands, shouldReload = false }) {
+  const buildUvicornCommand = (name, application, url) =>
+    buildServerCommand(
+      name,
+      `uvicorn ${application} --host ${host} --port ${new URL(url).port} --log-level warning`,
+      env,
+    );
+
+  runManageCommand('migrate', env);
+  const groups = [
+    startProcesses([
+      buildUvicornCommand('fakes', '--factory dev.fakes.app:create_fakes_app', env.FAKES_URL),
+      buildUvicornCommand('api', `dev.main:app ${shouldReload ? '--reload --reload-dir src' : ''}`, env.PUBLIC_URL),
+      ...clientCommands,
+    ]),
+  ];
+
+  async function stop() {
+    groups.forEach((group) => group.kill());
+    await Promise.all(groups.map((group) => group.exited));
   }
-  return { exited, stop };
+
+  try {
+    await waitForUrl(env.FAKES_URL);
+    runManageCommand('seed', env);
+    // Started last: seeding backdates rows, which periodic tasks would find overdue before they are complete.
+    const celeryCommand = 'celery --quiet -A dev.worker';
+    groups.push(
+      startProcesses([
+        buildServerCommand('worker', `${celeryCommand} worker --concurrency 2 --without-mingle --without-gossip`, env),
+        buildServerCommand('scheduler', `${celeryCommand} beat --scheduler celery.beat:Scheduler`, env),
+      ]),
+    );
+    await waitForUrl(env.PUBLIC_URL);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { stop, exited: Promise.race(groups.map((group) => group.exited)) };
 }

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { buildServerCommands, REPOSITORY_DIRECTORY, runManageCommand, startProcesses, waitForUrl } from './servers.mjs';
+import { REPOSITORY_DIRECTORY, startServers } from './servers.mjs';
 
 const PORTS = { api: 8000, fakes: 8001, console: 5173, app: 8081 };
 
@@ -27,39 +28,34 @@ function printSummary(publicHost, isForPhone) {
   );
 }
 
-async function startDevelopment(isForPhone) {
+async function startDevelopment({ phone: isForPhone, 'dev-client': usesDevClient }) {
   const publicHost = isForPhone ? findLocalNetworkAddress() : 'localhost';
-  const env = { PUBLIC_URL: `http://${publicHost}:${PORTS.api}`, FAKES_URL: `http://${publicHost}:${PORTS.fakes}` };
-  const host = isForPhone ? '0.0.0.0' : '127.0.0.1';
-
-  runManageCommand('migrate', env);
-  const processes = startProcesses([
-    ...buildServerCommands({ host, apiPort: PORTS.api, fakesPort: PORTS.fakes, env, reload: true }),
-    {
-      name: 'console',
-      command: `vite --port ${PORTS.console} --strictPort --logLevel warn`,
-      cwd: join(REPOSITORY_DIRECTORY, 'apps/console'),
-    },
-    {
-      name: 'app',
-      command: `expo start --port ${PORTS.app} ${isForPhone ? `--lan ${process.argv.includes('--dev-client') ? '--dev-client' : '--go'}` : '--localhost --go'}`,
-      cwd: join(REPOSITORY_DIRECTORY, 'dev'),
-      env: { EXPO_NO_DEPENDENCY_VALIDATION: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-    },
-  ]);
-  try {
-    await waitForUrl(env.FAKES_URL);
-    runManageCommand('seed', env);
-    await Promise.all([waitForUrl(env.PUBLIC_URL), waitForUrl(`http://localhost:${PORTS.app}/status`)]);
-  } catch (error) {
-    await processes.stop();
-    throw error;
-  }
+  const expoOptions = `${isForPhone ? '--lan' : '--localhost'} ${usesDevClient ? '--dev-client' : '--go'}`;
+  const servers = await startServers({
+    host: isForPhone ? '0.0.0.0' : '127.0.0.1',
+    env: { PUBLIC_URL: `http://${publicHost}:${PORTS.api}`, FAKES_URL: `http://${publicHost}:${PORTS.fakes}` },
+    shouldReload: true,
+    clientCommands: [
+      {
+        name: 'console',
+        command: `exec vite --port ${PORTS.console} --strictPort --logLevel warn`,
+        cwd: join(REPOSITORY_DIRECTORY, 'apps/console'),
+      },
+      {
+        name: 'app',
+        command: `exec expo start --port ${PORTS.app} ${expoOptions}`,
+        cwd: join(REPOSITORY_DIRECTORY, 'dev'),
+        env: { EXPO_NO_DEPENDENCY_VALIDATION: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      },
+    ],
+  });
   printSummary(publicHost, isForPhone);
-  process.exitCode = (await processes.exited) ? 0 : 1;
+  process.exitCode = (await servers.exited) ? 0 : 1;
+  await servers.stop();
 }
 
-startDevelopment(process.argv.includes('--phone')).catch((error) => {
+const { values: options } = parseArgs({ options: { phone: { type: 'boolean' }, 'dev-client': { type: 'boolean' } } });
+startDevelopment(options).catch((error) => {
   // A command that failed has already printed its own error.
   if (error.status === undefined) console.error(error.message);
   process.exit(1);

@@ -5,13 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import {
-  buildServerCommands,
-  REPOSITORY_DIRECTORY,
-  runManageCommand,
-  startProcesses,
-  waitForUrl,
-} from '@ojaiki/dev/scripts/servers.mjs';
+import { REPOSITORY_DIRECTORY, runManageCommand, startServers, waitForUrl } from '@ojaiki/dev/scripts/servers.mjs';
 import getPort from 'get-port';
 import sirv from 'sirv';
 
@@ -48,33 +42,28 @@ export default async function setUpServers() {
 
   // E2E_REUSE_APP=1 skips the export when the app's source has not changed.
   const appExport = process.env.E2E_REUSE_APP ? null : exportApp();
-  runManageCommand('migrate', env);
-  const processes = startProcesses([
-    ...buildServerCommands({ host: HOST, apiPort, fakesPort, env }),
-    {
-      name: 'console',
-      command: `exec vite --host ${HOST} --port ${consolePort} --strictPort --logLevel error`,
-      cwd: join(REPOSITORY_DIRECTORY, 'apps/console'),
-    },
-  ]);
+  const consoleCommand = {
+    name: 'console',
+    command: `exec vite --host ${HOST} --port ${consolePort} --strictPort --logLevel error`,
+    cwd: join(REPOSITORY_DIRECTORY, 'apps/console'),
+  };
   const appServer = createServer(sirv(join(DEV_DIRECTORY, 'dist'), { single: true, dev: true })).listen(appPort, HOST);
+  const [serversResult, exportResult] = await Promise.allSettled([
+    startServers({ host: HOST, env, clientCommands: [consoleCommand] }),
+    appExport,
+  ]);
 
   async function tearDownServers() {
     appServer.close();
-    await processes.stop();
+    await serversResult.value?.stop();
     runManageCommand('drop', env);
   }
 
-  async function seedDatabase() {
-    await waitForUrl(urls.FAKES_URL);
-    runManageCommand('seed', env);
-  }
-
-  try {
-    await Promise.all([appExport, seedDatabase(), waitForUrl(urls.API_URL), waitForUrl(urls.CONSOLE_URL)]);
-  } catch (error) {
+  const setUpError = serversResult.reason ?? exportResult.reason;
+  if (setUpError) {
     await tearDownServers();
-    throw error;
+    throw setUpError;
   }
+  await waitForUrl(urls.CONSOLE_URL);
   return tearDownServers;
 }
