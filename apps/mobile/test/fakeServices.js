@@ -19,6 +19,7 @@ export function createFakeServices() {
     getDeviceId: async () => 'test-device',
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     media: createFakeMedia(),
+    pushService: { getPermission: async () => 'granted' },
     shareText: jest.fn(async () => {}),
     SheetTextInput: TextInput,
   };

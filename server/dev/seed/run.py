@@ -4,6 +4,7 @@ from dev.seed.jobs import seed_jobs
 from dev.seed.marketplace import seed_marketplace
 from dev.seed.memberships import seed_memberships
 from dev.seed.moderation import seed_moderation
+from dev.seed.notifications import seed_read_notifications
 from dev.seed.service_profiles import seed_service_profiles
 from dev.seed.staff import seed_staff
 from dev.seed.users import seed_users
@@ -22,3 +23,4 @@ async def seed_database(context: AppContext) -> None:
     await seed_withdrawals(context, users)
     await seed_moderation(context, users)
     await seed_staff(context, users)
+    await seed_read_notifications(context, users)

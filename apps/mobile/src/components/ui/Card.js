@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 export function Card({ gap = 'md', onPress, style, ...props }) {
   const styles = useStyles();
-  const cardStyle = [styles.card, { padding: spacing.lg, gap: spacing[gap] }, style];
+  const cardStyle = [styles.card, styles.padding, { gap: spacing[gap] }, style];
   return onPress ? <Touchable onPress={onPress} style={cardStyle} {...props} /> : <View style={cardStyle} {...props} />;
 }
 
@@ -26,6 +26,7 @@ export function RowGroup({ children }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  padding: { padding: spacing.lg },
   card: {
     backgroundColor: colors.card,
     borderWidth: 1,

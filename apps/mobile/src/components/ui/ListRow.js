@@ -44,6 +44,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...props }) {
             value={value}
             trackColor={{ true: colors.primary, false: colors.fieldBorder }}
             thumbColor={colors.onGradient}
+            activeThumbColor={colors.onGradient}
           />
         </View>
       }
