@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, and_, any_, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns import notices
@@ -34,6 +34,17 @@ SLOT_STATUS_REFUSALS = {
     SlotStatus.DISPUTED: ClaimRefusal.DISPUTE_OPEN,
 }
 OtherSlot = aliased(Slot)
+
+# Built once, because building this expression takes longer than running it. Statements supply `viewer_id`.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+ENABLED_PLATFORMS = bindparam(
+    "platforms", type_=ARRAY(Text), callable_=lambda: list(campaign_settings.enabled_platforms)
+)
+IS_VISIBLE = and_(
+    Campaign.hidden_at.is_(None),
+    Campaign.platform == any_(ENABLED_PLATFORMS),
+    build_visibility_filter(VIEWER_ID, Campaign.advertiser_id),
+)
 
 
 @dataclass(frozen=True)
@@ -71,14 +82,6 @@ class Claim:
         return None
 
 
-def build_campaign_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        Campaign.hidden_at.is_(None),
-        Campaign.platform.in_(campaign_settings.enabled_platforms),
-        build_visibility_filter(viewer_id, Campaign.advertiser_id),
-    )
-
-
 async def load_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> Claim:
     """Read the claim. A hidden or blocked campaign is found only by its owner and by earners who started it."""
     is_target_taken = exists().where(
@@ -88,12 +91,12 @@ async def load_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_i
         OtherSlot.status != SlotStatus.RELEASED,
     )
     statement = (
-        select(Campaign, Slot, build_campaign_visibility_filter(earner_id), is_target_taken)
+        select(Campaign, Slot, IS_VISIBLE, is_target_taken)
         .outerjoin(Slot, and_(Slot.campaign_id == Campaign.id, Slot.earner_id == earner_id))
         .where(Campaign.id == campaign_id)
         .execution_options(populate_existing=True)
     )
-    if row := (await db_session.execute(statement)).first():
+    if row := (await db_session.execute(statement, {"viewer_id": earner_id})).first():
         campaign, saved_slot, is_visible, is_taken = row
         slot = saved_slot or Slot(
             id=uuid4(),

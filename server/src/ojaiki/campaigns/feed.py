@@ -3,9 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, exists, func, select
+from sqlalchemy import Select, and_, bindparam, case, exists, func, select
 
-from ojaiki.campaigns.claims import build_campaign_visibility_filter
+from ojaiki.campaigns.claims import IS_VISIBLE, VIEWER_ID
 from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, Slot, SlotStatus
 from ojaiki.campaigns.task_schemas import OpenTaskTotals, TaskOrder, TaskSummary, TaskTerms
 from ojaiki.core.database import DatabaseSession
@@ -31,21 +31,25 @@ SORT_COLUMNS: dict[TaskOrder, list[SortColumn]] = {
     TaskOrder.NEWEST: [Campaign.created_at, Campaign.id],
     TaskOrder.HIGHEST_REWARD: [Campaign.reward_kobo, Campaign.created_at, Campaign.id],
 }
-IS_OPEN = and_(Campaign.status == CampaignStatus.ACTIVE, Campaign.slots_left > 0)
 # A slot rules out its own campaign once it has a proof, and other campaigns for the same target until it is released.
 RULES_OUT_CAMPAIGN = and_(
     Slot.target_key == Campaign.target_key,
     case((Slot.campaign_id == Campaign.id, Slot.attempt_count > 0), else_=Slot.status != SlotStatus.RELEASED),
 )
-
-
-def build_open_task_filter(viewer_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        IS_OPEN,
-        Campaign.advertiser_id != viewer_id,
-        build_campaign_visibility_filter(viewer_id),
-        ~exists().where(Slot.earner_id == viewer_id, RULES_OUT_CAMPAIGN),
-    )
+IS_OPEN_TO_VIEWER = and_(
+    Campaign.status == CampaignStatus.ACTIVE,
+    Campaign.slots_left > 0,
+    Campaign.advertiser_id != VIEWER_ID,
+    IS_VISIBLE,
+    ~exists().where(Slot.earner_id == VIEWER_ID, RULES_OUT_CAMPAIGN),
+)
+OPEN_TASKS = TASK_SUMMARIES.where(IS_OPEN_TO_VIEWER)
+# A task that looks like a scam is listed in the feed, but never recommended.
+TOP_TASKS = (
+    OPEN_TASKS.where(~Campaign.is_scam_flagged)
+    .order_by(*(column.desc() for column in SORT_COLUMNS[TaskOrder.HIGHEST_REWARD]))
+    .limit(bindparam("limit"))
+)
 
 
 async def list_tasks(
@@ -57,7 +61,7 @@ async def list_tasks(
     platform: Platform | None = None,
     action: TaskAction | None = None,
 ) -> Page[TaskSummary]:
-    statement = TASK_SUMMARIES.where(build_open_task_filter(viewer_id))
+    statement = OPEN_TASKS.params(viewer_id=viewer_id)
     if platform:
         statement = statement.where(Campaign.platform == platform)
     if action:
@@ -68,24 +72,19 @@ async def list_tasks(
 
 
 async def list_top_tasks(db_session: DatabaseSession, *, viewer_id: UUID, limit: int = 3) -> list[TaskSummary]:
-    """Return the best-paid open tasks. One that looks like a scam is listed in the feed, but never recommended."""
-    statement = (
-        TASK_SUMMARIES.where(build_open_task_filter(viewer_id), ~Campaign.is_scam_flagged)
-        .order_by(*(column.desc() for column in SORT_COLUMNS[TaskOrder.HIGHEST_REWARD]))
-        .limit(limit)
-    )
-    return [TaskSummary.model_validate(row) for row in await db_session.execute(statement)]
+    rows = await db_session.execute(TOP_TASKS, {"viewer_id": viewer_id, "limit": limit})
+    return [TaskSummary.model_validate(row) for row in rows]
 
 
 async def get_open_task_totals(db_session: DatabaseSession, *, viewer_id: UUID) -> OpenTaskTotals:
     """Count what the viewer can earn. Campaigns for one target pay once, so they count once, at the best reward."""
     targets = (
         select(func.max(Campaign.reward_kobo).label("reward_kobo"))
-        .where(build_open_task_filter(viewer_id))
+        .where(IS_OPEN_TO_VIEWER)
         .group_by(Campaign.target_key)
         .subquery()
     )
     statement = select(
         func.count().label("task_count"), func.coalesce(func.sum(targets.c.reward_kobo), 0).label("total_reward_kobo")
     )
-    return OpenTaskTotals.model_validate((await db_session.execute(statement)).one())
+    return OpenTaskTotals.model_validate((await db_session.execute(statement, {"viewer_id": viewer_id})).one())
