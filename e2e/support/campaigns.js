@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { callApi } from './api.js';
+import { getField, pressButton } from './fixtures.js';
 import { purchaseMembership } from './membership.js';
 import { uploadFile } from './uploads.js';
 import { signUpUser } from './users.js';
@@ -46,4 +47,11 @@ export function rejectSubmission(advertiser, submission, reason = 'The screensho
 
 export function disputeSubmission(earner, submission, note = 'I am following the page') {
   return callApi(earner, 'POST', `/submissions/${submission.id}/dispute`, { note });
+}
+
+export async function fillCampaignForm(page, { link, action = 'Follow', reward, quantity }) {
+  await getField(page, 'Link to your page or post').fill(link);
+  await pressButton(page, action);
+  await getField(page, 'Reward per person').fill(reward);
+  await getField(page, 'Number of people').fill(quantity);
 }
