@@ -19,7 +19,7 @@ test('the Jobs tab and its filters', async ({ openApp }) => {
   await pressButton(page, 'All of Lagos');
   await pressButton(page, 'Salary');
   await captureScreen(page, 'jobs-filter-salary');
-  await pressButton(page, 'From ₦100k');
+  await pressButton(page, '₦100k+');
   await searchJobs(page, 'dispach rider');
   await expect(getVisibleText(page, 'Showing results for')).toBeVisible();
   await captureScreen(page, 'jobs-search');
@@ -48,6 +48,7 @@ test('applying', async ({ openApp }) => {
   await expect(getVisibleText(page, 'PDF · 1.0 MB')).toBeVisible();
   await captureScreen(page, 'apply');
   await pressButton(page, 'Send application');
+  await pressButton(page, 'Allow');
   await expect(getVisibleText(page, 'Application sent')).toBeVisible();
   await captureScreen(page, 'apply-success');
 });

@@ -27,6 +27,7 @@ test('acceptance 08: a 6 MB CV is refused, and a 1 MB CV makes a pending applica
   await chooseFiles(page, /^Choose your CV/, buildPdfFile(MEGABYTE));
   await expect(getVisibleText(page, 'PDF · 1.0 MB')).toBeVisible();
   await pressButton(page, 'Send application');
+  await pressButton(page, 'Allow');
   await pressButton(page, 'See my applications');
   await expect(page.getByRole('button', { name: /Aquarium Keeper.*Pending/ })).toBeVisible();
 });

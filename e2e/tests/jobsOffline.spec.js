@@ -14,7 +14,8 @@ async function openAppWithCachedJob(openApp, title) {
 }
 
 async function expectOfflineJob(page, title) {
-  await expect(getVisibleText(page, /You’re offline\. Last updated/)).toBeVisible();
+  // Home stays in the page below the Jobs tab, with a banner of its own.
+  await expect(getVisibleText(page, /You’re offline\. Last updated/).last()).toBeVisible();
   await pressButton(page, new RegExp(title));
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await expect(getVisibleText(page, 'You need to be online to apply.')).toBeVisible();
@@ -45,7 +46,7 @@ test('at 400 kbps and 400 ms latency a list seen before shows its rows before an
   const page = await openAppWithCachedJob(openApp, 'Drum Maker');
   const { API_URL, APP_URL } = process.env;
   // The app's own files come from the phone's storage, so they bypass the throttled network.
-  await page.route(`${APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.route(`${APP_URL}/{_expo,assets}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   // Requests wait until the rows are checked, so that the result does not depend on the speed of this machine.
   let releaseRequests;
   const requestsReleased = new Promise((resolve) => (releaseRequests = resolve));

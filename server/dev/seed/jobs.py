@@ -18,16 +18,16 @@ from ojaiki.uploads.models import Upload, UploadPurpose
 from ojaiki.uploads.service import create_upload
 from ojaiki.users.models import User
 
-ADVERTISER_JOB_INDEXES = (0, 5, 16, 19)
+ADVERTISER_JOB_INDEXES = (0, 5, 16, 30)
 EARNER_JOB_INDEXES = (26, 31)
-CLOSED_JOB_INDEXES = (19, 21)
+CLOSED_JOB_INDEXES = (21, 30)
 APPLICANT_COUNT = 8
 # The index of each job that the earner applied to, and the poster's response.
 EARNER_APPLICATIONS = {21: "viewed", 14: "rejected", 9: "accepted", 5: "viewed", 17: None}
 COVER_LETTERS = [
     "Good day. I have three years of experience with {skill}, and I would love to bring it to your team. In my last "
     "role I was trusted to work on my own and never missed a deadline.\n\nI can start at once. Thank you.",
-    "Hello. Your post describes the work that I enjoy most. I have used {skill} every day since my service year, and "
+    "Hello. Your post describes the work that I enjoy most. I have built my {skill} skills since my service year, and "
     "my CV lists two clients who are happy to speak for me.",
     "Dear hiring manager,\n\nI am careful, quick to learn and strong in {skill}. I would be glad to do a short trial "
     "so that you can judge my work for yourself.",

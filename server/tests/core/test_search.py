@@ -44,7 +44,7 @@ EXPECTED_TITLES = {
         "C++ developer": ["c++"],
         "ASP.NET lead": [".net"],
         "Generator technician": ["gen"],
-        "General manager": ["general manager jobs in Lagos"],
+        "General manager": ["general manager jobs in Lagos State"],
         "A/C installer": ["ac"],
         "Accountant": ["acountant", "bookkeeper"],
         "Legal intern": ["internship"],

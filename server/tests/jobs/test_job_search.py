@@ -90,6 +90,17 @@ async def test_block_hides_job_from_feed_and_link(client, db_session, job, poste
     assert (await client.get(f"/jobs/{job.id}", headers=seeker_headers)).status_code == 404
 
 
+async def test_block_hides_job_from_search_of_blocked_user_only(
+    client, db_session, job, poster, poster_headers, seeker, search_titles
+):
+    await create_block(db_session, blocker=poster, blocked=seeker)
+
+    poster_response = await client.get("/jobs", params={"query": job.title}, headers=poster_headers)
+
+    assert len(poster_response.json()["items"]) == 1
+    assert await search_titles(query=job.title) == []
+
+
 async def test_hidden_job_is_readable_only_by_its_poster(client, db_session, poster, poster_headers, seeker_headers):
     job = await create_job(db_session, poster, hidden_at=get_current_time(), hidden_reason="Reported")
 

@@ -46,6 +46,7 @@ OCCUPATION_SYNONYMS = [
     "accountant, bookkeeper, book keeper",
     "photographer, photography",
     "videographer, videography, cameraman",
+    "editor, editing",
     "writer, writing, copywriter",
     "developer, dev, programmer, software engineer",
     "frontend, front end",
@@ -95,11 +96,13 @@ PRODUCT_SYNONYMS = [
     "garri, gari",
 ]
 
-# Words that describe the whole section, as in "driver job" or "fridge for sale".
+# Words that describe the whole section, as in "driver job", "fridge for sale" or "tailor Oyo State".
+LOCATION_WORDS = {"state", "nigeria"}
 GENERIC_WORDS = {
-    SearchSection.JOBS: {"job", "jobs", "vacancy", "vacancies", "needed", "wanted", "hiring", "urgent"},
-    SearchSection.MARKETPLACE: {"buy", "sale", "cheap", "price"},
-    SearchSection.DIRECTORY: {"hire", "need", "needed", "near", "nearby", "good", "best"},
+    SearchSection.JOBS: LOCATION_WORDS
+    | {"job", "jobs", "vacancy", "vacancies", "needed", "wanted", "hiring", "urgent"},
+    SearchSection.MARKETPLACE: LOCATION_WORDS | {"buy", "sale", "cheap", "price"},
+    SearchSection.DIRECTORY: LOCATION_WORDS | {"hire", "need", "needed", "near", "nearby", "good", "best"},
 }
 
 

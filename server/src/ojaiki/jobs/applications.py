@@ -15,6 +15,7 @@ from ojaiki.jobs.saved_cvs import attach_cv, save_cv
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.users.models import User
+from ojaiki.users.service import lock_user
 
 DECISION_MESSAGES = {
     ApplicationStatus.ACCEPTED: ("Application accepted", "Good news! Your application for “{title}” was accepted."),
@@ -25,6 +26,8 @@ DECISION_MESSAGES = {
 async def create_application(
     db_session: DatabaseSession, *, applicant: User, job_id: UUID, fields: ApplicationFields, application_id: UUID
 ) -> None:
+    # Orders this request with the deletion of the applicant's account, which takes the same lock first.
+    await lock_user(db_session, user_id=applicant.id)
     # A shared lock admits concurrent applicants, and makes closing the job wait for them.
     job_statement = (
         select(Job.poster_id, Job.title, build_open_filter().label("is_open"))

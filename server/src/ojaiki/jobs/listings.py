@@ -1,13 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, and_, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, Uuid, and_, bindparam, func, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PageRequest, fetch_page
 from ojaiki.core.search import SearchPage, fetch_search_page
 from ojaiki.jobs.models import Application, Job
-from ojaiki.jobs.predicates import build_open_filter, build_readable_filter, build_search_predicate
+from ojaiki.jobs.predicates import (
+    build_offered_filter,
+    build_open_filter,
+    build_readable_filter,
+    list_search_conditions,
+)
 from ojaiki.jobs.schemas import JobDetail, JobSearch, JobSummary, PostedJob
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
@@ -19,11 +24,12 @@ SUMMARY_STATEMENT = select(
     *(Job.__table__.c[name] for name in JobSummary.model_fields if name != "poster_name"),
     POSTER_NAME.label("poster_name"),
 )
+FEED_STATEMENT = SUMMARY_STATEMENT.where(build_offered_filter(bindparam("viewer_id", type_=Uuid)))
 STATE_STATEMENT = SUMMARY_STATEMENT.add_columns(Job.hidden_at, Job.hidden_reason)
 
 
 async def search_jobs(db_session: DatabaseSession, *, viewer_id: UUID, search: JobSearch) -> SearchPage[JobSummary]:
-    statement = SUMMARY_STATEMENT.where(build_search_predicate(viewer_id, search))
+    statement = FEED_STATEMENT.where(*list_search_conditions(search)).params(viewer_id=viewer_id)
     if search.owner_id:
         statement = statement.where(Job.poster_id == search.owner_id)
     return await fetch_search_page(

@@ -4,13 +4,16 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, bindparam, or_
 
 from ojaiki.core.clock import get_lagos_date
 from ojaiki.core.search import build_text_match
 from ojaiki.jobs.models import Job, JobAlert, JobStatus, JobType
 from ojaiki.jobs.schemas import JobFilters
 from ojaiki.users.visibility import build_visibility_filter
+
+# Evaluated on each execution, so that a statement that contains it can be built once.
+LAGOS_DATE = bindparam("lagos_date", callable_=get_lagos_date, type_=Date)
 
 # Each takes a filter's value: a constant for a search, or the JobAlert column of the same name for alerts.
 FILTER_CONDITIONS: dict[str, Callable[[Any], ColumnElement[bool]]] = {
@@ -26,7 +29,7 @@ FILTER_CONDITIONS: dict[str, Callable[[Any], ColumnElement[bool]]] = {
 
 
 def build_open_filter() -> ColumnElement[bool]:
-    return and_(Job.status == JobStatus.OPEN, Job.deadline >= get_lagos_date())
+    return and_(Job.status == JobStatus.OPEN, Job.deadline >= LAGOS_DATE)
 
 
 def build_listed_filter() -> ColumnElement[bool]:
@@ -43,14 +46,13 @@ def build_offered_filter(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnE
     return and_(build_listed_filter(), build_visibility_filter(viewer_id, Job.poster_id))
 
 
-def build_search_predicate(viewer_id: UUID, filters: JobFilters) -> ColumnElement[bool]:
-    """Match the jobs that satisfy `filters`. `fetch_search_page` adds the text match."""
-    conditions = [
+def list_search_conditions(filters: JobFilters) -> list[ColumnElement[bool]]:
+    """Return a condition for each filter that is set. `fetch_search_page` adds the text match."""
+    return [
         build_condition(value)
         for name, build_condition in FILTER_CONDITIONS.items()
         if (value := getattr(filters, name)) is not None
     ]
-    return and_(build_offered_filter(viewer_id), *conditions)
 
 
 def build_alert_predicate() -> ColumnElement[bool]:

@@ -17,6 +17,7 @@ from ojaiki.jobs.schemas import JobDetail, JobFields, JobSearch, JobSummary, Pos
 from ojaiki.users.dependencies import ActiveUser, CurrentMember, CurrentUser
 
 POSTING_LIMIT = RateLimit("post_job", max_count=50, window=timedelta(days=1))
+EDITING_LIMIT = RateLimit("edit_job", max_count=200, window=timedelta(days=1))
 
 router = APIRouter(tags=["jobs"])
 
@@ -50,7 +51,10 @@ async def get_job(job_id: UUID, user: CurrentUser, db_session: DbSession) -> Job
 
 
 @router.put("/jobs/{job_id}")
-async def update_job(job_id: UUID, body: JobFields, user: ActiveUser, db_session: DbSession) -> JobDetail:
+async def update_job(
+    job_id: UUID, body: JobFields, user: ActiveUser, db_session: DbSession, context: Context
+) -> JobDetail:
+    await enforce_rate_limit(context, EDITING_LIMIT, subject=user.id)
     await posting.update_job(db_session, poster_id=user.id, job_id=job_id, fields=body)
     return await listings.get_job_detail(db_session, viewer_id=user.id, job_id=job_id)
 

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildPage, NETWORK_ERROR, renderScreen } from '../../../test';
-import { createFakeMedia } from '../../../test/fakeMedia';
-import { APPLICATION, CV, fillField, JOB, pressButton } from '../../../test/jobFixtures';
+import { APPLICATION, CV, fillField, JOB, pressButton, PUSH_SERVICES } from '../../../test/jobFixtures';
 import { SavedCvSection } from '.';
 
 describe('Jobs', () => {
@@ -42,6 +41,7 @@ describe('Jobs', () => {
 
   test('saves the current search as an alert, with its typo corrected', async () => {
     const { user, getRequests } = renderScreen('Jobs', {
+      services: PUSH_SERVICES,
       api: {
         'GET /jobs': ({ params }) => ({ ...buildPage([JOB]), correctedQuery: params.query && 'designer' }),
         'POST /job-alerts': {},
@@ -95,7 +95,7 @@ describe('Apply', () => {
   function renderApply(api) {
     return renderScreen('Apply', {
       params: { jobId: JOB.id },
-      services: { media: createFakeMedia() },
+      services: PUSH_SERVICES,
       api: { 'GET /jobs/job-1': JOB, 'GET /saved-cv': { cv: CV }, [APPLY_ROUTE]: APPLICATION, ...api },
     });
   }
@@ -139,6 +139,17 @@ describe('Apply', () => {
     await sendLetter(user);
 
     expect(await screen.findByText('Wait for your CV to finish uploading.')).toBeOnTheScreen();
+  });
+
+  test('clears the missing CV error once an upload finishes', async () => {
+    const { user } = renderApply({ 'GET /saved-cv': { cv: null }, 'POST /uploads': CV });
+    await sendLetter(user);
+    await screen.findByRole('alert');
+
+    await pressButton(user, /^Choose your CV/);
+
+    await screen.findByText(CV.fileName);
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('retries a failed upload', async () => {
@@ -190,7 +201,7 @@ describe('JobAlerts', () => {
   };
 
   test('keeps the other filters when the keywords are edited', async () => {
-    const { user, getRequests } = renderScreen('JobAlerts', { api });
+    const { user, getRequests } = renderScreen('JobAlerts', { api, services: PUSH_SERVICES });
     await pressButton(user, /Jobs and gigs · Kano · From ₦100k/);
 
     await fillField(user, 'Keywords', 'cook');
@@ -219,7 +230,6 @@ describe('JobAlerts', () => {
 test('a CV chosen in the profile is saved to it', async () => {
   const { user, getRequests } = renderScreen('SavedCv', {
     component: SavedCvSection,
-    services: { media: createFakeMedia() },
     api: { 'GET /saved-cv': { cv: null }, 'POST /uploads': CV, 'PUT /saved-cv': '' },
   });
 

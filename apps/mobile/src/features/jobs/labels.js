@@ -19,11 +19,11 @@ export const JOB_TYPE_OPTIONS = [
 ];
 
 export const SALARY_PERIOD_OPTIONS = [
-  { value: 'month', label: 'a month' },
-  { value: 'year', label: 'a year' },
-  { value: 'week', label: 'a week' },
-  { value: 'day', label: 'a day' },
-  { value: 'hour', label: 'an hour' },
+  { value: 'month', label: 'Per month', unit: 'a month' },
+  { value: 'year', label: 'Per year', unit: 'a year' },
+  { value: 'week', label: 'Per week', unit: 'a week' },
+  { value: 'day', label: 'Per day', unit: 'a day' },
+  { value: 'hour', label: 'Per hour', unit: 'an hour' },
 ];
 
 export function getOptionLabel(options, value) {
@@ -53,7 +53,8 @@ export function formatAmountRange(minKobo, maxKobo) {
 export function describePay(job) {
   if (job.kind === 'gig') return { amount: formatNaira(job.budgetKobo), unit: 'budget' };
   const amount = formatAmountRange(job.salaryMinKobo, job.salaryMaxKobo);
-  return { amount, unit: amount ? getOptionLabel(SALARY_PERIOD_OPTIONS, job.salaryPeriod) : 'Salary not stated' };
+  if (!amount) return { amount, unit: 'Salary not stated' };
+  return { amount, unit: SALARY_PERIOD_OPTIONS.find(({ value }) => value === job.salaryPeriod).unit };
 }
 
 function countDaysLeft(deadline) {

@@ -6,6 +6,7 @@ import { apiClient, findCachedItem, useIdempotentMutation, usePagedQuery } from 
 
 export const jobKeys = {
   all: ['jobs'],
+  searches: ['jobs', 'search'],
   search: (filters) => ['jobs', 'search', filters],
   mine: ['jobs', 'mine'],
   detail: (jobId) => ['jobs', 'detail', jobId],
@@ -67,7 +68,8 @@ export function useJobQuery(jobId) {
 function useStoreJob() {
   const queryClient = useQueryClient();
   return (job) => {
-    queryClient.invalidateQueries({ queryKey: jobKeys.all });
+    queryClient.invalidateQueries({ queryKey: jobKeys.searches });
+    queryClient.invalidateQueries({ queryKey: jobKeys.mine });
     if (job) queryClient.setQueryData(jobKeys.detail(job.id), job);
   };
 }

@@ -17,6 +17,12 @@ import {
 
 const MAX_TAG_COUNT = 3;
 
+/** A gig shows its skills. A job shows its category first. */
+function listTags(job, categories) {
+  const category = job.kind === 'job' && job.category !== 'other' ? [getOptionLabel(categories, job.category)] : [];
+  return [...new Set([formatJobType(job), ...category, ...job.skills])].slice(0, MAX_TAG_COUNT);
+}
+
 export function JobHeading({ job }) {
   return (
     <Row gap="md">
@@ -25,9 +31,14 @@ export function JobHeading({ job }) {
         <Text weight="semibold" numberOfLines={2}>
           {job.title}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {`${formatEmployer(job)} · ${formatWorkplace(job)}`}
-        </Text>
+        <Row gap="xs">
+          <Text variant="small" color="muted" numberOfLines={1} style={styles.shrink}>
+            {formatEmployer(job)}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1} style={styles.workplace}>
+            {`· ${formatWorkplace(job)}`}
+          </Text>
+        </Row>
       </Stack>
     </Row>
   );
@@ -36,7 +47,7 @@ export function JobHeading({ job }) {
 export function JobPay({ job, variant = 'body' }) {
   const { amount, unit } = describePay(job);
   return (
-    <Text variant="small" color="muted" style={styles.pay}>
+    <Text variant="small" color="muted" style={styles.shrink}>
       {amount && <AmountText variant={variant}>{`${amount} `}</AmountText>}
       {unit}
     </Text>
@@ -46,18 +57,16 @@ export function JobPay({ job, variant = 'body' }) {
 export const JobCard = memo(function JobCard({ job }) {
   const navigation = useNavigation();
   const { categories } = useReferenceData().jobs;
-  const category = job.kind === 'job' || job.skills.length < 2 ? [getOptionLabel(categories, job.category)] : [];
-  const tags = [...new Set([formatJobType(job), ...category, ...job.skills])].slice(0, MAX_TAG_COUNT);
   return (
     <Card onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}>
       <JobHeading job={job} />
-      <Row wrap style={styles.tags}>
-        {job.isScamFlagged && <Badge label="Take care" tint="amber" />}
-        {tags.map((tag) => (
+      <Row wrap style={{ gap: 6 }}>
+        {job.isScamFlagged && <Badge label="Possible scam" tint="amber" />}
+        {listTags(job, categories).map((tag) => (
           <Badge key={tag} label={tag} />
         ))}
       </Row>
-      <Row wrap justify="space-between" style={styles.footer}>
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <JobPay job={job} />
         <Text variant="caption" color="muted">
           {isClosingSoon(job) ? formatDeadline(job) : formatTimeAgo(job.createdAt)}
@@ -67,4 +76,4 @@ export const JobCard = memo(function JobCard({ job }) {
   );
 });
 
-const styles = StyleSheet.create({ pay: { flexShrink: 1 }, tags: { gap: 6 }, footer: { rowGap: 0 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, workplace: { flexShrink: 0, maxWidth: '60%' } });

@@ -70,7 +70,7 @@ export function JobFields() {
               minLabel="Salary from"
               maxLabel="Salary up to"
             />
-            <ChipField
+            <OptionField
               name="salaryPeriod"
               label="Salary period"
               hint="You may leave the salary out, but salary searches then skip your post."

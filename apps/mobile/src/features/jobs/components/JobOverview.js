@@ -22,9 +22,9 @@ export function JobOverview({ job }) {
   const { categories } = useReferenceData().jobs;
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Avatar name={formatEmployer(job)} size={56} />
-        <Stack fill>
+        <Stack fill style={{ alignSelf: 'center' }}>
           <Text variant="section" weight="bold" role="heading">
             {job.title}
           </Text>

@@ -1,13 +1,13 @@
+import { formatCompactNaira } from '@ojaiki/shared';
 import { FormProvider } from 'react-hook-form';
 
 import { AmountField, ChipGroup, useAppForm } from '../../../components/forms';
 import { Button, Row, Sheet, Stack } from '../../../components/ui';
 import { formatAmountInput, salaryFilterSchema } from '../formSchemas';
-import { formatAmountRange } from '../labels';
 
 const MINIMUM_OPTIONS = [5_000_000, 10_000_000, 20_000_000, 50_000_000].map((amountKobo) => ({
   value: amountKobo,
-  label: formatAmountRange(amountKobo, null),
+  label: `${formatCompactNaira(amountKobo)}+`,
 }));
 
 export function SalarySheet({ filters, onSelect, ...sheetProps }) {

@@ -68,9 +68,7 @@ function ReceivedApplication({ query }) {
           </Row>
           <ApplicationContents application={application} />
           {isContactPrimary ? decisionButtons : contactBar && <Section title="Contact">{contactBar}</Section>}
-          {contact && !contactBar && (
-            <Banner message="They gave no number. Look in their CV, or accept them so that they can contact you." />
-          )}
+          {contact && !contactBar && <Banner message="They gave no contact details. Look for a number in their CV." />}
         </>
       )}
     </DetailScreen>

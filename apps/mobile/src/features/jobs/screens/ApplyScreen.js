@@ -36,7 +36,12 @@ function ApplicationForm({ jobId, onSent }) {
   const limits = useReferenceData().jobs;
   const job = useJobQuery(jobId).data;
   const promptForPush = usePushPermissionPrompt();
-  const upload = useDocumentUpload({ onUploaded: (cv) => form.setValue('cv', cv, { shouldValidate: true }) });
+  const upload = useDocumentUpload({
+    onUploaded: (cv) => {
+      form.setValue('cv', cv);
+      form.clearErrors('cv');
+    },
+  });
   const { form, deleteFormDraft } = useAppForm({
     schema: buildApplicationSchema(limits, { isUploading: upload.status === 'uploading' }),
     defaultValues: {

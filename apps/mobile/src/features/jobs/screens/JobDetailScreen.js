@@ -71,7 +71,7 @@ export function JobDetailScreen({ route }) {
           {job.poster && !isOwnJob && (
             <Section title="Posted by">
               <MemberCard member={job.poster} />
-              <Banner icon={ShieldCheck} message="A real employer never asks you to pay to apply." />
+              <Banner icon={ShieldCheck} message="Never pay anyone to get a job." />
             </Section>
           )}
         </>

@@ -33,7 +33,7 @@ export function JobsScreen() {
   }
 
   const header = (
-    <Stack gap="sm" style={!isFiltered && { marginBottom: -spacing.xs }}>
+    <Stack gap="sm" style={{ paddingTop: 1, marginBottom: isFiltered ? 0 : -spacing.xs }}>
       <JobSearchBar
         searchText={searchText}
         onChangeText={setSearchText}
