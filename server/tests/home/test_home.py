@@ -1,5 +1,4 @@
 from tests.factories.campaigns import create_campaign, create_submission
-
 from tests.factories.notifications import create_notification
 from tests.factories.users import create_member, create_user, sign_in
 from tests.factories.wallet import fund_wallet
