@@ -84,7 +84,7 @@ test('an inbox item opens its submission and clears the unread count', async ({ 
 
 test('a push arrives through the worker and the relay, and opens its target', async ({ openApp }) => {
   const { earner, approveProof } = await createPendingProof();
-  const page = await openApp({ user: earner, path: '/settings/notifications', pushPermission: 'requestable' });
+  const page = await openApp({ user: earner, path: '/settings/notifications' });
   const registration = page.waitForResponse('**/push/device');
   await pressButton(page, 'Turn on');
   await pressButton(page, 'Allow');
