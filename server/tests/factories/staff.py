@@ -81,3 +81,9 @@ async def create_deleted_account(db_session, context, *, email, balance_kobo):
     await delete_account(db_session, context, user_id=user.id)
     await db_session.commit()
     return user
+
+
+async def review_case(staff, verification_request):
+    """Open a verification case, and return the `send_action` arguments that every decision on it needs."""
+    path = f"/verifications/{verification_request.id}"
+    return {"path": f"{path}/decision", "subjectFingerprint": (await staff.get_json(path))["subjectFingerprint"]}

@@ -1,5 +1,3 @@
-from dataclasses import dataclass, field
-
 import pytest
 from sqlalchemy import delete, update
 from sqlalchemy.exc import DBAPIError
@@ -15,6 +13,7 @@ from tests.factories.staff import (
     create_dispute,
     create_mismatched_funding,
     create_shortfall,
+    review_case,
 )
 from tests.factories.users import create_user, sign_in
 
@@ -22,15 +21,9 @@ from tests.factories.users import create_user, sign_in
 OWN_CASE_KINDS = [kind for kind in StaffActionKind if kind != StaffActionKind.RESTORE_MEMBER]
 
 
-@dataclass
-class Action:
-    path: str
-    body: dict = field(default_factory=dict)
-
-
 @pytest.fixture
-def prepare_action(client, db_session, context, fake_paystack):
-    """An async function that opens a case concerning `member` and returns the request that decides it."""
+def prepare_action(staff, client, db_session, context, fake_paystack):
+    """An async function that opens a case concerning `member` and returns the `send_action` arguments for it."""
 
     async def prepare_action(kind, member):
         member_path = f"/members/{member.id}"
@@ -38,33 +31,33 @@ def prepare_action(client, db_session, context, fake_paystack):
             case "dismiss_reports" | "uphold_reports":
                 report = await create_report(db_session, target=await create_product(db_session, member))
                 outcome = "dismiss" if kind == "dismiss_reports" else "remove"
-                return Action(f"/reports/{report.target_id}/decision", {"outcome": outcome})
+                return {"path": f"/reports/{report.target_id}/decision", "outcome": outcome}
             case "approve_verification" | "reject_verification":
                 request = await create_verification_request(db_session, user=member)
-                return Action(f"/verifications/{request.id}/decision", {"isApproved": kind == "approve_verification"})
+                return {**await review_case(staff, request), "isApproved": kind == "approve_verification"}
             case "uphold_dispute" | "dismiss_dispute":
                 dispute = await create_dispute(db_session, earner=member)
-                return Action(f"/disputes/{dispute.id}/decision", {"isUpheld": kind == "uphold_dispute"})
+                return {"path": f"/disputes/{dispute.id}/decision", "isUpheld": kind == "uphold_dispute"}
             case "verify_payment" | "dismiss_payment":
                 wallet = WalletClient(client, member, await sign_in(db_session, member))
                 receipt = await create_mismatched_funding(wallet, fake_paystack)
-                return Action(f"/payments/{receipt['id']}/{kind.removesuffix('_payment')}")
+                return {"path": f"/payments/{receipt['id']}/{kind.removesuffix('_payment')}"}
             case "suspend_member":
-                return Action(f"{member_path}/suspend")
+                return {"path": f"{member_path}/suspend"}
             case "restore_member":
                 member.status = "suspended"
                 await db_session.commit()
-                return Action(f"{member_path}/restore")
+                return {"path": f"{member_path}/restore"}
             case "clear_withdrawal_suspension":
                 await create_shortfall(db_session, member)
-                return Action(f"{member_path}/clear-withdrawal-suspension")
+                return {"path": f"{member_path}/clear-withdrawal-suspension"}
             case "return_remainder":
                 deleted_user = await create_deleted_account(
                     db_session, context, email="a@example.com", balance_kobo=100
                 )
                 member.email, member.email_confirmed_at = "a@example.com", get_current_time()
                 await db_session.commit()
-                return Action(f"/members/{deleted_user.id}/return-remainder")
+                return {"path": f"/members/{deleted_user.id}/return-remainder"}
 
     return prepare_action
 
@@ -73,7 +66,7 @@ def prepare_action(client, db_session, context, fake_paystack):
 async def test_action_is_logged_with_its_reason(staff, db_session, prepare_action, kind):
     action = await prepare_action(kind, await create_user(db_session, name="Musa Example"))
 
-    await staff.send_action(action.path, **action.body)
+    await staff.send_action(**action)
 
     [entry] = (await staff.get_json("/audit-log"))["items"]
     assert (entry["kind"], entry["reason"]) == (kind, REASON)
@@ -86,7 +79,7 @@ async def test_action_on_own_case_is_refused_and_changes_nothing(staff, prepare_
     paths = ["/queues", "/audit-log", f"/members/{staff.user.id}"]
     expected_bodies = [await staff.get_json(path) for path in paths]
 
-    response = await staff.send_action(action.path, **action.body)
+    response = await staff.send_action(**action)
 
     assert response.json()["code"] == "own_case"
     assert [await staff.get_json(path) for path in paths] == expected_bodies

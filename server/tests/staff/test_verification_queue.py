@@ -1,7 +1,9 @@
 import pytest
 
+from ojaiki.service_profiles.models import ServiceProfile
 from tests.factories.moderation import create_verification_request
 from tests.factories.service_profiles import create_service_profile
+from tests.factories.staff import review_case
 from tests.factories.users import create_member
 
 
@@ -42,13 +44,13 @@ async def test_listing_case_shows_the_listing(staff, listing_request):
 
 @pytest.mark.parametrize("is_approved", [True, False])
 async def test_decision_sets_the_badge(staff, member, identity_request, is_approved):
-    await staff.send_action(f"/verifications/{identity_request.id}/decision", isApproved=is_approved)
+    await staff.send_action(**await review_case(staff, identity_request), isApproved=is_approved)
 
     assert (await staff.get_json(f"/members/{member.id}"))["isIdentityVerified"] == is_approved
 
 
 async def test_decided_case_no_longer_shows_its_documents(staff, identity_request):
-    await staff.send_action(f"/verifications/{identity_request.id}/decision", isApproved=True)
+    await staff.send_action(**await review_case(staff, identity_request), isApproved=True)
 
     assert (await staff.send_get(f"/verifications/{identity_request.id}")).status_code == 404
 
@@ -63,3 +65,24 @@ async def test_retry_shows_the_earlier_rejection_of_the_same_subject(
     retry = await create_verification_request(db_session, user=member)
 
     assert (await staff.get_json(f"/verifications/{retry.id}"))["previousRejectionReasons"] == ["Blurred"]
+
+
+async def test_approval_is_refused_if_the_member_was_renamed_during_review(staff, db_session, member, identity_request):
+    decision = await review_case(staff, identity_request)
+    member.name = "Another Person"
+    await db_session.commit()
+
+    response = await staff.send_action(**decision, isApproved=True)
+
+    assert response.json()["code"] == "subject_changed"
+    assert not (await staff.get_json(f"/members/{member.id}"))["isIdentityVerified"]
+
+
+async def test_approval_is_refused_if_the_listing_was_renamed_during_review(staff, db_session, listing_request):
+    decision = await review_case(staff, listing_request)
+    (await db_session.get_one(ServiceProfile, listing_request.profile_id)).title = "Another Business"
+    await db_session.commit()
+
+    response = await staff.send_action(**decision, isApproved=True)
+
+    assert response.json()["code"] == "subject_changed"

@@ -1,11 +1,11 @@
-import axios from 'axios';
+import { create as createAxiosClient } from 'axios';
 
 import { endSession, getToken } from './session';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Each request resolves to its response body. */
-export const apiClient = axios.create({ baseURL: '/api/v1', timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = createAxiosClient({ baseURL: '/api/v1', timeout: REQUEST_TIMEOUT_MS });
 
 apiClient.interceptors.request.use((config) => {
   const token = getToken();

@@ -6,6 +6,7 @@ const ERROR_MESSAGES = {
   no_matching_account:
     'No live account has confirmed this email yet. Ask the person to sign up with it and confirm it.',
   not_found: 'This is no longer open. A colleague may have dealt with it.',
+  subject_changed: 'They changed their name or listing while you were looking. Reload the page and check it again.',
   already_decided: 'A colleague has already decided this.',
   provider_unavailable: 'Paystack isn’t answering. Try again in a few minutes.',
 };

@@ -29,7 +29,7 @@ export function SearchFilter({ label }) {
         event.preventDefault();
         setFilter('query', normalizeText(new FormData(event.currentTarget).get('query')));
       }}
-      className="relative flex max-w-lg flex-1 basis-64 gap-2"
+      className="relative flex max-w-lg min-w-0 flex-1 basis-64 gap-2"
     >
       <Search size={16} className="pointer-events-none absolute top-3.5 left-3 text-muted" />
       <input

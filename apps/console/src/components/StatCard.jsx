@@ -8,5 +8,5 @@ export function StatCard({ label, value }) {
 }
 
 export function StatCardRow({ children }) {
-  return <div className="grid grid-cols-[repeat(auto-fit,minmax(11rem,1fr))] gap-3">{children}</div>;
+  return <div className="grid grid-cols-[repeat(auto-fit,minmax(8.5rem,1fr))] gap-3">{children}</div>;
 }

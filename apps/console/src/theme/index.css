@@ -9,6 +9,7 @@
   --color-muted: var(--muted);
   --color-divider: var(--divider);
   --color-field-border: var(--field-border);
+  --color-button-border: var(--button-border);
   --color-primary: var(--primary);
   --color-on-primary: var(--on-primary);
   --color-link: var(--link);

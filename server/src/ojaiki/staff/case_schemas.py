@@ -86,3 +86,4 @@ class VerificationCase(ApiModel):
     image_urls: list[str]
     listing: ListingSnapshot | None
     previous_rejection_reasons: list[str]
+    subject_fingerprint: str

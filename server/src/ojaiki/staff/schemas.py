@@ -52,6 +52,8 @@ class StaffReason(ApiModel):
 
 class VerificationDecision(StaffReason):
     is_approved: bool
+    # An approval repeats the value from the case that was reviewed.
+    subject_fingerprint: Annotated[str, Field(max_length=64)] | None = None
 
 
 class DisputeDecision(StaffReason):

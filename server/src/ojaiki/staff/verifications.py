@@ -1,6 +1,8 @@
+from hashlib import sha256
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import Row, func, select
 from sqlalchemy.orm import aliased
 
@@ -14,8 +16,10 @@ from ojaiki.reference_data.moderation import IDENTITY_DOCUMENT_LABELS, ReportTar
 from ojaiki.service_profiles.models import ServiceProfile, VerificationStatus
 from ojaiki.staff.audit_log import record_action
 from ojaiki.staff.case_schemas import VerificationCase, VerificationCaseSummary
+from ojaiki.staff.errors import SubjectChangedError
 from ojaiki.staff.members import get_member
 from ojaiki.staff.models import StaffActionKind
+from ojaiki.staff.schemas import VerificationDecision
 from ojaiki.staff.snapshots import get_current_snapshot
 from ojaiki.uploads.urls import build_signed_url
 from ojaiki.users.models import User
@@ -69,6 +73,16 @@ async def list_verification_cases(
     )
 
 
+async def compute_subject_fingerprint(db_session: DatabaseSession, request: VerificationRequest) -> str:
+    """Hash what the badge vouches for, which the member can edit while staff have the case open."""
+    statement = (
+        select(User.name, ServiceProfile.title, ServiceProfile.trade)
+        .outerjoin(ServiceProfile, ServiceProfile.id == request.profile_id)
+        .where(User.id == request.user_id)
+    )
+    return sha256(to_json(tuple((await db_session.execute(statement)).one()))).hexdigest()
+
+
 async def get_verification_case(
     db_session: DatabaseSession, settings: Settings, *, request_id: UUID
 ) -> VerificationCase:
@@ -80,6 +94,8 @@ async def get_verification_case(
     if row is None:
         raise NotFoundError("undecided verification request", request_id)
     request, previous_rejection_reasons = row
+    # Computed before the subject is read, so that an edit in between fails the approval.
+    subject_fingerprint = await compute_subject_fingerprint(db_session, request)
     listing = None
     if request.profile_id:
         listing = await get_current_snapshot(
@@ -95,20 +111,24 @@ async def get_verification_case(
         image_urls=[build_signed_url(settings, upload_id) for upload_id in request.upload_ids],
         listing=listing,
         previous_rejection_reasons=previous_rejection_reasons,
+        subject_fingerprint=subject_fingerprint,
     )
 
 
 async def decide_verification(
-    db_session: DatabaseSession, *, staff: User, request_id: UUID, is_approved: bool, reason: str
+    db_session: DatabaseSession, *, staff: User, request_id: UUID, decision: VerificationDecision
 ) -> None:
     request = await verification.decide_verification(
-        db_session, request_id=request_id, is_approved=is_approved, reason=reason
+        db_session, request_id=request_id, is_approved=decision.is_approved, reason=decision.reason
     )
     record_action(
         db_session,
         staff=staff,
-        kind=StaffActionKind.APPROVE_VERIFICATION if is_approved else StaffActionKind.REJECT_VERIFICATION,
+        kind=StaffActionKind.APPROVE_VERIFICATION if decision.is_approved else StaffActionKind.REJECT_VERIFICATION,
         member_id=request.user_id,
         target_id=request_id,
-        reason=reason,
+        reason=decision.reason,
     )
+    # Compared last, while the decision holds the locks on the user and the listing.
+    if decision.is_approved and decision.subject_fingerprint != await compute_subject_fingerprint(db_session, request):
+        raise SubjectChangedError(request_id)

@@ -2,9 +2,9 @@ import { LoaderCircle } from 'lucide-react';
 
 const VARIANT_CLASSES = {
   primary: 'bg-primary text-on-primary enabled:hover:opacity-90',
-  secondary: 'border border-divider bg-card text-body enabled:hover:bg-neutral-tint',
+  secondary: 'border border-button-border bg-card text-body enabled:hover:bg-neutral-tint',
   danger: 'bg-danger text-on-danger enabled:hover:opacity-90',
-  dangerOutline: 'border border-divider bg-card text-danger enabled:hover:bg-rose-tint',
+  dangerOutline: 'border border-button-border bg-card text-danger enabled:hover:bg-rose-tint',
   ghost: 'text-link enabled:hover:bg-green-tint',
 };
 

@@ -5,10 +5,7 @@ export function DescriptionList({ entries }) {
       {Object.entries(entries)
         .filter(([, value]) => value || value === 0)
         .map(([label, value]) => (
-          <div
-            key={label}
-            className="grid grid-cols-[minmax(0,8.5rem)_minmax(0,1fr)] gap-4 py-2.5 first:pt-0 last:pb-0"
-          >
+          <div key={label} className="grid grid-cols-[min(8.5rem,38%)_minmax(0,1fr)] gap-4 py-2.5 first:pt-0 last:pb-0">
             <dt className="text-muted">{label}</dt>
             <dd className="font-medium wrap-anywhere whitespace-pre-line">{value}</dd>
           </div>

@@ -1,4 +1,4 @@
-import { formatNaira, formatPhoneNumber } from '@ojaiki/shared';
+import { formatNaira } from '@ojaiki/shared';
 import { Navigate, NavLink, useParams } from 'react-router';
 
 import { VerifiedIcon } from '../../components/MemberCard';
@@ -49,7 +49,7 @@ function Member({ member, activeTab }) {
       leading={<Avatar name={member.name} isLarge />}
       description={
         <>
-          <span className="wrap-anywhere">{member.email}</span>
+          {member.email && <span className="wrap-anywhere">{member.email}</span>}
           <VerifiedIcon member={member} />
           <MemberBadges member={member} />
         </>
@@ -95,7 +95,7 @@ function AccountDetails({ member }) {
       <DescriptionList
         entries={{
           Email: member.email && `${member.email} (${member.emailConfirmedAt ? 'confirmed' : 'not confirmed'})`,
-          Phone: member.phoneNumber && formatPhoneNumber(member.phoneNumber),
+          Phone: member.phoneNumber,
           'Date of birth': member.dateOfBirth && formatDate(member.dateOfBirth),
           Location: formatLocation(member),
           Identity: member.isIdentityVerified ? 'Verified' : 'Not verified',

@@ -23,10 +23,10 @@ export function VerificationPage({ kind }) {
 }
 
 function VerificationCase({ request, queuePath }) {
-  const { member, listing } = request;
+  const { member, listing, subjectFingerprint } = request;
   const { approvalDescription, checklist, getImageLabel } = VERIFICATION_KINDS[request.kind];
   const buildDecisionProps = (isApproved) => ({
-    performAction: (reason) => decideVerification(request.id, { isApproved, reason }),
+    performAction: (reason) => decideVerification(request.id, { isApproved, reason, subjectFingerprint }),
     successPath: queuePath,
   });
 

@@ -15,6 +15,7 @@ const RESPONSES = {
     documentLabel: 'Passport',
     imageUrls: ['/files/document', '/files/selfie'],
     listing: null,
+    subjectFingerprint: 'abc123',
     previousRejectionReasons: ['The photo is blurred'],
   },
   [DECISION_ROUTE]: '',
@@ -54,5 +55,9 @@ test.each([
   await confirmAction(user, label, 'Compared both photos');
 
   await screen.findByText('All clear');
-  expect(listRequests(DECISION_ROUTE)[0].body).toEqual({ isApproved, reason: 'Compared both photos' });
+  expect(listRequests(DECISION_ROUTE)[0].body).toEqual({
+    isApproved,
+    reason: 'Compared both photos',
+    subjectFingerprint: 'abc123',
+  });
 });

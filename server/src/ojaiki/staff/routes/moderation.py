@@ -64,9 +64,7 @@ async def get_verification_case(request_id: UUID, db_session: DbSession, context
 async def decide_verification(
     request_id: UUID, body: VerificationDecision, staff: CurrentStaff, db_session: DbSession
 ) -> None:
-    await verifications.decide_verification(
-        db_session, staff=staff, request_id=request_id, is_approved=body.is_approved, reason=body.reason
-    )
+    await verifications.decide_verification(db_session, staff=staff, request_id=request_id, decision=body)
 
 
 @router.get("/disputes")
