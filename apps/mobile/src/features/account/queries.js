@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { accountKey, apiClient } from '../../api';
 import { deleteUserDrafts } from '../../stores/drafts';
@@ -80,16 +81,20 @@ export function useLegalDocumentQuery(documentName) {
 export function useAccountMutation(mutationFn, successMessage) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn,
     onSuccess: (account) => {
       if (account) queryClient.setQueryData(accountKey, account);
       else queryClient.invalidateQueries({ queryKey: accountKey });
       DEPENDENT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
       showToast({ message: successMessage });
-      if (navigation.isFocused()) navigation.goBack();
     },
   });
+  // Waits for the render that shows success, before which a form still asks whether to discard its changes.
+  useEffect(() => {
+    if (mutation.isSuccess) navigation.goBack();
+  }, [mutation.isSuccess, navigation]);
+  return mutation;
 }
 
 function useEndSession() {
