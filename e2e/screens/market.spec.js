@@ -23,8 +23,8 @@ test('Market and its filters', async ({ openApp }) => {
   await getField(page, 'Price from').fill('20k');
   await pressButton(page, 'Lowest price');
   await pressButton(page, /^Location/);
-  await page.getByPlaceholder('State, city or area').fill('Lekki');
-  await pressButton(page, 'Lekki, Lagos');
+  await page.getByPlaceholder('State, city or area').fill('Wuse');
+  await pressButton(page, 'Wuse, Abuja');
   await captureScreen(page, 'market-filters');
   await pressButton(page, 'Show results');
   await captureScreen(page, 'market-filtered');

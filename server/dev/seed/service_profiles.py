@@ -15,7 +15,7 @@ from ojaiki.service_profiles.service import save_profile
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
 
-# Newest first. Each belongs to the member at the same index, apart from the first four.
+# Newest first.
 SAMPLE_PROFILES = json.loads(Path(__file__).with_name("service_profiles.json").read_text(encoding="utf-8"))
 
 

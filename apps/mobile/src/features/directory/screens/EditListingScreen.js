@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 
 import { useAccount, useReferenceData } from '../../../api';
 import { FormScreen, OptionField, TextField, useAppForm } from '../../../components/forms';
 import { Banner, hasQueryContent, QueryFallbackScreen } from '../../../components/ui';
-import { showToast } from '../../../stores/toast';
 import { LocationField } from '../../locations';
-import { ContactMethodFields, LISTING_FORM_PROPS, useContactMethod } from '../../members';
+import { ContactMethodFields, LISTING_FORM_PROPS, useContactMethod, useLeaveOnSuccess } from '../../members';
 import { PhotoField } from '../../uploads';
 import { buildProfileSchema, toProfileBody, toProfileValues } from '../formSchemas';
 import { listTradeOptions, PROFILE_KINDS } from '../profileKinds';
@@ -21,7 +19,6 @@ export function EditListingScreen({ route }) {
 }
 
 function ListingForm({ kind, profile }) {
-  const navigation = useNavigation();
   const { state, city } = useAccount();
   const referenceData = useReferenceData();
   const contactMethod = useContactMethod();
@@ -44,10 +41,7 @@ function ListingForm({ kind, profile }) {
     },
   });
 
-  function leaveScreen() {
-    navigation.goBack();
-    showToast({ message: profile ? 'Changes saved.' : `You’re now listed in ${wording.directoryTitle}.` });
-  }
+  useLeaveOnSuccess(mutation, profile ? 'Changes saved.' : `You’re now listed in ${wording.directoryTitle}.`);
 
   return (
     <FormScreen
@@ -55,7 +49,7 @@ function ListingForm({ kind, profile }) {
       submitLabel={profile ? 'Save changes' : 'Publish listing'}
       confirmDiscard={Boolean(profile)}
       {...{ form, mutation, ...LISTING_FORM_PROPS }}
-      onSubmit={(values) => mutation.mutate(values, { onSuccess: leaveScreen })}
+      onSubmit={mutation.mutate}
     >
       {profile?.isVerified && (
         <Banner icon={BadgeCheck} message={`Changing ${wording.verifiedFieldsText} removes your verified badge.`} />

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useReferenceData } from '../../../api';
 import { useAppForm } from '../../../components/forms';
 import { hasQueryContent, QueryFallbackScreen } from '../../../components/ui';
-import { showToast } from '../../../stores/toast';
+import { useLeaveOnSuccess } from '../../members';
 import { updateProduct } from '../api';
 import { ProductFormScreen } from '../components/ProductFormScreen';
 import { buildProductSchema, toProductBody, toProductValues } from '../formSchemas';
@@ -22,7 +21,6 @@ export function EditProductScreen({ route }) {
 }
 
 function EditProductForm({ product }) {
-  const navigation = useNavigation();
   const refreshProducts = useRefreshProducts();
   const { form, deleteFormDraft } = useAppForm({
     schema: buildProductSchema(useReferenceData().marketplace),
@@ -38,10 +36,7 @@ function EditProductForm({ product }) {
   const deleteDraftOnUnmount = useEffectEvent(deleteFormDraft);
   useEffect(() => () => void deleteDraftOnUnmount(), []);
 
-  function leaveScreen() {
-    navigation.goBack();
-    showToast({ message: 'Changes saved.' });
-  }
+  useLeaveOnSuccess(mutation, 'Changes saved.');
 
   return (
     <ProductFormScreen
@@ -49,7 +44,7 @@ function EditProductForm({ product }) {
       submitLabel="Save changes"
       confirmDiscard
       {...{ form, mutation }}
-      onSubmit={(values) => mutation.mutate(values, { onSuccess: leaveScreen })}
+      onSubmit={mutation.mutate}
     />
   );
 }

@@ -7,7 +7,6 @@ import {
   AmountText,
   Badge,
   Banner,
-  Button,
   hasQueryContent,
   QueryFallbackScreen,
   Row,
@@ -84,7 +83,7 @@ function ProductHeading({ product }) {
 
 function ProductFooter({ product, isOwn }) {
   if (isOwn) return <OwnProductBar product={product} />;
-  if (product.status === 'sold') return <Button label="This item has been sold" variant="secondary" disabled />;
+  if (product.status === 'sold') return <Banner tint="neutral" message="This item has been sold." />;
   return <ContactBar contact={product.contact} listingTitle={product.title} />;
 }
 

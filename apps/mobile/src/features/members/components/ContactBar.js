@@ -55,7 +55,16 @@ export function ContactBar({
   }
 
   if (!contact) {
-    return <Button label={isOnline ? 'Loading contact details' : 'Reconnect to get in touch'} disabled />;
+    return (
+      <>
+        {!isOnline && (
+          <Text variant="small" color="muted" align="center">
+            Reconnect to see the contact details.
+          </Text>
+        )}
+        <Button label="Get in touch" isBusy={isOnline} disabled />
+      </>
+    );
   }
   const methods = listContactMethods(contact, listingTitle, message);
   if (methods.length === 0) {
