@@ -15,7 +15,8 @@ async function openAppWithCachedJob(openApp, title) {
 
 async function expectOfflineJob(page, title) {
   // Home stays in the page below the Jobs tab, with a banner of its own.
-  await expect(getVisibleText(page, /You’re offline\. Last updated/).last()).toBeVisible();
+  const currentScreenContent = page.locator(':not([aria-hidden="true"] *)');
+  await expect(getVisibleText(page, /You’re offline\. Last updated/).and(currentScreenContent)).toBeVisible();
   await pressButton(page, new RegExp(title));
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await expect(getVisibleText(page, 'You need to be online to apply.')).toBeVisible();

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-export const PUSH_SERVICES = { pushService: { getPermission: async () => 'granted' } };
-
 export const CV = { id: 'cv-1', fileName: 'Musa CV.pdf', contentType: 'application/pdf', sizeBytes: 240 * 2 ** 10 };
 
 export const JOB = {

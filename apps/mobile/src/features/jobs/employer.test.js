@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, renderScreen } from '../../../test';
-import { APPLICATION, CV, fillField, JOB, pressButton, PUSH_SERVICES } from '../../../test/jobFixtures';
+import { APPLICATION, CV, fillField, JOB, pressButton } from '../../../test/jobFixtures';
 
 const OWN_JOB = { ...JOB, posterId: 'user-1' };
 
@@ -18,7 +18,6 @@ describe('PostJob', () => {
   test('sends a remote gig without the hidden salary and location', async () => {
     const { user, getRequests, getCurrentRoute } = renderScreen('PostJob', {
       api: { 'POST /jobs': OWN_JOB },
-      services: PUSH_SERVICES,
     });
     await fillCommonFields(user);
     await fillField(user, 'Salary from', 'abc');

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildPage, NETWORK_ERROR, renderScreen } from '../../../test';
-import { APPLICATION, CV, fillField, JOB, pressButton, PUSH_SERVICES } from '../../../test/jobFixtures';
+import { APPLICATION, CV, fillField, JOB, pressButton } from '../../../test/jobFixtures';
 import { SavedCvSection } from '.';
 
 describe('Jobs', () => {
@@ -41,7 +41,6 @@ describe('Jobs', () => {
 
   test('saves the current search as an alert, with its typo corrected', async () => {
     const { user, getRequests } = renderScreen('Jobs', {
-      services: PUSH_SERVICES,
       api: {
         'GET /jobs': ({ params }) => ({ ...buildPage([JOB]), correctedQuery: params.query && 'designer' }),
         'POST /job-alerts': {},
@@ -95,7 +94,6 @@ describe('Apply', () => {
   function renderApply(api) {
     return renderScreen('Apply', {
       params: { jobId: JOB.id },
-      services: PUSH_SERVICES,
       api: { 'GET /jobs/job-1': JOB, 'GET /saved-cv': { cv: CV }, [APPLY_ROUTE]: APPLICATION, ...api },
     });
   }
@@ -201,7 +199,7 @@ describe('JobAlerts', () => {
   };
 
   test('keeps the other filters when the keywords are edited', async () => {
-    const { user, getRequests } = renderScreen('JobAlerts', { api, services: PUSH_SERVICES });
+    const { user, getRequests } = renderScreen('JobAlerts', { api });
     await pressButton(user, /Jobs and gigs · Kano · From ₦100k/);
 
     await fillField(user, 'Keywords', 'cook');
