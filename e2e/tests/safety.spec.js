@@ -89,6 +89,18 @@ test('a photo larger than the server accepts is compressed before upload', async
   await expect(page.getByRole('button', { name: 'Selfie 1, uploaded' })).toBeVisible();
 });
 
+test('a double tap zooms the image viewer', async ({ openApp }) => {
+  const page = await openApp({ user: await signUpUser(), path: '/verify-identity' });
+  await addPhotos(page, 'Selfie');
+  await pressButton(page, 'Selfie 1, uploaded');
+  await pressButton(page, 'View photo');
+  const image = page.getByRole('img', { name: 'Photo 1' });
+
+  await image.dblclick({ delay: 30 });
+
+  await expect.poll(async () => Math.round((await image.boundingBox()).width)).toBe(3 * page.viewportSize().width);
+});
+
 test('a user downloads their data as JSON', async ({ openApp }) => {
   const user = await signUpUser();
   const page = await openApp({ user, path: '/download-data' });

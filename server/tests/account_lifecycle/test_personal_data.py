@@ -10,6 +10,7 @@ from ojaiki.account_lifecycle.tasks import delete_unused_search_words
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base
 from ojaiki.jobs.models import SavedCv
+from ojaiki.referrals.service import record_referral
 from ojaiki.uploads.attachments import retain_uploads
 from ojaiki.uploads.tasks import delete_expired_uploads
 from tests.factories.account_lifecycle import approve_overdue_proofs
@@ -71,8 +72,12 @@ async def add_tasks(db_session, context, user):
 
 
 @pytest.fixture
-async def wallet(client, db_session, context, fake_paystack, run_queued_tasks):
-    wallet = await create_wallet_client(client, db_session, member_since=get_current_time(), **PERSONAL_COLUMNS)
+async def wallet(client, db_session, context, fake_paystack, purchase_membership, run_queued_tasks):
+    wallet = await create_wallet_client(client, db_session, **PERSONAL_COLUMNS)
+    referrer = await create_member(db_session)
+    await record_referral(db_session, context.settings, invitee=wallet.user, referrer=referrer, device_id=MARKER)
+    await db_session.commit()
+    await purchase_membership(wallet.user)
     await complete_funding(wallet, fake_paystack, 900_000)
     withdrawal = await wallet.start_withdrawal()
     await run_queued_tasks()

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildPage, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
+import { pressButtons } from '../../../test/pressButtons';
 import { useSessionStore } from '../../stores/session';
 import { SafetyMenu, VerifiedBadge } from '.';
 
@@ -9,14 +10,10 @@ const SELLER = { id: 'seller-1', name: 'Musa Ibrahim', isIdentityVerified: false
 const EMPTY_SUMMARY = { balanceKobo: 0, pendingWithdrawalKobo: 0, liveCampaignCount: 0, pendingProofCount: 0 };
 const REQUESTED_STATE = { status: 'requested', requestedAt: '2027-01-11T10:00:00Z', rejectionReason: null };
 
-async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
-}
-
 describe('SafetyMenu', () => {
   function renderMenu(api, owner = SELLER) {
-    const component = () => <SafetyMenu targetType="product" targetId="product-1" owner={owner} />;
-    return renderScreen('Listing', { component, api });
+    const ListingScreen = () => <SafetyMenu targetType="product" targetId="product-1" owner={owner} />;
+    return renderScreen('Listing', { component: ListingScreen, api });
   }
 
   test('reports in two taps', async () => {
@@ -64,7 +61,8 @@ describe('SafetyMenu', () => {
 });
 
 test('VerifiedBadge says what was checked', async () => {
-  const { user } = renderScreen('Profile', { component: () => <VerifiedBadge kind="listing" /> });
+  const ProfileScreen = () => <VerifiedBadge kind="listing" />;
+  const { user } = renderScreen('Profile', { component: ProfileScreen });
 
   await pressButtons(user, 'Verified listing');
 

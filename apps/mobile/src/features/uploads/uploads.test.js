@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 
 import { buildErrorResponse, NETWORK_ERROR, renderScreen } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
+import { pressButtons } from '../../../test/pressButtons';
 import { FormScreen, useAppForm } from '../../components/forms';
 import { Button, Text } from '../../components/ui';
 import { buildPhotosSchema, getUploadIds, PhotoField, useDocumentUpload } from '.';
@@ -40,10 +41,6 @@ function DocumentScreen() {
       <Text>{errorMessage ?? status}</Text>
     </>
   );
-}
-
-async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
 }
 
 describe('compressImage', () => {

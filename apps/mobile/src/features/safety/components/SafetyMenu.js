@@ -39,7 +39,12 @@ export function SafetyMenu({ targetType, targetId, owner, onBlocked, ...buttonPr
   return (
     <>
       <IconButton icon={Ellipsis} label="Report or block" onPress={() => setIsOpen(true)} {...buttonProps} />
-      <Sheet isOpen={isOpen} title="Report or block" subtitle="We never say who did." onClose={() => setIsOpen(false)}>
+      <Sheet
+        isOpen={isOpen}
+        title="Report or block"
+        subtitle="They won’t know it was you."
+        onClose={() => setIsOpen(false)}
+      >
         <Stack gap="sm">
           <GroupLabel>{`Report this ${TARGET_NAMES[targetType]}`}</GroupLabel>
           <RowGroup>

@@ -60,7 +60,8 @@ export function ZoomableImage({ photo, label, onSwipe }) {
             placeholderContentFit="contain"
             contentFit="contain"
             allowDownscaling={false}
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             onError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}
           />
