@@ -8,6 +8,7 @@ import {
   fillWithdrawalForm,
   fundWallet,
   listPayouts,
+  openWallet,
   PIN,
   setPaystackStatus,
 } from '../support/wallet.js';
@@ -15,7 +16,7 @@ import {
 const LONG_NAME = 'OLUWADAMILOLA CHUKWUEMEKA ABDULRAHMAN OGHENEKARO-WILLIAMS JR';
 
 test('wallet with history', async ({ openApp }) => {
-  const page = await openApp({ user: await signInSeedUser('earner'), path: '/wallet' });
+  const page = await openWallet(openApp, await signInSeedUser('earner'));
   await expect(getVisibleText(page, 'Yesterday')).toBeVisible();
   await captureScreen(page, 'wallet');
 
@@ -35,7 +36,7 @@ test('wallet with history', async ({ openApp }) => {
 
 test('empty wallet and funding', async ({ openApp }) => {
   const user = await signUpUser();
-  const page = await openApp({ user, path: '/wallet' });
+  const page = await openWallet(openApp, user);
   await captureScreen(page, 'wallet-empty');
 
   await pressButton(page, 'Fund');
@@ -59,7 +60,7 @@ test('first withdrawal, with a large balance and a long name', async ({ openApp 
   const user = await signUpUser();
   for (const amountKobo of [1e9, 1e9, 5.05e8]) await fundWallet(user, amountKobo);
   const accountNumber = await createBankAccount({ accountName: LONG_NAME, transferOutcome: 'slow' });
-  const page = await openApp({ user, path: '/wallet' });
+  const page = await openWallet(openApp, user);
 
   await pressButton(page, 'Withdraw');
   await pressButton(page, 'Bank');
@@ -95,7 +96,7 @@ test('withdrawals paused after a chargeback', async ({ openApp }) => {
   const accountNumber = await createBankAccount({ accountName: 'ADA EXAMPLE' });
   await callApi(user, 'POST', '/withdrawals', { amountKobo: 300_000, bankCode: '058', accountNumber, pin: PIN });
   await setPaystackStatus(reference, 'reversed');
-  const page = await openApp({ user, path: '/wallet' });
+  const page = await openWallet(openApp, user);
   await expect(getVisibleText(page, 'Adjustment')).toBeVisible();
 
   await pressButton(page, 'Withdraw');

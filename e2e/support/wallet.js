@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { callApi } from './api.js';
-import { getField, pressButton } from './fixtures.js';
+import { expect, getField, pressButton } from './fixtures.js';
 
 export const PIN = '2580';
 
@@ -39,6 +39,16 @@ export async function createBankAccount({ accountName, transferOutcome = 'succes
 export async function listPayouts(accountNumber) {
   const response = await fetch(`${process.env.FAKES_URL}/paystack/control/transfers?account_number=${accountNumber}`);
   return response.json();
+}
+
+/** Home has the same buttons as Wallet, and is on screen until the link opens. */
+export async function waitForWallet(page) {
+  await expect(page.getByRole('heading', { name: 'Wallet', exact: true })).toBeVisible();
+  return page;
+}
+
+export async function openWallet(openApp, user) {
+  return waitForWallet(await openApp({ user, path: '/wallet' }));
 }
 
 /** Fills the Withdraw screen for a new GTBank account. */

@@ -9,16 +9,18 @@ import {
   fundWallet,
   listPayouts,
   openCheckout,
+  openWallet,
   PIN,
   setPaystackStatus,
+  waitForWallet,
 } from '../support/wallet.js';
 
 const ACCOUNT_NAME = 'EXAMPLE ADA CHIOMA';
 
-async function openWallet(openApp, { balanceKobo } = {}) {
+async function openNewWallet(openApp, { balanceKobo } = {}) {
   const user = await signUpUser();
   if (balanceKobo) await fundWallet(user, balanceKobo);
-  return { user, page: await openApp({ user, path: '/wallet' }) };
+  return { user, page: await openWallet(openApp, user) };
 }
 
 async function confirmFirstWithdrawal(page, accountNumber) {
@@ -36,7 +38,7 @@ function getTransactionRow(page, text) {
 }
 
 test('acceptance 02: funding ₦1,000 shows the balance and a fund transaction', async ({ openApp }) => {
-  const { page } = await openWallet(openApp);
+  const { page } = await openNewWallet(openApp);
   await expect(getVisibleText(page, '₦0.00')).toBeVisible();
 
   await pressButton(page, 'Fund');
@@ -52,7 +54,7 @@ test('acceptance 02: funding ₦1,000 shows the balance and a fund transaction',
 });
 
 test('acceptance 06: a withdrawal of a ₦900 balance is refused with the minimum amount', async ({ openApp }) => {
-  const { user, page } = await openWallet(openApp, { balanceKobo: 90_000 });
+  const { user, page } = await openNewWallet(openApp, { balanceKobo: 90_000 });
 
   await pressButton(page, 'Withdraw');
   await getField(page, 'Amount').fill('900');
@@ -63,7 +65,7 @@ test('acceptance 06: a withdrawal of a ₦900 balance is refused with the minimu
 });
 
 test('acceptance 07: a failed ₦5,000 withdrawal restores the balance and lists a reversal', async ({ openApp }) => {
-  const { page } = await openWallet(openApp, { balanceKobo: 800_000 });
+  const { page } = await openNewWallet(openApp, { balanceKobo: 800_000 });
   const accountNumber = await createBankAccount({ accountName: ACCOUNT_NAME, transferOutcome: 'failure' });
 
   await confirmFirstWithdrawal(page, accountNumber);
@@ -75,7 +77,7 @@ test('acceptance 07: a failed ₦5,000 withdrawal restores the balance and lists
 });
 
 test('a pending withdrawal turns into a sent one while its receipt is open', async ({ openApp }) => {
-  const { page } = await openWallet(openApp, { balanceKobo: 800_000 });
+  const { page } = await openNewWallet(openApp, { balanceKobo: 800_000 });
   const accountNumber = await createBankAccount({ accountName: ACCOUNT_NAME, transferOutcome: 'slow' });
   await confirmFirstWithdrawal(page, accountNumber);
   await expect(page.getByRole('heading', { name: 'On its way to your bank' })).toBeVisible();
@@ -88,7 +90,7 @@ test('a pending withdrawal turns into a sent one while its receipt is open', asy
 });
 
 test('a withdrawal whose response is lost pays once, and shows its status after a restart', async ({ openApp }) => {
-  const { user, page } = await openWallet(openApp, { balanceKobo: 2_000_000 });
+  const { user, page } = await openNewWallet(openApp, { balanceKobo: 2_000_000 });
   const accountNumber = await createBankAccount({ accountName: ACCOUNT_NAME });
   await page.route('**/api/v1/withdrawals', async (route) => {
     await route.fetch();
@@ -97,9 +99,11 @@ test('a withdrawal whose response is lost pays once, and shows its status after 
   await page.route('**/api/v1/idempotency-keys/*', (route) => route.abort());
   await confirmFirstWithdrawal(page, accountNumber);
   await expect(getVisibleText(page, 'We’re checking whether that went through…')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await page.unrouteAll();
   await page.goto(`${process.env.APP_URL}/wallet`);
+  await waitForWallet(page);
   await pressButton(page, 'Withdraw');
 
   await expect(page.getByRole('heading', { name: 'Withdrawal sent' })).toBeVisible();
@@ -110,7 +114,7 @@ test('a withdrawal whose response is lost pays once, and shows its status after 
 test('an unpaid checkout is resumed from the wallet', async ({ openApp }) => {
   const user = await signUpUser();
   await callApi(user, 'POST', '/fundings', { amountKobo: 250_000 });
-  const page = await openApp({ user, path: '/wallet' });
+  const page = await openWallet(openApp, user);
 
   await pressButton(page, 'Resume');
   const checkoutPage = await openCheckout(page, 'Continue payment');
@@ -124,7 +128,7 @@ test('a forgotten PIN is reset with an emailed code, and then confirms a withdra
   await fundWallet(user, 800_000);
   const accountNumber = await createBankAccount({ accountName: ACCOUNT_NAME });
   await callApi(user, 'POST', '/withdrawals', { amountKobo: 100_000, bankCode: '058', accountNumber, pin: '1111' });
-  const page = await openApp({ user, path: '/wallet' });
+  const page = await openWallet(openApp, user);
   await pressButton(page, 'Withdraw');
   await pressButton(page, '₦5,000');
   await pressButton(page, 'Continue');
@@ -143,4 +147,18 @@ test('a forgotten PIN is reset with an emailed code, and then confirms a withdra
   await enterPin(page, PIN);
 
   await expect(page.getByRole('heading', { name: 'Withdrawal sent' })).toBeVisible();
+});
+
+test('a withdrawal that the server refuses returns to the form with its reason', async ({ openApp }) => {
+  const { user, page } = await openNewWallet(openApp, { balanceKobo: 800_000 });
+  const accountNumber = await createBankAccount({ accountName: ACCOUNT_NAME });
+  await page.route('**/api/v1/withdrawals', async (route) => {
+    await callApi(user, 'POST', '/withdrawals', { amountKobo: 700_000, bankCode: '058', accountNumber, pin: PIN });
+    await route.continue();
+  });
+
+  await confirmFirstWithdrawal(page, accountNumber);
+
+  await expect(getVisibleText(page, 'Your balance has changed and no longer covers this amount.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
