@@ -40,13 +40,14 @@ export function useReservationsQuery() {
   return useQuery({ queryKey: taskKeys.reservations, queryFn: api.fetchReservations });
 }
 
-/** `summary` is the row that the user pressed, if it is not in a cached list. */
+/** `summary` is the row that the user pressed, which may be in no cached list. A link can set it to any string. */
 export function useTaskQuery(campaignId, summary) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: taskKeys.detail(campaignId),
     queryFn: () => api.fetchTask(campaignId),
-    placeholderData: () => summary ?? findCachedItem(queryClient, taskKeys.lists, campaignId),
+    placeholderData: () =>
+      summary?.id === campaignId ? summary : findCachedItem(queryClient, taskKeys.lists, campaignId),
   });
 }
 

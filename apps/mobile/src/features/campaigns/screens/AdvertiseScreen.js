@@ -24,7 +24,8 @@ const OPINION_HINT = `People give their own opinion and say that they were paid.
 
 /** `route.params.repeatedCampaign` fills the form from an earlier campaign. */
 export function AdvertiseScreen({ navigation, route }) {
-  const repeatedCampaign = route.params?.repeatedCampaign;
+  // A link can set the parameter to any string.
+  const repeatedCampaign = route.params?.repeatedCampaign?.id ? route.params.repeatedCampaign : null;
   const draftName = `campaign:${repeatedCampaign?.id ?? 'new'}`;
   const queryClient = useQueryClient();
   const limits = useReferenceData().campaigns;
