@@ -29,7 +29,7 @@ test('a short balance leads to Fund and back to the filled form', async ({ openA
   const { advertiser, page } = await openOverBudgetCampaign(openApp);
 
   await pressButton(page, 'Add ₦100');
-  await pressButton(await openCheckout(page, 'Continue to Paystack'), /^Pay/);
+  await pressButton(await openCheckout(page, 'Continue to Paystack'), 'Pay ₦100');
   await pressButton(page, 'Continue');
   await pressButton(page, 'Pay ₦1,100');
 
@@ -52,7 +52,7 @@ test('a campaign draft survives a restart', async ({ openApp }) => {
   const page = await openApp({ user: await signUpUser(), path: '/advertise' });
   await fillCampaignForm(page, { link: 'tiktok.com/@demo_shop', action: 'Like', reward: '35', quantity: '1,000' });
 
-  await page.reload();
+  await page.goto(`${process.env.APP_URL}/advertise`);
 
   await expect(getField(page, 'Link to your page or post')).toHaveValue('tiktok.com/@demo_shop');
   await pressButton(page, 'Continue');

@@ -25,29 +25,29 @@ CANCELLED_CAMPAIGN = SeedCampaign(None, "share", "x.com/tolustyles/status/1001",
 
 # Campaigns in which the earner login has a proof.
 EARNER_CAMPAIGNS = {
-    "paid": SeedCampaign(1, "subscribe", "youtube.com/@ngozibakes", "Ngozi Bakes", 100, 40),
+    "paid": SeedCampaign(1, "subscribe", "youtube.com/@ngozibakes", "Ngozi Bakes", 70, 40),
     "paid_automatically": SeedCampaign(4, "follow", "x.com/abashoemakers", "", 45, 100),
     "paid_on_second_attempt": SeedCampaign(3, "follow", "tiktok.com/@dancewithkemi", "", 60, 50),
-    "paid_after_dispute": SeedCampaign(6, "review", "facebook.com/segunautocare", "Segun Auto Care", 200, 20),
+    "paid_after_dispute": SeedCampaign(6, "review", "facebook.com/segunautocare", "Segun Auto Care", 75, 20),
     "pending": SeedCampaign(2, "follow", "facebook.com/emekawoodworks", "Emeka Woodworks", 70, 60),
     "rejected": SeedCampaign(5, "like", "instagram.com/p/DemoHenna01", "Aisha’s Henna", 30, 100),
     "rejected_twice": SeedCampaign(7, "share", "facebook.com/share/p/DemoFish1", "Calabar Fresh Fish", 55, 40),
-    "disputed": SeedCampaign(8, "comment", "youtu.be/DemoFarm001", "Jos Farm Diaries", 90, 30),
+    "disputed": SeedCampaign(8, "comment", "youtu.be/DemoFarm001", "Jos Farm Diaries", 60, 30),
 }
 
 OTHER_CAMPAIGNS = [
     SeedCampaign(1, "subscribe", "youtube.com/@naijakitchendemo", "Naija Kitchen", 120, 25, 11),
-    SeedCampaign(3, "comment", "tiktok.com/@dancewithkemi/video/7001", "", 80, 15, 10, "Say which step you would try."),
-    SeedCampaign(0, "share", "x.com/kanofabrics/status/2002", "", 25, 30, 10),
-    SeedCampaign(9, "subscribe", "t.me/techjobsng_demo", "Tech Jobs NG", 40, 500),
-    SeedCampaign(0, "follow", "whatsapp.com/channel/0029VaBalogun", "Balogun Deals", 30, 20, 2),
+    SeedCampaign(3, "comment", "tiktok.com/@dancewithkemi/video/7001", "", 100, 15, 10, "Say which step you would try."),
+    SeedCampaign(0, "share", "x.com/kanofabrics/status/2002", "", 78, 30, 10),
+    SeedCampaign(9, "subscribe", "t.me/techjobsng_demo", "Tech Jobs NG", 85, 20, 2),
+    SeedCampaign(0, "follow", "whatsapp.com/channel/0029VaBalogun", "Balogun Deals", 80, 20, 2),
     SeedCampaign(1, "like", "youtu.be/DemoJollof1", "Naija Kitchen", 25, 10, 1),
     SeedCampaign(
-        1, "comment", "youtu.be/DemoEgusi01", "Naija Kitchen", 110, 12, 1, "Watch at least two minutes first."
+        1, "comment", "youtu.be/DemoEgusi01", "Naija Kitchen", 55, 12, 1, "Watch at least two minutes first."
     ),
     SeedCampaign(3, "share", "tiktok.com/@dancewithkemi/video/7002", "", 45, 14, 1),
-    SeedCampaign(0, "follow", "instagram.com/kanofabrics", "", 50, 20, 1, STAY_FOLLOWING),
-    SeedCampaign(2, "review", "facebook.com/emekawoodworks", "Emeka Woodworks", 100, 10, 0, "For past customers only."),
+    SeedCampaign(0, "follow", "instagram.com/kanofabrics", "", 90, 10, 2, STAY_FOLLOWING),
+    SeedCampaign(2, "review", "facebook.com/emekawoodworks", "Emeka Woodworks", 60, 10, 0, "For past customers only."),
     SeedCampaign(2, "like", "instagram.com/reel/DemoWood01", "Emeka Woodworks", 20, 200),
     SeedCampaign(4, "follow", "instagram.com/abashoemakers", "", 40, 250),
     SeedCampaign(4, "subscribe", "chat.whatsapp.com/DemoAbaShoes", "Aba Shoe Wholesale", 60, 100),
@@ -57,7 +57,7 @@ OTHER_CAMPAIGNS = [
     SeedCampaign(6, "subscribe", "youtube.com/@segunautocare", "Segun Auto Care", 75, 80),
     SeedCampaign(7, "like", "whatsapp.com/channel/0029VaFish/112", "Calabar Fresh Fish", 20, 100),
     SeedCampaign(7, "share", "whatsapp.com/channel/0029VaFish/115", "Calabar Fresh Fish", 70, 40),
-    SeedCampaign(8, "subscribe", "youtube.com/@josfarmdiaries", "Jos Farm Diaries", 85, 200),
+    SeedCampaign(8, "subscribe", "youtube.com/@josfarmdiaries", "Jos Farm Diaries", 50, 200),
     SeedCampaign(8, "like", "x.com/josfarmdiaries/status/3003", "", 20, 60),
     SeedCampaign(9, "like", "t.me/techjobsng_demo/418", "Tech Jobs NG", 20, 150),
     SeedCampaign(9, "follow", "x.com/techjobsng_demo", "Tech Jobs NG", 35, 300),

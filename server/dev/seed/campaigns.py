@@ -56,7 +56,9 @@ class CampaignSeeder:
             campaign = await lifecycle.create_campaign(
                 self.db_session, advertiser_id=advertiser.id, fields=fields, campaign_id=uuid4()
             )
-        earners = [member for member in reversed(self.users.members) if member is not advertiser]
+        # The first members earn elsewhere, so that they reach the login's review queue with a record.
+        members = reversed(self.users.members) if is_login else self.users.members
+        earners = [member for member in members if member is not advertiser]
         for earner, age_days in list(zip(earners, APPROVAL_AGES_DAYS, strict=False))[: seed.approved_count]:
             approval_hours_ago = age_days * 24 + self.random.uniform(0, 1)
             review_hours = self.random.uniform(0.5, 6)

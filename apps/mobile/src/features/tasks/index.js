@@ -8,6 +8,7 @@ export { PlatformRow, RowSubtitle } from './components/PlatformRow';
 export { PlatformTile } from './components/PlatformTile';
 export { ProofPhotos } from './components/ProofPhotos';
 export { TaskRow } from './components/TaskRow';
+export { formatTimeLeft } from './formatTimeLeft';
 export { formatTargetUrl, getActionTerms, isOpinionTask, isWhatsAppGroupTask, PLATFORMS } from './platforms';
 export { SIGNED_PHOTO_OPTIONS } from './queries';
 export { TasksScreen } from './screens/TasksScreen';

@@ -1,4 +1,4 @@
-import { formatTimeUntil } from '../../utils/dates';
+import { formatTimeLeft } from './formatTimeLeft';
 
 function isBeforeDeadline({ expiresAt }) {
   return expiresAt !== null && Date.parse(expiresAt) > Date.now();
@@ -9,10 +9,10 @@ export function describeSubmissionStatus(submission) {
   const { status, slotStatus, expiresAt } = submission;
   if (status === 'approved') return { label: 'Approved', tint: 'green' };
   if (status === 'pending') {
-    const outlook = isBeforeDeadline(submission) ? `Auto-approves in ${formatTimeUntil(expiresAt)}` : 'Approving now';
+    const outlook = isBeforeDeadline(submission) ? `Auto-approves in ${formatTimeLeft(expiresAt)}` : 'Approving now';
     return { label: 'Pending', tint: 'amber', outlook };
   }
   if (slotStatus === 'disputed') return { label: 'Disputed', tint: 'blue', outlook: 'With our team' };
   const canRespond = slotStatus === 'rejected' && isBeforeDeadline(submission);
-  return { label: 'Rejected', tint: 'rose', outlook: canRespond ? `${formatTimeUntil(expiresAt)} to respond` : null };
+  return { label: 'Rejected', tint: 'rose', outlook: canRespond ? `${formatTimeLeft(expiresAt)} to respond` : null };
 }

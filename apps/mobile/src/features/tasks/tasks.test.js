@@ -47,7 +47,7 @@ const REJECTED_SUBMISSION = {
   ...REJECTED_ATTEMPT,
   campaignId: 'task-1',
   slotStatus: 'rejected',
-  expiresAt: buildFutureTime(20 * HOUR_MS),
+  expiresAt: buildFutureTime(42.5 * HOUR_MS),
   attempts: [REJECTED_ATTEMPT],
   dispute: null,
   canResubmit: true,
@@ -225,7 +225,7 @@ describe('MyTasks', () => {
   test('says when a pending proof approves automatically', async () => {
     renderMyTasks([{ ...REJECTED_SUBMISSION, status: 'pending', slotStatus: 'pending' }]);
 
-    expect(await screen.findByText('Auto-approves in 20 hours')).toBeOnTheScreen();
+    expect(await screen.findByText('Auto-approves in 42 hours')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,8 @@
 import { Badge, Row, Stack, Text } from '../../../components/ui';
-import { formatDay, formatTimeUntil } from '../../../utils/dates';
+import { formatDay } from '../../../utils/dates';
 import { formatCount } from '../../../utils/formatCount';
 import { VerifiedIcon } from '../../safety';
+import { formatTimeLeft } from '../../tasks';
 
 const DISPUTE_BADGES = {
   open: { label: 'Disputed: with our team', tint: 'blue' },
@@ -10,13 +11,13 @@ const DISPUTE_BADGES = {
 };
 
 function describeRecord({ approvalCount, decisionCount }) {
-  if (decisionCount === 0) return 'No reviewed proofs yet';
+  if (decisionCount === 0) return 'New earner';
   return `${approvalCount.toLocaleString('en-US')} of ${formatCount(decisionCount, 'proof')} approved`;
 }
 
 function getStatusBadge({ status, dispute, autoApprovesAt, isAutoApproved, approvedAt, rejectedAt }) {
   if (dispute) return DISPUTE_BADGES[dispute.status];
-  if (status === 'pending') return { label: `Auto-approves in ${formatTimeUntil(autoApprovesAt)}`, tint: 'amber' };
+  if (status === 'pending') return { label: `Auto-approves in ${formatTimeLeft(autoApprovesAt)}`, tint: 'amber' };
   if (status === 'rejected') return { label: `Rejected · ${formatDay(rejectedAt)}`, tint: 'rose' };
   return { label: `${isAutoApproved ? 'Auto-approved' : 'Approved'} · ${formatDay(approvedAt)}`, tint: 'green' };
 }

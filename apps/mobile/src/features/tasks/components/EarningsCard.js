@@ -18,7 +18,7 @@ function WithdrawalProgress({ balanceKobo }) {
         <Text variant="small" color="muted" style={{ flex: 1 }}>
           {missingKobo > 0
             ? `${formatNaira(missingKobo)} more to reach the ${formatNaira(minWithdrawalKobo)} minimum withdrawal`
-            : 'You have enough to withdraw'}
+            : 'Your balance is enough'}
         </Text>
         {missingKobo <= 0 && (
           <Button

@@ -48,7 +48,7 @@ function ReservationNotice({ task }) {
     <Banner
       tint="amber"
       icon={Timer}
-      message={`Your slot is saved for ${formatCount(remainingMinutes, 'more minute')}.`}
+      message={`Your slot is saved for ${formatCount(remainingMinutes, 'minute')}.`}
       action={{ label: 'Release', onPress: releaseSlot }}
     />
   );

@@ -2,14 +2,16 @@ import { formatNaira } from '@ojaiki/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Button, MessageState, QueryList, TabScreen } from '../../../components/ui';
+import { Button, IconButton, MessageState, QueryList, TabScreen } from '../../../components/ui';
 import { openTab } from '../../../utils/openTab';
 import { ContinueTaskCard } from '../components/ContinueTaskCard';
 import { TaskFilters } from '../components/TaskFilters';
 import { TaskRow } from '../components/TaskRow';
 import { useOpenTaskTotalsQuery, useReservationsQuery, useTasksQuery } from '../queries';
 
+const NARROW_SCREEN_WIDTH = 360;
 const NO_FILTERS = { platform: null, action: null };
 
 function renderTask(task) {
@@ -19,6 +21,13 @@ function renderTask(task) {
 function describeTotals(totals) {
   if (!totals?.taskCount) return 'Get paid for simple social tasks';
   return `${totals.taskCount.toLocaleString('en-US')} open · ${formatNaira(totals.totalRewardKobo)} to earn`;
+}
+
+// On a narrow phone the label would cut off the totals beside it.
+function MyTasksButton({ onPress }) {
+  const props = { label: 'My tasks', icon: ListChecks, onPress };
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return isNarrow ? <IconButton isOutlined {...props} /> : <Button variant="secondary" isCompact {...props} />;
 }
 
 export function TasksScreen({ navigation }) {
@@ -36,15 +45,7 @@ export function TasksScreen({ navigation }) {
     <TabScreen
       title="Tasks"
       subtitle={describeTotals(totalsQuery.data)}
-      actions={
-        <Button
-          label="My tasks"
-          variant="secondary"
-          icon={ListChecks}
-          isCompact
-          onPress={() => navigation.navigate('MyTasks')}
-        />
-      }
+      actions={<MyTasksButton onPress={() => navigation.navigate('MyTasks')} />}
     >
       <QueryList
         query={{ ...tasksQuery, refetch: refetchTasks }}
