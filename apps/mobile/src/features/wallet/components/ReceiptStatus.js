@@ -22,7 +22,7 @@ const PAYMENT_STATUS_TEXTS = {
       title: 'On its way to your bank',
       message: 'Most transfers arrive within minutes. You can leave this page: we’ll tell you when it’s done.',
     },
-    success: { title: 'Withdrawal sent', message: 'Your bank may take a few minutes to show it.' },
+    success: { title: 'Withdrawal sent', message: 'It may take a few minutes to show.' },
     failed: { title: 'Withdrawal failed', message: 'The money is back in your wallet.' },
   },
 };
