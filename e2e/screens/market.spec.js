@@ -24,7 +24,7 @@ test('Market and its filters', async ({ openApp }) => {
   await pressButton(page, 'Lowest price');
   await pressButton(page, /^Location/);
   await page.getByPlaceholder('State, city or area').fill('Wuse');
-  await pressButton(page, 'Wuse, Abuja');
+  await pressButton(page, 'Wuse, Abuja (FCT)');
   await captureScreen(page, 'market-filters');
   await pressButton(page, 'Show results');
   await captureScreen(page, 'market-filtered');

@@ -1,6 +1,5 @@
-from tests.factories.jobs import create_job
-
 from ojaiki.core.clock import get_current_time
+from tests.factories.jobs import create_job
 from tests.factories.marketplace import create_product
 from tests.factories.service_profiles import create_service_profile
 from tests.factories.users import create_block, create_member, create_user, sign_in

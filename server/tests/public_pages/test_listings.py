@@ -1,10 +1,10 @@
 from html.parser import HTMLParser
 
 import pytest
-from tests.factories.jobs import create_job
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.users.models import UserStatus
+from tests.factories.jobs import create_job
 from tests.factories.marketplace import create_product
 from tests.factories.service_profiles import create_service_profile
 from tests.factories.users import create_member
