@@ -37,14 +37,12 @@ EARNER_CAMPAIGNS = {
 
 OTHER_CAMPAIGNS = [
     SeedCampaign(1, "subscribe", "youtube.com/@naijakitchendemo", "Naija Kitchen", 120, 25, 11),
-    SeedCampaign(3, "comment", "tiktok.com/@dancewithkemi/video/7001", "", 100, 15, 10, "Say which step you would try."),
+    SeedCampaign(3, "comment", "tiktok.com/@dancewithkemi/video/7001", "", 100, 15, 10, "Say which step you like."),
     SeedCampaign(0, "share", "x.com/kanofabrics/status/2002", "", 78, 30, 10),
     SeedCampaign(9, "subscribe", "t.me/techjobsng_demo", "Tech Jobs NG", 85, 20, 2),
     SeedCampaign(0, "follow", "whatsapp.com/channel/0029VaBalogun", "Balogun Deals", 80, 20, 2),
     SeedCampaign(1, "like", "youtu.be/DemoJollof1", "Naija Kitchen", 25, 10, 1),
-    SeedCampaign(
-        1, "comment", "youtu.be/DemoEgusi01", "Naija Kitchen", 55, 12, 1, "Watch at least two minutes first."
-    ),
+    SeedCampaign(1, "comment", "youtu.be/DemoEgusi01", "Naija Kitchen", 55, 12, 1, "Watch at least two minutes first."),
     SeedCampaign(3, "share", "tiktok.com/@dancewithkemi/video/7002", "", 45, 14, 1),
     SeedCampaign(0, "follow", "instagram.com/kanofabrics", "", 90, 10, 2, STAY_FOLLOWING),
     SeedCampaign(2, "review", "facebook.com/emekawoodworks", "Emeka Woodworks", 60, 10, 0, "For past customers only."),
