@@ -32,13 +32,14 @@ export default async function setUpServers() {
   const runName = `ojaiki_e2e_${randomBytes(4).toString('hex')}`;
   const env = {
     DATABASE_URL: new URL(`/${runName}`, process.env.DATABASE_URL ?? 'postgresql://localhost:5432').href,
+    SECRET_KEY: randomBytes(32).toString('hex'),
     REDIS_KEY_PREFIX: runName,
     DATA_DIRECTORY: join(tmpdir(), runName),
     PUBLIC_URL: urls.API_URL,
     FAKES_URL: urls.FAKES_URL,
     CORS_ORIGINS: JSON.stringify([urls.APP_URL]),
   };
-  Object.assign(process.env, urls);
+  Object.assign(process.env, urls, { SECRET_KEY: env.SECRET_KEY });
 
   // E2E_REUSE_APP=1 skips the export when the app's source has not changed.
   const appExport = process.env.E2E_REUSE_APP ? null : exportApp();

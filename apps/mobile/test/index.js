@@ -1,2 +1,3 @@
 export * from './fakeApi';
 export * from './renderScreen';
+export * from './userActions';

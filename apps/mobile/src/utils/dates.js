@@ -4,7 +4,9 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
+import { getCalendars } from 'expo-localization';
 
+const TIME_FORMAT = getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm aaa';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
@@ -29,9 +31,9 @@ export function formatMonth(value) {
   return format(toDate(value), 'MMMM yyyy');
 }
 
-/** "9:12 am" */
+/** "9:12 pm", or "21:12" on a phone with a 24-hour clock. */
 export function formatTime(value) {
-  return format(toDate(value), 'h:mm aaa');
+  return format(toDate(value), TIME_FORMAT);
 }
 
 /** "11 Jan, 9:12 am" */

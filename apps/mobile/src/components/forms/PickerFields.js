@@ -28,8 +28,11 @@ export function PickerButton({ label, valueText, placeholder, icon: Icon = Chevr
   );
 }
 
-/** One of a short list of `{ value, label }` options, chosen in a sheet. */
-export function OptionField({ options, placeholder = 'Choose one', ...fieldProps }) {
+/**
+ * A form field whose PickerButton shows `getLabel(value)`. `children` receives the picker's
+ * `{ isOpen, title, value, onSelect, onClose }`.
+ */
+export function PickerField({ getLabel, placeholder, icon, children, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const { label } = fieldProps;
   return (
@@ -37,51 +40,45 @@ export function OptionField({ options, placeholder = 'Choose one', ...fieldProps
       {({ value, onChange, hasError }) => (
         <>
           <PickerButton
-            {...{ label, placeholder, hasError }}
-            valueText={options.find((option) => option.value === value)?.label}
+            {...{ label, placeholder, icon, hasError }}
+            valueText={value ? getLabel(value) : ''}
             onPress={() => setIsOpen(true)}
           />
-          <OptionSheet
-            {...{ isOpen, options, value }}
-            title={label}
-            onSelect={onChange}
-            onClose={() => setIsOpen(false)}
-          />
+          {children({ isOpen, title: label, value, onSelect: onChange, onClose: () => setIsOpen(false) })}
         </>
       )}
     </Field>
   );
 }
 
+/** One of a short list of `{ value, label }` options, chosen in a sheet. */
+export function OptionField({ options, placeholder = 'Choose one', ...fieldProps }) {
+  const getLabel = (value) => options.find((option) => option.value === value)?.label;
+  return (
+    <PickerField {...{ getLabel, placeholder }} {...fieldProps}>
+      {(sheetProps) => <OptionSheet options={options} {...sheetProps} />}
+    </PickerField>
+  );
+}
+
 /** The value is an ISO date such as '2027-01-11', or ''. An empty picker opens at `initialDate`. */
 export function DateField({ initialDate, minimumDate, maximumDate, placeholder = 'Choose a date', ...fieldProps }) {
   const { DatePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const { label } = fieldProps;
   return (
-    <Field {...fieldProps}>
-      {({ value, onChange, hasError }) => (
-        <>
-          <PickerButton
-            {...{ label, placeholder, hasError }}
-            valueText={value && formatLongDate(value)}
-            icon={Calendar}
-            onPress={() => setIsOpen(true)}
+    <PickerField getLabel={formatLongDate} icon={Calendar} placeholder={placeholder} {...fieldProps}>
+      {({ isOpen, title, value, onSelect, onClose }) =>
+        isOpen && (
+          <DatePicker
+            {...{ title, minimumDate, maximumDate }}
+            initialDate={value ? parseISO(value) : initialDate}
+            onCancel={onClose}
+            onSelect={(date) => {
+              onClose();
+              onSelect(format(date, 'yyyy-MM-dd'));
+            }}
           />
-          {isOpen && (
-            <DatePicker
-              {...{ minimumDate, maximumDate }}
-              title={label}
-              initialDate={value ? parseISO(value) : initialDate}
-              onCancel={() => setIsOpen(false)}
-              onSelect={(date) => {
-                setIsOpen(false);
-                onChange(format(date, 'yyyy-MM-dd'));
-              }}
-            />
-          )}
-        </>
-      )}
-    </Field>
+        )
+      }
+    </PickerField>
   );
 }

@@ -3,8 +3,7 @@ import { SelectList } from 'react-native-dropdown-select-list';
 
 import { createStyles, sizes, spacing, textVariants } from '../../theme';
 import { SearchInput, Sheet, Text } from '../ui';
-import { Field } from './Field';
-import { PickerButton } from './PickerFields';
+import { PickerField } from './PickerFields';
 
 const LIST_HEIGHT = 320;
 
@@ -19,7 +18,7 @@ export function SearchSelectSheet({ searchOptions, searchPlaceholder, onSelect, 
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet hasOwnScrolling {...sheetProps}>
       <SearchableOptions {...{ searchOptions, searchPlaceholder }} onSelect={selectOption} />
     </Sheet>
   );
@@ -63,27 +62,11 @@ function SearchableOptions({ searchOptions, searchPlaceholder, onSelect }) {
 }
 
 /** A form field for SearchSelectSheet. `getLabel(value)` describes the chosen value. */
-export function SelectField({ searchOptions, searchPlaceholder, getLabel, placeholder, ...fieldProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { label } = fieldProps;
+export function SelectField({ searchOptions, searchPlaceholder, ...fieldProps }) {
   return (
-    <Field {...fieldProps}>
-      {({ value, onChange, hasError }) => (
-        <>
-          <PickerButton
-            {...{ label, placeholder, hasError }}
-            valueText={value ? getLabel(value) : ''}
-            onPress={() => setIsOpen(true)}
-          />
-          <SearchSelectSheet
-            {...{ isOpen, searchOptions, searchPlaceholder }}
-            title={label}
-            onSelect={onChange}
-            onClose={() => setIsOpen(false)}
-          />
-        </>
-      )}
-    </Field>
+    <PickerField {...fieldProps}>
+      {(sheetProps) => <SearchSelectSheet {...{ searchOptions, searchPlaceholder }} {...sheetProps} />}
+    </PickerField>
   );
 }
 

@@ -7,3 +7,4 @@ export * from './SearchSelect';
 export * from './TextFields';
 export * from './fieldSchemas';
 export * from './useAppForm';
+export * from './useLeaveOnSuccess';

@@ -4,7 +4,12 @@ import { createStyles, spacing } from '../../theme';
 
 /** A column. `gap` names a spacing token, and `fill` takes the remaining space. */
 export function Stack({ gap, align, fill, style, ...props }) {
-  return <View style={[{ rowGap: spacing[gap], columnGap: spacing[gap], alignItems: align }, fill && { flex: 1 }, style]} {...props} />;
+  return (
+    <View
+      style={[{ rowGap: spacing[gap], columnGap: spacing[gap], alignItems: align }, fill && { flex: 1 }, style]}
+      {...props}
+    />
+  );
 }
 
 export function Row({ gap = 'sm', align = 'center', justify, wrap, style, ...props }) {

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +25,7 @@ export function Sheet({ isOpen, ...props }) {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, subtitle, onClose, children }) {
+function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -36,14 +36,17 @@ function OpenSheet({ title, subtitle, onClose, children }) {
     return true;
   });
 
-  useEffect(() => {
+  // A layout effect, so that `dismiss` precedes the portal's clean-up, which ignores a sheet that has not opened yet.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOnBackPress());
     return () => {
       isMountedRef.current = false;
       subscription.remove();
+      modal.dismiss();
     };
   }, []);
 
@@ -53,6 +56,8 @@ function OpenSheet({ title, subtitle, onClose, children }) {
       // Unmounting also dismisses the modal, by which time the parent may have opened another sheet.
       onDismiss={() => isMountedRef.current && onClose()}
       accessible={false}
+      // On Android the drag gesture would take the touches of a nested scroll view.
+      enableContentPanningGesture={!hasOwnScrolling}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}

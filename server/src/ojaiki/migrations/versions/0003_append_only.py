@@ -18,8 +18,6 @@ def upgrade() -> None:
         """
     )
     for table_name in APPEND_ONLY_TABLES:
-        if not op.get_bind().dialect.has_table(op.get_bind(), table_name):
-            continue
         op.execute(
             f"CREATE TRIGGER reject_row_change BEFORE UPDATE OR DELETE OR TRUNCATE ON {table_name} "
             "EXECUTE FUNCTION reject_row_change()"
