@@ -82,17 +82,21 @@ export function QueryList({
           {header}
         </Stack>
       }
-      ListEmptyComponent={<EmptyList {...{ query, layout, emptyState, onClearFilters }} />}
+      ListEmptyComponent={<EmptyList {...{ query, layout, emptyState, onClearFilters }} hasHeader={Boolean(header)} />}
       ListFooterComponent={<NextPageStatus query={query} />}
     />
   );
 }
 
-function EmptyList({ query, layout, emptyState, onClearFilters }) {
-  if (query.data === undefined) {
-    return query.isError || query.isPaused ? <QueryFailure query={query} /> : <Skeleton layout={layout} />;
-  }
-  if (!onClearFilters) return emptyState;
+function EmptyList({ query, layout, emptyState, onClearFilters, hasHeader }) {
+  const styles = useStyles();
+  const hasFailed = query.data === undefined && (query.isError || query.isPaused);
+  if (query.data === undefined && !hasFailed) return <Skeleton layout={layout} />;
+  const noRowsState = onClearFilters ? <NoMatches onClearFilters={onClearFilters} /> : emptyState;
+  return <View style={!hasHeader && styles.loneState}>{hasFailed ? <QueryFailure query={query} /> : noRowsState}</View>;
+}
+
+function NoMatches({ onClearFilters }) {
   return (
     <MessageState
       icon={SearchX}
@@ -114,6 +118,7 @@ function NextPageStatus({ query }) {
 const useStyles = createStyles((colors) => ({
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.huge },
   header: { paddingBottom: spacing.md },
+  loneState: { paddingTop: '22%' },
   groupTitle: { marginBottom: spacing.sm },
   row: {
     backgroundColor: colors.card,
