@@ -15,12 +15,16 @@ def find_free_port() -> int:
         return server.getsockname()[1]
 
 
+def is_port_open(port: int) -> bool:
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0
+
+
 def wait_for_port(process: subprocess.Popen, port: int) -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
-        with socket.socket() as client:
-            if client.connect_ex(("127.0.0.1", port)) == 0:
-                return
+        if is_port_open(port):
+            return
         time.sleep(0.1)
     raise RuntimeError(f"command={process.args} did not listen on port={port}; exit_code={process.poll()}")
 
