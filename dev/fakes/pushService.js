@@ -41,6 +41,8 @@ export const pushService = {
     return { platform: 'android', token };
   },
 
+  unregister: () => AsyncStorage.removeItem(TOKEN_KEY),
+
   onMessage(listener) {
     const interval = setInterval(async () => {
       // The request fails while the phone is offline, and the relay keeps the pushes until the next one.

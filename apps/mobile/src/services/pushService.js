@@ -43,6 +43,12 @@ export const pushService = {
     return { platform: type, token: data };
   },
 
+  /** Empties the notification tray and invalidates this phone's token. Android needs the network for the latter. */
+  async unregister() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
   /** Calls `listener({ data, isOpened })` for each push received or opened, including one that launched the app. */
   onMessage(listener) {
     function handleResponse(response) {

@@ -4,6 +4,7 @@ import openApiDocument from '../../../../../server/openapi.json';
 import { buildPage, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { Button } from '../../components/ui';
 import { signedInScreens } from '../../navigation/screens';
+import { endSession } from '../../stores/session';
 import { NotificationListeners, usePushPermissionPrompt } from '.';
 import { TARGET_ROUTES } from './useOpenNotification';
 
@@ -28,6 +29,7 @@ function createPushService(overrides) {
     getPermission: async () => 'granted',
     requestPermission: jest.fn(async () => 'granted'),
     register: jest.fn(async () => DEVICE),
+    unregister: jest.fn(async () => {}),
     onMessage: jest.fn(() => () => {}),
     ...overrides,
   };
@@ -164,6 +166,15 @@ describe('push', () => {
 
     expect(pushService.requestPermission).toHaveBeenCalledTimes(1);
     expect(pushService.register).not.toHaveBeenCalled();
+  });
+
+  test('unregisters when the session ends', async () => {
+    const { pushService } = renderListeners();
+    await waitFor(() => expect(pushService.register).toHaveBeenCalled());
+
+    act(endSession);
+
+    expect(pushService.unregister).toHaveBeenCalledTimes(1);
   });
 
   test('opens the target of a pressed push', async () => {

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferences';
+import { useSessionStore } from '../../stores/session';
 import { savePushDevice } from './queries';
 
 const permissionKey = ['pushPermission'];
@@ -51,4 +53,17 @@ export function usePushRegistration() {
     staleTime: 'static',
     meta: { isPersisted: false },
   });
+}
+
+/** Removes the account's pushes from a phone that someone else may use next, whatever ends the session. */
+export function usePushRemoval() {
+  const { pushService } = useServices();
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ session }) => {
+        // After a failure, the server still deletes the token when the session is revoked.
+        if (!session) pushService.unregister().catch(() => null);
+      }),
+    [pushService],
+  );
 }

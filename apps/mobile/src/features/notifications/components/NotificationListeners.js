@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
 import { useUserId } from '../../../stores/session';
-import { usePushRegistration } from '../push';
+import { usePushRegistration, usePushRemoval } from '../push';
 import { QUERY_ROOTS_BY_EVENT, refetchQueryRoots } from '../refresh';
 import { useOpenNotification } from '../useOpenNotification';
 import { useRealtime } from '../useRealtime';
@@ -16,6 +16,7 @@ export function NotificationListeners() {
   const openNotification = useOpenNotification();
   useRealtime();
   usePushRegistration();
+  usePushRemoval();
 
   const handlePush = useEffectEvent(({ data, isOpened }) => {
     // The phone's notification tray can still hold a push for an earlier account.

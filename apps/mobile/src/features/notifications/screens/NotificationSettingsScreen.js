@@ -20,7 +20,7 @@ const CATEGORY_ROWS = [
     icon: CircleCheckBig,
     tint: 'green',
   },
-  { category: 'wallet', title: 'Wallet', subtitle: 'Money in and money out', icon: Wallet, tint: 'violet' },
+  { category: 'wallet', title: 'Wallet', subtitle: 'Money in and money out', icon: Wallet, tint: 'green' },
   {
     category: 'campaigns',
     title: 'Campaigns',
@@ -40,7 +40,7 @@ const CATEGORY_ROWS = [
     title: 'Applications',
     subtitle: 'Replies, applicants and deadlines',
     icon: FileText,
-    tint: 'orange',
+    tint: 'blue',
   },
   {
     category: 'account',
