@@ -43,5 +43,5 @@ export function openJobsTab(page) {
 }
 
 export function searchJobs(page, query) {
-  return page.getByPlaceholder('Job title, skill or company').fill(query);
+  return page.getByPlaceholder('Title, skill or company').fill(query);
 }

@@ -43,6 +43,17 @@ describe('PostJob', () => {
     });
   });
 
+  test('asks for the category again when a gig cannot have the chosen one', async () => {
+    const { user } = renderScreen('PostJob');
+    await pressButton(user, 'Category');
+    await user.press(await screen.findByRole('radio', { name: 'Legal' }));
+    await user.press(screen.getByLabelText('Freelance gig'));
+
+    await pressButton(user, 'Publish');
+
+    expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
+  });
+
   test('refuses a reversed salary range', async () => {
     const { user } = renderScreen('PostJob');
     await fillField(user, 'Salary from', '300k');
@@ -123,10 +134,11 @@ test('Applicants shows the letter and the size of the CV before any download', a
 });
 
 describe('an applicant’s screen', () => {
-  function renderApplicant(api) {
+  function renderApplicant(api, account) {
     const application = { ...APPLICATION };
     return renderScreen('ApplicationDetail', {
       params: { applicationId: application.id },
+      account,
       api: {
         'GET /applications/application-1': () => ({ ...application }),
         'PUT /applications/application-1/viewed': () => Object.assign(application, { viewedAt: JOB.createdAt }),
@@ -160,6 +172,14 @@ describe('an applicant’s screen', () => {
     await pressButton(user, 'Open CV');
 
     expect(await screen.findByText(/We couldn’t open this CV/)).toBeOnTheScreen();
+  });
+
+  test('warns a poster with no contact details before accepting', async () => {
+    const { user } = renderApplicant({}, { phoneNumber: null, whatsappNumber: null });
+
+    await pressButton(user, 'Accept');
+
+    expect(await screen.findByText(/Your profile has no contact details/)).toBeOnTheScreen();
   });
 
   test.each([

@@ -19,18 +19,18 @@ export const KIND_FILTER_OPTIONS = [
   { value: 'gig', label: 'Gigs' },
 ];
 
-/** Returns the filters of `source` that are set, so that equal searches have equal query keys. */
+/** Returns the filters of `source` that are set. */
 export function pickFilters(source) {
   return Object.fromEntries(FILTER_NAMES.filter((name) => source[name]).map((name) => [name, source[name]]));
 }
 
-/** Applies `changes`. A gig has no job type, so choosing either clears the other. */
-export function changeFilters(filters, changes) {
-  const clearedFilters = {
+/** Returns `changes` with the filters that they clear: a gig has no job type, so choosing either clears the other. */
+export function completeFilterChanges(filters, changes) {
+  return {
+    ...changes,
     ...(changes.kind === 'gig' && { type: null }),
     ...(changes.type && filters.kind === 'gig' && { kind: null }),
   };
-  return pickFilters({ ...filters, ...changes, ...clearedFilters });
 }
 
 /** Describes each filter that has its own sheet. `label` is empty when it is not set, and `reset` clears it. */

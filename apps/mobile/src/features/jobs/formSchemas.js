@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 
 import { buildAmountSchema, buildParsedSchema, buildPhoneNumberSchema, buildTextSchema } from '../../components/forms';
 import { JOB_ERROR_MESSAGES } from './errorMessages';
+import { getOptionLabel, listCategoryOptions } from './labels';
 
 const optionalAmountSchema = buildAmountSchema({ isOptional: true });
 
@@ -83,7 +84,10 @@ function buildJobVariantSchema(limits, { kind, isRemote }) {
         requiredMessage: 'Give your post a title.',
       }),
       companyName: buildTextSchema({ maxLength: limits.maxCompanyNameLength }),
-      category: z.string().min(1, 'Choose a category.'),
+      // A job's category can remain in the form after a switch to a gig, whose list lacks it.
+      category: z
+        .string()
+        .refine((value) => getOptionLabel(listCategoryOptions(limits.categories, kind), value), 'Choose a category.'),
       description: buildBoundedTextSchema({
         minLength: limits.minDescriptionLength,
         maxLength: limits.maxDescriptionLength,

@@ -56,6 +56,18 @@ describe('Jobs', () => {
     expect(getRequests('POST /job-alerts')[0].body).toEqual({ query: 'designer', isRemote: true });
   });
 
+  test('leads to the alerts when no more can be saved', async () => {
+    const { user, getCurrentRoute } = renderScreen('Jobs', {
+      api: { ...api, 'POST /job-alerts': buildErrorResponse(409, 'alert_limit_reached') },
+    });
+    await pressButton(user, 'Remote');
+    await pressButton(user, 'Save alert');
+
+    await pressButton(user, 'My alerts');
+
+    expect(getCurrentRoute().name).toBe('JobAlerts');
+  });
+
   test('opens a job from its cached row while offline, with Apply disabled', async () => {
     const { user, setOffline } = renderScreen('Jobs', { api });
     await screen.findByText(JOB.title);

@@ -26,12 +26,21 @@ export const SALARY_PERIOD_OPTIONS = [
   { value: 'hour', label: 'Per hour', unit: 'an hour' },
 ];
 
+export function listCategoryOptions(categories, kind) {
+  return categories.filter((category) => kind !== 'gig' || category.isGigCategory);
+}
+
 export function getOptionLabel(options, value) {
   return options.find((option) => option.value === value)?.label;
 }
 
 export function formatJobType(job) {
   return job.kind === 'gig' ? 'Gig' : getOptionLabel(JOB_TYPE_OPTIONS, job.type);
+}
+
+/** Null for "Other", which tells a reader nothing. */
+export function formatCategory(job, categories) {
+  return job.category === 'other' ? null : getOptionLabel(categories, job.category);
 }
 
 export function formatEmployer(job) {

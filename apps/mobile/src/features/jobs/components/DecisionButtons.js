@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useIsOnline } from '../../../api';
-import { Button, ConfirmSheet, Row } from '../../../components/ui';
+import { useAccount, useIsOnline } from '../../../api';
+import { Banner, Button, ConfirmSheet, Row } from '../../../components/ui';
 import { useDecideApplicationMutation } from '../applicationQueries';
 
 const DECISIONS = {
@@ -23,6 +23,8 @@ export function DecisionButtons({ application }) {
   const decideMutation = useDecideApplicationMutation(application.id);
   const [chosenStatus, setChosenStatus] = useState(null);
   const decision = DECISIONS[chosenStatus];
+  const { phoneNumber, whatsappNumber, contactEmail } = useAccount();
+  const isReachable = Boolean(phoneNumber || whatsappNumber || contactEmail);
 
   function closeSheet() {
     setChosenStatus(null);
@@ -53,7 +55,11 @@ export function DecisionButtons({ application }) {
           mutation={decideMutation}
           onConfirm={() => decideMutation.mutate(chosenStatus, { onSuccess: closeSheet })}
           onClose={closeSheet}
-        />
+        >
+          {chosenStatus === 'accepted' && !isReachable && (
+            <Banner tint="amber" message="Your profile has no contact details yet, so you’ll need to contact them." />
+          )}
+        </ConfirmSheet>
       )}
     </Row>
   );

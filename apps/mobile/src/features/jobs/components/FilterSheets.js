@@ -7,7 +7,7 @@ import { useReferenceData } from '../../../api';
 import { ChipGroup } from '../../../components/forms';
 import { OptionSheet, Sheet } from '../../../components/ui';
 import { LocationFilterSheet } from '../../locations';
-import { JOB_TYPE_OPTIONS } from '../labels';
+import { JOB_TYPE_OPTIONS, listCategoryOptions } from '../labels';
 import { SalarySheet } from './SalarySheet';
 
 const FILTER_ICONS = { category: LayoutGrid, location: MapPin, type: Clock, salary: Banknote };
@@ -21,10 +21,6 @@ export function buildFilterRows(sheetFilters, openSheet) {
     tint: label ? 'green' : 'neutral',
     onPress: () => openSheet(name),
   }));
-}
-
-export function listCategoryOptions(categories, kind) {
-  return categories.filter((category) => kind !== 'gig' || category.isGigCategory);
 }
 
 /** Shows the sheet of the filter `openName`. `onChange` receives the filters that changed. */

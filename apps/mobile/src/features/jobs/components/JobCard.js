@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { useReferenceData } from '../../../api';
 import { AmountText, Avatar, Badge, Card, Row, Stack, Text } from '../../../components/ui';
+import { textVariants } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/dates';
 import {
   describePay,
+  formatCategory,
   formatDeadline,
   formatEmployer,
   formatJobType,
   formatWorkplace,
-  getOptionLabel,
   isClosingSoon,
 } from '../labels';
 
@@ -19,8 +20,8 @@ const MAX_TAG_COUNT = 3;
 
 /** A gig shows its skills. A job shows its category first. */
 function listTags(job, categories) {
-  const category = job.kind === 'job' && job.category !== 'other' ? [getOptionLabel(categories, job.category)] : [];
-  return [...new Set([formatJobType(job), ...category, ...job.skills])].slice(0, MAX_TAG_COUNT);
+  const category = job.kind === 'job' && formatCategory(job, categories);
+  return [...new Set([formatJobType(job), category, ...job.skills].filter(Boolean))].slice(0, MAX_TAG_COUNT);
 }
 
 export function JobHeading({ job }) {
@@ -46,8 +47,10 @@ export function JobHeading({ job }) {
 
 export function JobPay({ job, variant = 'body' }) {
   const { amount, unit } = describePay(job);
+  // Spans on one line share a line height on a phone, and the smaller one would clip the amount.
+  const { lineHeight } = textVariants[variant];
   return (
-    <Text variant="small" color="muted" style={styles.shrink}>
+    <Text variant="small" color="muted" style={[styles.shrink, { lineHeight }]}>
       {amount && <AmountText variant={variant}>{`${amount} `}</AmountText>}
       {unit}
     </Text>

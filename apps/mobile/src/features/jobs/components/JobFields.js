@@ -12,10 +12,10 @@ import {
   TextField,
 } from '../../../components/forms';
 import { Section, Stack } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { LocationField } from '../../locations';
 import { isRemotePost } from '../formSchemas';
-import { JOB_TYPE_OPTIONS, SALARY_PERIOD_OPTIONS } from '../labels';
-import { listCategoryOptions } from './FilterSheets';
+import { JOB_TYPE_OPTIONS, listCategoryOptions, SALARY_PERIOD_OPTIONS } from '../labels';
 import { AmountRangeFields } from './SalarySheet';
 
 const SUGGESTED_DEADLINE_DAYS = 14;
@@ -26,9 +26,11 @@ const KIND_OPTIONS = [
 
 function FieldSection({ title, children }) {
   return (
-    <Section title={title}>
-      <Stack gap="lg">{children}</Stack>
-    </Section>
+    <Stack style={{ marginTop: spacing.sm }}>
+      <Section title={title}>
+        <Stack gap="lg">{children}</Stack>
+      </Section>
+    </Stack>
   );
 }
 

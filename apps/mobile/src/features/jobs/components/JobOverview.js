@@ -6,7 +6,7 @@ import { useReferenceData } from '../../../api';
 import { Avatar, Card, Divider, Row, Stack, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/dates';
-import { formatDeadline, formatEmployer, formatJobType, formatWorkplace, getOptionLabel } from '../labels';
+import { formatCategory, formatDeadline, formatEmployer, formatJobType, formatWorkplace } from '../labels';
 import { JobPay } from './JobCard';
 
 function JobFact({ icon: Icon, children }) {
@@ -37,7 +37,9 @@ export function JobOverview({ job }) {
       <Divider />
       <Stack gap="sm">
         <JobFact icon={MapPin}>{formatWorkplace(job)}</JobFact>
-        <JobFact icon={Clock}>{`${formatJobType(job)} · ${getOptionLabel(categories, job.category)}`}</JobFact>
+        <JobFact icon={Clock}>
+          {[formatJobType(job), formatCategory(job, categories)].filter(Boolean).join(' · ')}
+        </JobFact>
         <JobFact icon={CalendarClock}>{job.isOpen === false ? 'Closed' : formatDeadline(job)}</JobFact>
       </Stack>
     </Card>

@@ -19,7 +19,7 @@ export function JobSearchBar({ searchText, onChangeText, filters, onChange }) {
     <Stack gap="sm">
       <Row>
         <Stack fill>
-          <SearchInput value={searchText} onChangeText={onChangeText} placeholder="Job title, skill or company" />
+          <SearchInput value={searchText} onChangeText={onChangeText} placeholder="Title, skill or company" />
         </Stack>
         <IconButton icon={SlidersHorizontal} label="Filters" isOutlined onPress={() => setOpenName('menu')} />
       </Row>

@@ -14,14 +14,15 @@ export function SaveSearchBanner({ filters }) {
   const promptForPush = usePushPermissionPrompt();
   const saveMutation = useSaveAlertMutation();
   const saveAlert = () => saveMutation.mutate(filters, { onSuccess: () => promptForPush() });
+  const alertsAction = { label: 'My alerts', onPress: () => navigation.navigate('JobAlerts') };
 
   if (saveMutation.isSuccess) {
-    const action = { label: 'My alerts', onPress: () => navigation.navigate('JobAlerts') };
-    return <Banner tint="green" icon={BellRing} message="Alert saved. We’ll tell you first." action={action} />;
+    return <Banner tint="green" icon={BellRing} message="Alert saved. We’ll tell you first." action={alertsAction} />;
   }
   if (saveMutation.error) {
-    const message = getErrorMessage(saveMutation.error.code, JOB_ERROR_MESSAGES);
-    return <ErrorBanner message={message} action={{ label: 'Retry', onPress: saveAlert }} />;
+    const { code } = saveMutation.error;
+    const action = code === 'alert_limit_reached' ? alertsAction : { label: 'Retry', onPress: saveAlert };
+    return <ErrorBanner message={getErrorMessage(code, JOB_ERROR_MESSAGES)} action={action} />;
   }
   const action = { label: saveMutation.isPending ? 'Saving…' : 'Save alert', onPress: saveAlert };
   return <Banner icon={BellPlus} message="Hear about new jobs like these." action={action} />;

@@ -2,14 +2,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { useReferenceData } from '../../../api';
-import { ChipGroup, Field, FormScreen, TextField, useAppForm } from '../../../components/forms';
+import { ChipGroup, Field, FormScreen, TextField, useAppForm, useLeaveOnSuccess } from '../../../components/forms';
 import { ConfirmSheet, IconButton, ListRow, RowGroup, Stack, SwitchRow } from '../../../components/ui';
-import { showToast } from '../../../stores/toast';
 import { usePushPermissionPrompt } from '../../notifications';
 import { useDeleteAlertMutation, useSaveAlertMutation } from '../alertQueries';
 import { buildFilterRows, FilterSheets } from '../components/FilterSheets';
 import { JOB_ERROR_MESSAGES } from '../errorMessages';
-import { changeFilters, describeSheetFilters, KIND_FILTER_OPTIONS, pickFilters } from '../filters';
+import { completeFilterChanges, describeSheetFilters, KIND_FILTER_OPTIONS, pickFilters } from '../filters';
 import { buildAlertSchema } from '../formSchemas';
 
 function AlertFilters({ filters, onChange }) {
@@ -33,7 +32,7 @@ function AlertFilters({ filters, onChange }) {
   );
 }
 
-function DeleteAlertButton({ mutation, onDeleted }) {
+function DeleteAlertButton({ mutation }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -45,7 +44,7 @@ function DeleteAlertButton({ mutation, onDeleted }) {
         confirmLabel="Delete"
         isDestructive
         mutation={mutation}
-        onConfirm={() => mutation.mutate(undefined, { onSuccess: onDeleted })}
+        onConfirm={() => mutation.mutate()}
         onClose={() => setIsConfirming(false)}
       />
     </>
@@ -53,32 +52,24 @@ function DeleteAlertButton({ mutation, onDeleted }) {
 }
 
 /** Creates an alert, or edits the `alert` parameter. */
-export function EditJobAlertScreen({ navigation, route }) {
+export function EditJobAlertScreen({ route }) {
   const alert = route.params?.alert;
   const promptForPush = usePushPermissionPrompt();
   const saveMutation = useSaveAlertMutation(alert?.id);
   const deleteMutation = useDeleteAlertMutation(alert?.id);
   const { query = '', ...filters } = pickFilters(alert ?? {});
   const { form } = useAppForm({ schema: buildAlertSchema(useReferenceData().jobs), defaultValues: { query, filters } });
-
-  function closeForm(message) {
-    showToast({ message });
-    navigation.goBack();
-  }
+  useLeaveOnSuccess(saveMutation, 'Alert saved. We’ll tell you about each new match.');
+  useLeaveOnSuccess(deleteMutation, 'Alert deleted.');
 
   function saveAlert(values) {
-    saveMutation.mutate(pickFilters({ ...values.filters, query: values.query }), {
-      onSuccess: () => {
-        closeForm('Alert saved. We’ll tell you about each new match.');
-        promptForPush();
-      },
-    });
+    saveMutation.mutate(pickFilters({ ...values.filters, query: values.query }), { onSuccess: () => promptForPush() });
   }
 
   return (
     <FormScreen
       title={alert ? 'Edit alert' : 'New alert'}
-      actions={alert && <DeleteAlertButton mutation={deleteMutation} onDeleted={() => closeForm('Alert deleted.')} />}
+      actions={alert && <DeleteAlertButton mutation={deleteMutation} />}
       form={form}
       submitLabel="Save alert"
       confirmDiscard={!deleteMutation.isPending && !deleteMutation.isSuccess}
@@ -86,10 +77,13 @@ export function EditJobAlertScreen({ navigation, route }) {
       errorMessages={JOB_ERROR_MESSAGES}
       onSubmit={saveAlert}
     >
-      <TextField name="query" label="Keywords" isOptional placeholder="Job title, skill or company" />
+      <TextField name="query" label="Keywords" isOptional placeholder="Title, skill or company" />
       <Field name="filters" label="Tell me about">
         {({ value, onChange }) => (
-          <AlertFilters filters={value} onChange={(changes) => onChange(changeFilters(value, changes))} />
+          <AlertFilters
+            filters={value}
+            onChange={(changes) => onChange({ ...value, ...completeFilterChanges(value, changes) })}
+          />
         )}
       </Field>
     </FormScreen>

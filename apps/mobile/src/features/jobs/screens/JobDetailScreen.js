@@ -11,7 +11,7 @@ import { PendingDetails } from '../components/PendingDetails';
 import { useJobQuery } from '../queries';
 
 const APPLICATION_NOTICES = {
-  pending: { tint: 'amber', message: 'You’ve applied. We’ll tell you when they reply.' },
+  pending: { tint: 'blue', message: 'You’ve applied. We’ll tell you when they reply.' },
   accepted: { tint: 'green', message: 'Your application was accepted.' },
   rejected: { tint: 'neutral', message: 'Your application wasn’t successful this time.' },
 };

@@ -2,48 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
 
-import { useIsOnline, useReferenceData } from '../../../api';
-import { ErrorBanner, IconButton, MessageState, QueryList, Stack, TabScreen, Text } from '../../../components/ui';
+import { useIsOnline } from '../../../api';
+import { IconButton, MessageState, QueryList, Stack, TabScreen } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { useDebouncedValue } from '../../../utils/useDebouncedValue';
+import { CorrectedQueryNote, useListingSearch } from '../../listingSearch';
 import { JobCard } from '../components/JobCard';
 import { JobSearchBar } from '../components/JobSearchBar';
 import { SaveSearchBanner } from '../components/SaveSearchBanner';
-import { changeFilters, pickFilters } from '../filters';
+import { completeFilterChanges } from '../filters';
 import { useJobsQuery } from '../queries';
 
 export function JobsScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { maxQueryLength } = useReferenceData().jobs;
-  const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState({});
-  const query = useDebouncedValue(searchText).trim();
-  const isQueryTooLong = query.length > maxQueryLength;
-  const search = pickFilters({ ...filters, query: isQueryTooLong ? '' : query });
-  const jobsQuery = useJobsQuery(search);
+  const { searchText, setSearchText, params, updateFilters, clear } = useListingSearch();
+  const jobsQuery = useJobsQuery(params);
   const correctedQuery = jobsQuery.data?.pages[0].correctedQuery;
-  const isFiltered = Object.keys(search).length > 0;
-
-  function clearFilters() {
-    setSearchText('');
-    setFilters({});
-  }
+  const isFiltered = Object.keys(params).length > 0;
 
   const header = (
     <Stack gap="sm" style={{ paddingTop: 1, marginBottom: isFiltered ? 0 : -spacing.xs }}>
       <JobSearchBar
         searchText={searchText}
         onChangeText={setSearchText}
-        filters={filters}
-        onChange={(changes) => setFilters(changeFilters(filters, changes))}
+        filters={params}
+        onChange={(changes) => updateFilters(completeFilterChanges(params, changes))}
       />
-      {isQueryTooLong && <ErrorBanner message="That search is too long. Try a few words." />}
-      {correctedQuery ? <Text variant="small" color="muted">{`Showing results for “${correctedQuery}”`}</Text> : null}
+      <CorrectedQueryNote query={jobsQuery} />
       {isFiltered && isOnline && (
-        <SaveSearchBanner key={JSON.stringify(search)} filters={{ ...search, query: correctedQuery ?? search.query }} />
+        <SaveSearchBanner key={JSON.stringify(params)} filters={{ ...params, query: correctedQuery ?? params.query }} />
       )}
     </Stack>
   );
@@ -65,7 +53,7 @@ export function JobsScreen() {
         layout="cards"
         header={header}
         renderItem={(job) => <JobCard job={job} />}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clear}
         emptyState={
           <MessageState
             icon={Briefcase}

@@ -1,5 +1,5 @@
 import { useAccount, useReferenceData } from '../../../api';
-import { FormScreen, useAppForm } from '../../../components/forms';
+import { FormScreen, useAppForm, useLeaveOnSuccess } from '../../../components/forms';
 import { showToast } from '../../../stores/toast';
 import { usePushPermissionPrompt } from '../../notifications';
 import { JobFields } from '../components/JobFields';
@@ -47,16 +47,11 @@ export function PostJobScreen({ navigation, route }) {
   );
 }
 
-export function EditJobScreen({ navigation, route }) {
+export function EditJobScreen({ route }) {
   const { job } = route.params;
   const { form } = useJobForm(job);
   const updateMutation = useUpdateJobMutation(job.id);
-
-  function closeForm() {
-    showToast({ message: 'Your changes are live.' });
-    navigation.goBack();
-  }
-
+  useLeaveOnSuccess(updateMutation, 'Your changes are live.');
   return (
     <JobForm
       title={`Edit ${job.kind}`}
@@ -64,7 +59,7 @@ export function EditJobScreen({ navigation, route }) {
       submitLabel="Save changes"
       confirmDiscard
       mutation={updateMutation}
-      onSubmit={(fields) => updateMutation.mutate(fields, { onSuccess: closeForm })}
+      onSubmit={updateMutation.mutate}
     />
   );
 }
