@@ -1,18 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { accountKey, apiClient } from '../../api';
+import { useLeaveOnSuccess } from '../../components/forms';
 import { deleteUserDrafts } from '../../stores/drafts';
 import { endSession, useUserId } from '../../stores/session';
-import { showToast } from '../../stores/toast';
 
 /** @typedef {import('@ojaiki/shared/api-schema').components['schemas']} Schemas */
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const securityKey = ['security'];
-const DEPENDENT_KEYS = [securityKey, ['home'], ['members'], ['products'], ['serviceProfiles'], ['verifications']];
+const DEPENDENT_KEYS = [
+  securityKey,
+  ['home'],
+  ['jobs'],
+  ['members'],
+  ['products'],
+  ['serviceProfiles'],
+  ['verifications'],
+];
 
 /** @returns {Promise<Schemas['SecurityStatus']>} */
 function fetchSecurityStatus() {
@@ -79,7 +85,6 @@ export function useLegalDocumentQuery(documentName) {
 
 /** Saves a change to the account, refreshes everything that shows it, and goes back with `successMessage`. */
 export function useAccountMutation(mutationFn, successMessage) {
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const mutation = useMutation({
     mutationFn,
@@ -87,13 +92,9 @@ export function useAccountMutation(mutationFn, successMessage) {
       if (account) queryClient.setQueryData(accountKey, account);
       else queryClient.invalidateQueries({ queryKey: accountKey });
       DEPENDENT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
-      showToast({ message: successMessage });
     },
   });
-  // Waits for the render that shows success, before which a form still asks whether to discard its changes.
-  useEffect(() => {
-    if (mutation.isSuccess) navigation.goBack();
-  }, [mutation.isSuccess, navigation]);
+  useLeaveOnSuccess(mutation, successMessage);
   return mutation;
 }
 

@@ -1,4 +1,4 @@
-const UNCONFIRMED_MESSAGE = 'We couldn’t confirm your purchase yet. It is saved, and you won’t pay twice.';
+export const UNCONFIRMED_MESSAGE = 'We couldn’t confirm your purchase yet. It is saved, and you won’t pay twice.';
 
 export const PURCHASE_ERROR_MESSAGES = {
   payment_failed: 'The store couldn’t complete the payment. Check your payment method and try again.',

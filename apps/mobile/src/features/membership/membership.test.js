@@ -89,6 +89,15 @@ describe('Membership', () => {
     expect(services.billing.purchase).toHaveBeenCalledTimes(1);
   });
 
+  test('explains a stored receipt, and offers no second purchase', async () => {
+    await saveDraft(TEST_ACCOUNT.id, 'unverifiedReceipt', RECEIPT);
+
+    renderAsNonMember();
+
+    expect(await screen.findByText(/you won’t pay twice/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: BUY_LABEL })).toBeNull();
+  });
+
   test('restores a purchase', async () => {
     const { user } = renderAsNonMember();
 

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildPage, renderScreen } from '../../../test';
+import { resolveLink } from '../../navigation/links';
+import { signedInScreens } from '../../navigation/screens';
 
 jest.mock('expo-clipboard');
 
@@ -13,8 +15,11 @@ const SUMMARY = {
   earnedKobo: 50_000,
 };
 
-function renderRefer(referrals = []) {
-  return renderScreen('Refer', { api: { 'GET /referrals/summary': SUMMARY, 'GET /referrals': buildPage(referrals) } });
+function renderRefer(referrals = [], { name = 'Refer', params } = {}) {
+  return renderScreen(name, {
+    params,
+    api: { 'GET /referrals/summary': SUMMARY, 'GET /referrals': buildPage(referrals) },
+  });
 }
 
 test('lists each friend with their state, and the total earned', async () => {
@@ -30,8 +35,8 @@ test('lists each friend with their state, and the total earned', async () => {
 });
 
 test.each([
-  ['Copy code', SUMMARY.referralCode],
-  ['Copy link', SUMMARY.inviteUrl],
+  ['Copy referral code', SUMMARY.referralCode],
+  ['Copy invite link', SUMMARY.inviteUrl],
 ])('%s writes to the clipboard', async (name, expectedText) => {
   const { user } = renderRefer();
 
@@ -46,6 +51,12 @@ test.each(['Share invite', /Invite your first friend/])('%s shares the code and 
   await user.press(await screen.findByRole('button', { name }));
 
   expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(`AB23CD45: ${SUMMARY.inviteUrl}`));
+});
+
+test('explains an invite link that is opened while signed in', async () => {
+  renderRefer([], resolveLink('https://example.com/invite/EF67GH89', signedInScreens));
+
+  expect(await screen.findByText(/Invite links are for people new to Ojaiki/)).toBeOnTheScreen();
 });
 
 test('offers a retry when loading fails', async () => {

@@ -31,7 +31,7 @@ const SHORTCUTS = [
   { label: 'Saved', icon: Heart, tint: 'rose', routeName: 'Saved' },
 ];
 const MENU_ITEMS = [
-  { title: 'Refer friends', icon: Gift, tint: 'violet', routeName: 'Refer' },
+  { title: 'Refer a friend', icon: Gift, tint: 'violet', routeName: 'Refer' },
   { title: 'Membership', icon: Crown, tint: 'amber', routeName: 'Membership' },
   { title: 'Settings', icon: Settings, routeName: 'Settings' },
   { title: 'Help', icon: LifeBuoy, routeName: 'Help' },

@@ -85,7 +85,10 @@ function CodesForm({ request, onEditEmail }) {
       )}
       <CodeField name="newEmailCode" label="Code from your new email" hint={request.newEmail} />
       <Stack>
-        <SendCodeButton label="Send again" sendCode={() => sendEmailChangeCodes(request)} />
+        <SendCodeButton
+          label={isCurrentEmailConfirmed ? 'Send new codes' : undefined}
+          sendCode={() => sendEmailChangeCodes(request)}
+        />
         <Button variant="link" label="Use another email" onPress={onEditEmail} style={{ alignSelf: 'flex-start' }} />
       </Stack>
     </FormScreen>

@@ -59,7 +59,7 @@ function SignUpForm({ navigation, referralCode }) {
       <GoogleButton getReferralCode={() => form.getValues('referralCode')} />
       <OrDivider />
       <RegistrationFields>
-        <EmailField name="email" label="Email" />
+        <EmailField name="email" label="Email" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
         <NewPasswordField name="password" label="Password" />
       </RegistrationFields>
     </FormScreen>

@@ -14,7 +14,6 @@ export function WelcomeScreen({ navigation }) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const hasExpired = useSessionStore((state) => state.hasExpired);
-  const openSignIn = () => navigation.navigate('SignIn');
   // Loads the limits now, so that the sign-up form opens without waiting.
   useReferenceDataQuery();
 
@@ -31,15 +30,15 @@ export function WelcomeScreen({ navigation }) {
         <WelcomeHero />
         <Stack gap="xl" style={styles.content}>
           <Stack gap="sm">
-            <Text variant="title" role="heading">
-              {'Earn, work and trade\nwith one wallet.'}
+            <Text variant="title" role="heading" style={styles.title}>
+              Earn, work and trade with one wallet.
             </Text>
             {renderNotice()}
           </Stack>
           <Stack gap="sm">
             <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
             <GoogleButton />
-            <PromptLink prompt="Have an account?" label="Sign in" onPress={openSignIn} />
+            <PromptLink prompt="Have an account?" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
           </Stack>
         </Stack>
       </ScrollView>
@@ -49,5 +48,6 @@ export function WelcomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
+  title: { maxWidth: 310 },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
 });

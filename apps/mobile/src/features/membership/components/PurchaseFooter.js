@@ -1,6 +1,6 @@
 import { getErrorMessage, useIsOnline } from '../../../api';
 import { Banner, Button, ErrorBanner, OfflineBanner } from '../../../components/ui';
-import { PURCHASE_ERROR_MESSAGES } from '../errorMessages';
+import { PURCHASE_ERROR_MESSAGES, UNCONFIRMED_MESSAGE } from '../errorMessages';
 
 export function PurchaseFooter({ offer, actions }) {
   const isOnline = useIsOnline();
@@ -23,10 +23,15 @@ export function PurchaseFooter({ offer, actions }) {
         onPress: () => actions.purchase(offer.productSku),
       };
 
+  function renderStatus() {
+    if (!isOnline) return <OfflineBanner message="Reconnect to become a member." />;
+    if (error) return <ErrorBanner message={getErrorMessage(error.code, PURCHASE_ERROR_MESSAGES)} />;
+    return hasUnverifiedReceipt && !isPending && <Banner tint="amber" message={UNCONFIRMED_MESSAGE} />;
+  }
+
   return (
     <>
-      {!isOnline && <OfflineBanner message="Connect to become a member." />}
-      {isOnline && error && <ErrorBanner message={getErrorMessage(error.code, PURCHASE_ERROR_MESSAGES)} />}
+      {renderStatus()}
       <Button {...mainAction} isBusy={isPending} disabled={!isOnline} />
       <Button variant="link" label="Restore purchase" onPress={actions.restore} disabled={!isOnline || isPending} />
     </>

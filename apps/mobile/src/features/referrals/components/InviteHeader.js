@@ -24,8 +24,8 @@ export function InviteHeader({ summary }) {
         </Row>
       </BrandGradient>
       <RowGroup>
-        <CopyRow name="code" value={summary.referralCode} variant="heading" style={styles.code} />
-        <CopyRow name="link" value={summary.inviteUrl} weight="medium" />
+        <CopyRow name="referral code" value={summary.referralCode} variant="heading" style={styles.code} />
+        <CopyRow name="invite link" value={summary.inviteUrl} weight="medium" />
       </RowGroup>
       <Text variant="small" color="muted">
         Your friend must be new to Ojaiki, with their own phone and email, and pay for a new membership.
@@ -50,14 +50,14 @@ function Total({ label, value }) {
 function CopyRow({ name, value, ...textProps }) {
   async function copyValue() {
     await setStringAsync(value);
-    showToast({ message: `Invite ${name} copied.` });
+    showToast({ message: `Your ${name} is copied.` });
   }
 
   return (
     <Row style={styles.copyRow}>
       <Stack fill>
         <Text variant="small" color="muted">
-          Your invite {name}
+          Your {name}
         </Text>
         <Text selectable numberOfLines={1} {...textProps}>
           {value}

@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Users from 'lucide-react-native/icons/users';
 
 import {
+  Banner,
   Button,
   hasQueryContent,
   ListRow,
@@ -20,7 +21,7 @@ const TITLE = 'Refer a friend';
 
 const renderReferral = (referral) => <ReferralRow referral={referral} />;
 
-export function ReferScreen() {
+export function ReferScreen({ route }) {
   const { shareText } = useServices();
   const summaryQuery = useReferralSummaryQuery();
   const referralsQuery = useReferralsQuery();
@@ -38,6 +39,9 @@ export function ReferScreen() {
         renderItem={renderReferral}
         header={
           <>
+            {route.params?.referralCode && (
+              <Banner message="Invite links are for people new to Ojaiki. Here is yours to share." />
+            )}
             <InviteHeader summary={summaryQuery.data} />
             <Text variant="section" role="heading">
               Your friends
