@@ -1,4 +1,4 @@
-import { submitSignIn, submitSignUp } from '../support/accounts.js';
+import { continueWithGoogle, submitSignIn, submitSignUp } from '../support/accounts.js';
 import { expect, getField, getVisibleText, goOffline, pressButton, test } from '../support/fixtures.js';
 import { captureScreen } from '../support/screenshots.js';
 import { generateEmail, PASSWORD, signInSeedUser, signUpUser } from '../support/users.js';
@@ -39,15 +39,10 @@ test('sign-in and recovery', async ({ openApp }) => {
 
 test('Google', async ({ openApp }) => {
   const page = await openApp();
-  await pressButton(page, 'Continue with Google');
-  await pressButton(page, /new to Ojaiki/);
+  await continueWithGoogle(page);
   await captureWithText(page, 'Almost there', 'google-sign-up');
   await pressButton(page, 'Back');
-  await page.route('**/auth/google/sign-in', (route) =>
-    route.fulfill({ json: { outcome: 'link_required', name: 'Adaeze', email: 'adaeze@example.com', session: null } }),
-  );
-  await pressButton(page, 'Continue with Google');
-  await pressButton(page, /has an account/);
+  await continueWithGoogle(page, await signUpUser());
   await captureWithText(page, 'Is this your account?', 'google-link');
 });
 

@@ -1,9 +1,10 @@
 import { expect, getField, pressButton } from './fixtures.js';
 import { PASSWORD } from './users.js';
 
-/** Returns the ISO date of 1 January in the year in which someone born then turns `ageYears`. */
-export function buildDateOfBirth(ageYears) {
-  return `${new Date().getFullYear() - ageYears}-01-01`;
+/** Returns the 1 January on which someone who is `ageYears` old today in Lagos was born, as an ISO date. */
+function buildDateOfBirth(ageYears) {
+  const currentYear = Number(new Date().toLocaleDateString('en', { timeZone: 'Africa/Lagos', year: 'numeric' }));
+  return `${currentYear - ageYears}-01-01`;
 }
 
 export async function chooseDateOfBirth(page, ageYears) {
@@ -33,6 +34,16 @@ export async function submitSignIn(page, { email, password = PASSWORD }) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await pressButton(page, 'Sign in');
+}
+
+/** Chooses the Google account of `user` in the fake chooser, or without `user` one that is new to Ojaiki. */
+export async function continueWithGoogle(page, user) {
+  if (user) {
+    const postData = { name: user.name, email: user.email };
+    await page.route('**/google/id-tokens', (route) => route.continue({ postData }));
+  }
+  await pressButton(page, 'Continue with Google');
+  await pressButton(page, user ? /has an account/ : /new to Ojaiki/);
 }
 
 export function expectSignedIn(page) {

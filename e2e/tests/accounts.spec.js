@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import {
   chooseDateOfBirth,
+  continueWithGoogle,
   expectSignedIn,
   expectWelcome,
   submitRegistration,
@@ -11,24 +12,21 @@ import {
 import { callApi } from '../support/api.js';
 import { expect, getField, getVisibleText, pressButton, test, waitForCachedText } from '../support/fixtures.js';
 import { waitForEmailedCode } from '../support/mail.js';
-import { generateEmail, LOGINS, PASSWORD, signUpUser } from '../support/users.js';
+import { generateEmail, PASSWORD, signUpUser } from '../support/users.js';
 import { fundWallet } from '../support/wallet.js';
 
-const DEVELOPMENT_SECRET_KEY = 'development-secret-key-with-no-value';
 const AGE_ERROR = 'You must be 18 or older to use Ojaiki.';
 const NEW_PASSWORD = 'a new password 4';
 
-/** Signs the token's claims again with an expiry in the past, using the development server's key. */
-function expireToken(token) {
+/** Signs the claims of `token` again with this run's key, to expire `lifetimeSeconds` from now. */
+function resignToken(token, { lifetimeSeconds }) {
   const [header, payload] = token.split('.');
-  const claims = { ...JSON.parse(Buffer.from(payload, 'base64url')), exp: 1 };
+  const claims = {
+    ...JSON.parse(Buffer.from(payload, 'base64url')),
+    exp: Math.floor(Date.now() / 1000) + lifetimeSeconds,
+  };
   const signingInput = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
-  return `${signingInput}.${createHmac('sha256', DEVELOPMENT_SECRET_KEY).update(signingInput).digest('base64url')}`;
-}
-
-async function continueWithGoogle(page, accountLabel) {
-  await pressButton(page, 'Continue with Google');
-  await pressButton(page, accountLabel);
+  return `${signingInput}.${createHmac('sha256', process.env.SECRET_KEY).update(signingInput).digest('base64url')}`;
 }
 
 async function signOutFromSettings(page) {
@@ -61,7 +59,10 @@ test('a sign-up at 18 leads to Home and survives a restart', async ({ openApp })
 
 test('an expired token leads to Welcome', async ({ openApp }) => {
   const user = await signUpUser();
-  const page = await openApp({ user: { ...user, token: expireToken(user.token) } });
+  // The server accepts the signature, so the expiry alone causes the refusal below.
+  await callApi({ token: resignToken(user.token, { lifetimeSeconds: 3600 }) }, 'GET', '/me');
+
+  const page = await openApp({ user: { ...user, token: resignToken(user.token, { lifetimeSeconds: -3600 }) } });
 
   await expectWelcome(page);
   await expect(getVisibleText(page, 'You were signed out.')).toBeVisible();
@@ -99,7 +100,7 @@ test('an emailed code resets a forgotten password', async ({ openApp }) => {
 
 test('a Google sign-up is refused at 17 and accepted at 18', async ({ openApp }) => {
   const page = await openApp();
-  await continueWithGoogle(page, /new to Ojaiki/);
+  await continueWithGoogle(page);
 
   await submitRegistration(page, { ageYears: 17 });
   await expect(getVisibleText(page, AGE_ERROR)).toBeVisible();
@@ -110,15 +111,16 @@ test('a Google sign-up is refused at 17 and accepted at 18', async ({ openApp })
 });
 
 test('Google links to an existing account by its password, then signs in directly', async ({ openApp }) => {
+  const user = await signUpUser();
   const page = await openApp();
-  await continueWithGoogle(page, /has an account/);
+  await continueWithGoogle(page, user);
 
-  await getField(page, 'Ojaiki password').fill(LOGINS.earner.password);
+  await getField(page, 'Ojaiki password').fill(PASSWORD);
   await pressButton(page, 'Connect Google');
   await expectSignedIn(page);
 
   const otherPage = await openApp();
-  await continueWithGoogle(otherPage, /has an account/);
+  await continueWithGoogle(otherPage, user);
   await expectSignedIn(otherPage);
 });
 
