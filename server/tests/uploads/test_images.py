@@ -3,10 +3,10 @@ from hashlib import sha256
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageFilter
+from PIL import ExifTags, Image, ImageFilter, ImageOps
 
 from ojaiki.reference_data.uploads import MAX_IMAGE_BYTES
-from ojaiki.uploads.images import MAX_THUMBNAIL_BYTES, encode_image, reencode_image
+from ojaiki.uploads.images import MAX_THUMBNAIL_BYTES, decode_image, encode_image, reencode_image
 from tests.factories.uploads import build_image_bytes, build_pdf_bytes, store_upload
 from tests.factories.users import create_user, sign_in
 
@@ -48,6 +48,29 @@ async def test_image_rotated_by_exif_is_stored_upright(client, post_photo):
     response = await post_photo(build_image_bytes((64, 48), exif=exif))
 
     assert (await fetch_image(client, f"/images/{response.json()['id']}.jpg")).size == (48, 64)
+
+
+async def test_rotated_image_with_a_mistyped_exif_field_is_stored_upright(client, post_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Example"
+    # Gives the text of Make the tag of XResolution, whose value must be a number.
+    exif_bytes = exif.tobytes().replace(ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2))
+
+    response = await post_photo(build_image_bytes((64, 48), exif=exif_bytes))
+
+    assert (await fetch_image(client, f"/images/{response.json()['id']}.jpg")).size == (48, 64)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_each_exif_orientation_is_applied(orientation):
+    exif, buffer = Image.Exif(), BytesIO()
+    exif[ExifTags.Base.Orientation] = orientation
+    build_detailed_image((6, 4)).save(buffer, "PNG", exif=exif)
+
+    image = decode_image(buffer.getvalue())
+
+    assert image.tobytes() == ImageOps.exif_transpose(Image.open(buffer)).convert("RGBA").tobytes()
 
 
 def test_transparent_pixels_become_white():

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
 from ojaiki.reference_data.uploads import MAX_IMAGE_PIXELS
 from ojaiki.uploads.errors import InvalidFileError
@@ -14,6 +14,15 @@ THUMBNAIL_SIZE = (360, 360)
 # Twenty thumbnails, one page of a feed, total at most 270,000 bytes.
 MAX_THUMBNAIL_BYTES = 13_500
 THUMBNAIL_QUALITIES = (75, 60, 45, 30, 15, 5)
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -29,12 +38,15 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_IMAGE_PIXELS or max(image.size) > MAX_SIDE_PIXELS:
             raise too_many_pixels
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        pixels = image.convert("RGBA")
+        # `ImageOps.exif_transpose` also rewrites the other EXIF fields, and raises on a malformed one.
+        transposition = TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        return pixels if transposition is None else pixels.transpose(transposition)
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except UnidentifiedImageError as error:
         raise InvalidFileError("unsupported_image_type", f"the content is none of {ACCEPTED_FORMATS}") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise InvalidFileError("corrupt_image", "the image is truncated or malformed") from error
 
 
