@@ -27,25 +27,32 @@ SECRET = (
     r"\b(?:b\.?v\.?n|o\.?t\.?p|cvv|bank verification number|one time (?:password|pin|code)|"
     r"(?:atm|card|bank|transfer) (?:pin|details|password)|(?:verification|whatsapp|6 digit) code)\b"
 )
+REQUEST_VERB = (
+    r"\b(?:send|share|provide|submit|give|drop|forward|enter|include|attach|tell|text|dm|bring|need|require|reply)s?\b"
+)
 SECRET_REQUEST_PATTERNS = [
-    rf"\b(?:send|share|provide|submit|give|drop|forward|enter|include|attach|tell|text|dm|bring|need|require)s?\b"
-    rf"{WORDS}{SECRET}",
+    rf"{REQUEST_VERB}{WORDS}{SECRET}",
+    rf"{REQUEST_VERB}{WORDS}(?:your|ur) (?:\S+ )?(?:password|login details)\b",
     rf"\b(?:your|ur|their) {SECRET}",
     rf"{SECRET}(?: \S+){{0,3}}? (?:required|needed|compulsory|mandatory)\b",
 ]
 REQUEST_PATTERN = re.compile("|".join([*ADVANCE_PAYMENT_PATTERNS, *SECRET_REQUEST_PATTERNS]))
-NEGATION_PATTERN = re.compile(r"\b(?:no|not|never|without|zero|free of|don['’]?t|won['’]?t|beware)\b")
+# In unpunctuated text, "no experience" precedes a request without denying it.
+REASSURANCE = r"(?:\w+ )?(?:experience|qualifications?|certificates?|degree|skills?|scam|stress|wahala)\b"
+NEGATION_PATTERN = re.compile(
+    rf"\b(?:no(?! {REASSURANCE})|not|never|without|zero|free of|don['’]?t|won['’]?t|beware)\b"
+)
 # The punctuation in "B.V.N", "5,000" and "reg. fee" does not end a clause.
-CLAUSE_SEPARATOR = re.compile(r"(?<!\breg)[.,](?=\s|$)|[!?;\n]|\bbut\b|\bjust\b")
+CLAUSE_SEPARATOR = re.compile(rf"(?<!\breg)[.,](?=\s|$)|[!?;\n]|\bbut\b|\b(?:just|only)\b(?! {AMOUNT})")
 
 
-def is_request(clause: str) -> bool:
+def is_scam_request(clause: str) -> bool:
     clause = " ".join(re.sub(r"[-:*_()]", " ", clause).split())
     match = REQUEST_PATTERN.search(clause)
     return match is not None and not NEGATION_PATTERN.search(clause[: match.end()])
 
 
 def detect_scam_request(*texts: str | None) -> bool:
-    """Return whether any text asks for one. A denial, such as "no registration fee", does not count."""
+    """Return whether a text asks for money or a secret. A denial, such as "no registration fee", does not count."""
     text = normalize_text("\n".join(filter(None, texts))).casefold()
-    return any(is_request(clause) for clause in CLAUSE_SEPARATOR.split(text))
+    return any(is_scam_request(clause) for clause in CLAUSE_SEPARATOR.split(text))
