@@ -1,4 +1,4 @@
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -17,7 +17,7 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "ojaiki"
     # Signs session tokens and file URLs, and keys the hashes that outlive a deleted account.
     secret_key: SecretStr = Field(min_length=32)
-    # The origin at which phones and browsers reach this server, with no trailing slash.
+    # The origin at which phones and browsers reach this server.
     public_url: str
     cors_origins: list[str] = []
     support_email: str
@@ -25,3 +25,8 @@ class Settings(BaseSettings):
     metrics_token: SecretStr | None = None
     bcrypt_rounds: int = 12
     log_level: str = "INFO"
+
+    @field_validator("public_url")
+    @classmethod
+    def remove_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")

@@ -20,7 +20,7 @@ environment = Environment(
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_")
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
 
     host: str
     port: int = 587
