@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from sqlalchemy import delete, select
 
 from ojaiki.core.clock import get_current_time
@@ -11,7 +10,7 @@ from ojaiki.core.hashing import compute_keyed_hash
 from ojaiki.core.settings import Settings
 from ojaiki.staff.models import StaffSession
 from ojaiki.users.models import User, UserStatus
-from ojaiki.users.sessions import TOKEN_ALGORITHM, load_signing_key
+from ojaiki.users.tokens import decode_token, encode_token
 
 STAFF_SESSION_LIFETIME = timedelta(hours=2)
 STAFF_TOKEN_AUDIENCE = "ojaiki-staff"
@@ -36,16 +35,11 @@ async def create_staff_session(db_session: DatabaseSession, settings: Settings, 
         expires_at=current_time + STAFF_SESSION_LIFETIME,
     )
     db_session.add(session)
-    claims = {"jti": str(session.id), "aud": STAFF_TOKEN_AUDIENCE, "exp": session.expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return encode_token(settings, audience=STAFF_TOKEN_AUDIENCE, session_id=session.id, expires_at=session.expires_at)
 
 
 def decode_staff_session_id(settings: Settings, token: str) -> UUID:
-    try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM], audience=STAFF_TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("the bearer token is not an unexpired staff token") from error
-    return UUID(claims["jti"])
+    return decode_token(settings, token, audience=STAFF_TOKEN_AUDIENCE)
 
 
 async def get_session_staff(db_session: DatabaseSession, settings: Settings, *, session_id: UUID) -> User:

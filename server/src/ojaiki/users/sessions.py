@@ -1,7 +1,6 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from sqlalchemy import bindparam, delete, select
 
 from ojaiki.core.clock import get_current_time
@@ -10,9 +9,9 @@ from ojaiki.core.errors import UnauthenticatedError
 from ojaiki.core.settings import Settings
 from ojaiki.core.side_effects import SessionRevocation
 from ojaiki.users.models import AuthSession, User, UserStatus
+from ojaiki.users.tokens import decode_token, encode_token
 
 SESSION_LIFETIME = timedelta(days=30)
-TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "ojaiki-app"
 
 SESSION_USER_STATEMENT = (
@@ -22,24 +21,15 @@ SESSION_USER_STATEMENT = (
 )
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
-
-
 def create_session(db_session: DatabaseSession, settings: Settings, *, user_id: UUID) -> str:
     """Add a session row and return the bearer token that names it."""
     session = AuthSession(id=uuid4(), user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
     db_session.add(session)
-    claims = {"jti": str(session.id), "aud": TOKEN_AUDIENCE, "exp": session.expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return encode_token(settings, audience=TOKEN_AUDIENCE, session_id=session.id, expires_at=session.expires_at)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
-    try:
-        claims = jwt.decode(token, load_signing_key(settings), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("the bearer token is invalid or expired") from error
-    return UUID(claims["jti"])
+    return decode_token(settings, token, audience=TOKEN_AUDIENCE)
 
 
 async def get_session_user(db_session: DatabaseSession, *, session_id: UUID) -> User:
