@@ -142,9 +142,7 @@ async def seed_earner_history(seeder: CampaignSeeder) -> None:
     dispute = await seeder.open_dispute(submission, "I used them in June and said what happened.", hours_ago=165)
     with travel_back(hours=150):
         reason = "An honest review cannot be rejected for its opinion."
-        await disputes.decide_dispute(
-            seeder.db_session, dispute_id=dispute.id, staff_id=seeder.users.staff.id, is_upheld=True, reason=reason
-        )
+        await disputes.decide_dispute(seeder.db_session, dispute_id=dispute.id, is_upheld=True, reason=reason)
 
     await seeder.submit_proof(campaigns["pending"], earner, hours_ago=3)
     await seeder.submit_rejected_proof(campaigns["rejected"], earner, hours_ago=6)

@@ -4,15 +4,18 @@ import pytest
 from sqlalchemy import select
 
 from ojaiki.account_lifecycle.domains import USER_DATA_MODULES
-from ojaiki.account_lifecycle.tasks import delete_unused_search_words
+from ojaiki.account_lifecycle.tasks import delete_orphaned_job_notifications, delete_unused_search_words
 from ojaiki.core.models import Base
 from ojaiki.core.search_models import SearchWord
+from ojaiki.jobs.tasks import match_job_alerts
 from ojaiki.uploads.tasks import delete_expired_uploads
 from ojaiki.uploads.urls import build_signed_url
 from ojaiki.users.models import UserStatus
 from tests.factories.account_lifecycle import approve_overdue_proofs
 from tests.factories.campaigns import create_campaign, create_submission
+from tests.factories.jobs import create_alert, create_job
 from tests.factories.marketplace import create_product
+from tests.factories.notifications import list_notifications
 from tests.factories.payments import create_wallet_client
 from tests.factories.uploads import store_upload
 from tests.factories.users import create_member, create_user, sign_in
@@ -130,3 +133,18 @@ async def test_vocabulary_keeps_only_words_of_remaining_listings(client, db_sess
 
     words = set(await db_session.scalars(select(SearchWord.word)))
     assert words & {"quirinus", "freezers", "with", "generator"} == {"freezers", "with", "generator"}
+
+
+async def test_inbox_keeps_only_alerts_of_remaining_jobs(client, db_session, context, user, headers):
+    seeker = await create_user(db_session)
+    await create_alert(db_session, seeker)
+    deleted_job, remaining_job = await create_job(db_session, user), await create_job(db_session)
+    for job in (deleted_job, remaining_job):
+        await match_job_alerts(context, job_id=job.id)
+
+    await client.delete("/me", headers=headers)
+    await delete_orphaned_job_notifications(context)
+
+    assert [notification.target_id for notification in await list_notifications(db_session, seeker)] == [
+        remaining_job.id
+    ]

@@ -1,6 +1,7 @@
 import pytest
 
 from ojaiki.users.models import UserStatus
+from tests.factories.auth import build_wrong_code
 from tests.factories.users import create_user
 
 PAGE_URL = "http://testserver/delete-account"
@@ -24,7 +25,7 @@ async def test_emailed_code_deletes_account(client, db_session, user, receive_co
 
 async def test_wrong_code_keeps_account(client, db_session, user, receive_code):
     await client.post(PAGE_URL, data={"email": user.email})
-    wrong_code = f"{(int(await receive_code(user.email)) + 1) % 10**6:06}"
+    wrong_code = build_wrong_code(await receive_code(user.email))
 
     response = await client.post(f"{PAGE_URL}/confirm", data={"email": user.email, "code": wrong_code})
 
@@ -39,6 +40,14 @@ async def test_page_does_not_reveal_whether_account_exists(client, user):
     pages = [(await client.post(PAGE_URL, data={"email": email})).text.replace(email, "") for email in emails]
 
     assert pages[0] == pages[1]
+
+
+async def test_code_request_does_not_look_up_the_account(client, user, sql_statements):
+    sql_statements.clear()
+
+    await client.post(PAGE_URL, data={"email": user.email})
+
+    assert sql_statements == []
 
 
 async def test_invalid_email_is_shown_again_as_text(client):

@@ -6,10 +6,12 @@ import pytest
 import time_machine
 from sqlalchemy import Text, cast, func, select
 
-from ojaiki.account_lifecycle.tasks import delete_unused_search_words
+from ojaiki.account_lifecycle.tasks import delete_orphaned_job_notifications, delete_unused_search_words
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base
+from ojaiki.jobs.applications import decide_application
 from ojaiki.jobs.models import SavedCv
+from ojaiki.jobs.tasks import match_job_alerts
 from ojaiki.referrals.service import record_referral
 from ojaiki.uploads.attachments import retain_uploads
 from ojaiki.uploads.tasks import delete_expired_uploads
@@ -43,8 +45,11 @@ async def add_listings(db_session, context, user):
     product = await create_product(db_session, user, title=f"{MARKER} sofa", photo_ids=[product_photo.id])
     portfolio_photo = await store_upload(db_session, context, user, "portfolio_photo")
     profile = await create_service_profile(db_session, user, title=f"{MARKER} Works", photo_ids=[portfolio_photo.id])
+    await create_alert(db_session, await create_member(db_session))
     job = await create_job(db_session, user, title=f"Assistant to {MARKER}", company_name=f"{MARKER} Ltd")
-    await create_application(db_session, job)
+    await match_job_alerts(context, job_id=job.id)
+    application = await create_application(db_session, job)
+    await decide_application(db_session, poster_id=user.id, application_id=application.id, status="accepted")
     for target in (product, profile, job, user):
         await create_report(db_session, target=target)
     await create_verification_request(db_session, user=user)
@@ -108,6 +113,7 @@ async def delete_and_decide_proofs(client, context, wallet):
     with time_machine.travel(get_current_time() + timedelta(days=4)):
         await delete_expired_uploads(context)
         await delete_unused_search_words(context)
+        await delete_orphaned_job_notifications(context)
 
 
 async def test_no_table_holds_personal_data_after_deletion(client, db_session, context, wallet):

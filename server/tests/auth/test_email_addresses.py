@@ -53,6 +53,25 @@ async def test_change_stores_the_new_email_and_its_time(client, db_session, user
     assert user.email_changed_at == user.email_confirmed_at
 
 
+async def test_change_disconnects_the_google_account_of_the_previous_address(
+    client, db_session, user, headers, change_body
+):
+    user.google_subject = "1001"
+    await db_session.commit()
+
+    await client.post("/me/email", json=change_body, headers=headers)
+
+    assert (await client.get("/me/security", headers=headers)).json()["isGoogleLinked"] is False
+
+
+async def test_change_keeps_only_the_current_session(client, db_session, user, headers, change_body):
+    sessions = [headers, await sign_in(db_session, user)]
+
+    await client.post("/me/email", json=change_body, headers=headers)
+
+    assert [(await client.get("/me", headers=headers)).status_code for headers in sessions] == [200, 401]
+
+
 async def test_change_alerts_the_previous_address(client, headers, change_body, run_queued_tasks, mailer):
     await client.post("/me/email", json=change_body, headers=headers)
     await run_queued_tasks()

@@ -2,9 +2,14 @@ import pytest
 from sqlalchemy import select
 
 from ojaiki.core.clock import get_current_time, get_lagos_date
-from ojaiki.payments.models import BankAccount, WithdrawalPin
 from ojaiki.users.models import User
-from tests.factories.auth import PASSWORD, PASSWORD_HASH, build_registration, create_password_user
+from tests.factories.auth import (
+    PASSWORD,
+    build_registration,
+    count_withdrawal_credentials,
+    create_password_user,
+    create_withdrawal_credentials,
+)
 from tests.factories.users import create_user, sign_in
 
 EMAIL = "ada@example.com"
@@ -132,21 +137,8 @@ async def test_code_link_to_an_unconfirmed_email_removes_the_password_and_sessio
 
 async def test_code_link_to_an_unconfirmed_email_removes_the_pin_and_bank_accounts(db_session, link_by_code):
     user = await create_password_user(db_session, email=EMAIL)
-    db_session.add(WithdrawalPin(user_id=user.id, pin_hash=PASSWORD_HASH))
-    db_session.add(
-        BankAccount(
-            user_id=user.id,
-            bank_code="058",
-            bank_name="Guaranty Trust Bank",
-            account_number="0000000017",
-            account_name="EVE EXAMPLE",
-            recipient_code="RCP_1",
-            last_used_at=get_current_time(),
-        )
-    )
-    await db_session.commit()
+    await create_withdrawal_credentials(db_session, user)
 
     await link_by_code()
 
-    assert await db_session.scalar(select(WithdrawalPin)) is None
-    assert await db_session.scalar(select(BankAccount)) is None
+    assert await count_withdrawal_credentials(db_session) == 0

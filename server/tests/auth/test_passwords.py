@@ -5,7 +5,13 @@ import pytest
 from structlog.testing import capture_logs
 
 from ojaiki.core.clock import get_current_time
-from tests.factories.auth import PASSWORD, build_wrong_code, create_password_user
+from tests.factories.auth import (
+    PASSWORD,
+    build_wrong_code,
+    count_withdrawal_credentials,
+    create_password_user,
+    create_withdrawal_credentials,
+)
 from tests.factories.users import create_user, sign_in
 
 NEW_PASSWORD = "a new password"
@@ -83,6 +89,18 @@ async def test_reset_keeps_google_only_for_a_confirmed_email(
 
     await db_session.refresh(user)
     assert user.google_subject == expected_subject
+
+
+@pytest.mark.parametrize(("is_confirmed", "expected_count"), [(True, 2), (False, 0)])
+async def test_reset_keeps_the_pin_and_bank_account_only_for_a_confirmed_email(
+    client, db_session, request_reset_code, is_confirmed, expected_count
+):
+    user = await create_password_user(db_session, email_confirmed_at=get_current_time() if is_confirmed else None)
+    await create_withdrawal_credentials(db_session, user)
+
+    await post_reset(client, user.email, await request_reset_code(user.email))
+
+    assert await count_withdrawal_credentials(db_session) == expected_count
 
 
 async def test_code_requests_get_the_same_responses_for_known_and_unknown_emails(client, db_session):

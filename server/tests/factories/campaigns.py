@@ -77,12 +77,9 @@ async def build_proof_body(db_session, earner, **fields):
     return {"imageIds": [str((await create_upload(db_session, earner, "proof")).id)], **fields}
 
 
-async def decide_submission_dispute(db_session, submission, *, is_upheld, staff=None):
-    staff = staff or await create_user(db_session, is_staff=True)
+async def decide_submission_dispute(db_session, submission, *, is_upheld):
     dispute_id = await db_session.scalar(select(Dispute.id).filter_by(submission_id=submission.id))
-    await disputes.decide_dispute(
-        db_session, dispute_id=dispute_id, staff_id=staff.id, is_upheld=is_upheld, reason="We checked the page"
-    )
+    await disputes.decide_dispute(db_session, dispute_id=dispute_id, is_upheld=is_upheld, reason="We checked the page")
     await db_session.commit()
 
 

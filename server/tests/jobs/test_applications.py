@@ -4,7 +4,7 @@ from datetime import datetime, time, timedelta
 import pytest
 import time_machine
 
-from ojaiki.core.clock import LAGOS_TIMEZONE
+from ojaiki.core.clock import LAGOS_TIMEZONE, get_current_time
 from tests.factories.jobs import create_application
 from tests.factories.notifications import list_notifications
 from tests.factories.uploads import create_upload
@@ -153,3 +153,15 @@ async def test_applicant_gets_posters_number_only_on_acceptance(
     response = await client.get(f"/applications/{application.id}", headers=seeker_headers)
 
     assert (poster.phone_number in response.text) is has_contact
+
+
+async def test_hidden_job_gives_an_accepted_applicant_no_contact(
+    client, db_session, job, seeker, seeker_headers, poster_headers
+):
+    application = await create_application(db_session, job, seeker)
+    job.hidden_at = get_current_time()
+    await db_session.commit()
+
+    await decide(client, application, "accepted", poster_headers)
+
+    assert (await client.get(f"/applications/{application.id}", headers=seeker_headers)).json()["contact"] is None

@@ -47,6 +47,15 @@ async def test_create_staff_signs_out_an_existing_account(client, db_session, ru
     assert (await client.get("/me", headers=headers)).status_code == 401
 
 
+async def test_create_staff_disconnects_google_from_an_unconfirmed_account(db_session, run_command):
+    user = await create_password_user(db_session, email=EMAIL, google_subject="1001")
+
+    await run_create_staff(run_command)
+
+    await db_session.refresh(user)
+    assert user.google_subject is None
+
+
 async def test_create_staff_refuses_short_password(run_command):
     result = await run_create_staff(run_command, password="eleven char")
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from ojaiki.account_lifecycle.domains import USER_DATA_MODULES
 from ojaiki.account_lifecycle.errors import PendingWithdrawalError
 from ojaiki.account_lifecycle.schemas import DeletionSummary
-from ojaiki.auth.sign_in import find_user_by_email
+from ojaiki.auth.ownership import lock_user_by_code
 from ojaiki.campaigns.user_data import count_live_campaigns, count_pending_proofs
 from ojaiki.core.database import DatabaseSession
 from ojaiki.integrations.context import AppContext
@@ -11,9 +11,7 @@ from ojaiki.integrations.tasks import enqueue_mail
 from ojaiki.payments.user_data import has_pending_withdrawal
 from ojaiki.users.models import UserStatus
 from ojaiki.users.service import lock_user
-from ojaiki.verification_codes.errors import InvalidCodeError
 from ojaiki.verification_codes.models import CodePurpose
-from ojaiki.verification_codes.service import enforce_code_request_limits, issue_code, verify_code
 from ojaiki.wallet.statement import get_balances
 
 
@@ -50,23 +48,6 @@ async def delete_account(db_session: DatabaseSession, context: AppContext, *, us
     )
 
 
-async def send_deletion_code(db_session: DatabaseSession, context: AppContext, *, email: str) -> None:
-    """Behave the same whether or not `email` has an account."""
-    user = await find_user_by_email(db_session, email=email)
-    if user is None:
-        await enforce_code_request_limits(context, email=email, purpose=CodePurpose.ACCOUNT_DELETION)
-        return
-    code = await issue_code(db_session, context, user_id=user.id, email=email, purpose=CodePurpose.ACCOUNT_DELETION)
-    paragraphs = ["Enter this code to delete your Ojaiki account for good. If you didn’t ask, ignore this email."]
-    enqueue_mail(db_session, to=email, subject="Your code to delete your account", paragraphs=paragraphs, code=code)
-
-
 async def delete_account_with_code(db_session: DatabaseSession, context: AppContext, *, email: str, code: str) -> None:
-    user = await find_user_by_email(db_session, email=email)
-    if user is None:
-        raise InvalidCodeError("code")
-    await lock_user(db_session, user_id=user.id)
-    await verify_code(
-        db_session, context, user_id=user.id, email=email, purpose=CodePurpose.ACCOUNT_DELETION, code=code
-    )
+    user = await lock_user_by_code(db_session, context, email=email, purpose=CodePurpose.ACCOUNT_DELETION, code=code)
     await delete_account(db_session, context, user_id=user.id)

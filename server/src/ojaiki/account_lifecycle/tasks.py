@@ -8,6 +8,7 @@ from ojaiki.core.task_queue import register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.jobs.models import Job
 from ojaiki.marketplace.models import Product
+from ojaiki.notifications.models import Notification, NotificationKind
 from ojaiki.service_profiles.models import ServiceProfile
 
 
@@ -29,3 +30,16 @@ async def delete_unused_search_words(context: AppContext) -> None:
                 )
             )
             await db_session.commit()
+
+
+@register_task(schedule=crontab(hour=3, minute=50))
+async def delete_orphaned_job_notifications(context: AppContext) -> None:
+    """Remove other users' notifications that quote the title and company of a deleted user's job."""
+    async with context.open_session() as db_session:
+        await db_session.execute(
+            delete(Notification).where(
+                Notification.kind.in_([NotificationKind.NEW_JOB, NotificationKind.APPLICATION_UPDATE]),
+                ~exists().where(Job.id == Notification.target_id),
+            )
+        )
+        await db_session.commit()

@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from ojaiki.auth import email_addresses, passwords, profiles
+from ojaiki.auth.ownership import request_code
 from ojaiki.auth.schemas import (
     EmailChangeCodesRequest,
     EmailChangeRequest,
@@ -11,9 +12,9 @@ from ojaiki.auth.schemas import (
     ProfileUpdate,
     SecurityStatus,
 )
-from ojaiki.auth.security_mail import send_code
 from ojaiki.core.context import DbSession
 from ojaiki.integrations.context import Context
+from ojaiki.notifications.security_mail import send_code
 from ojaiki.users.dependencies import CurrentSessionId, CurrentUser
 from ojaiki.users.schemas import Account
 from ojaiki.users.sessions import revoke_session, revoke_user_sessions
@@ -44,7 +45,7 @@ async def get_security_status(user: CurrentUser, db_session: DbSession) -> Secur
 
 @router.post("/me/password/code", status_code=204)
 async def send_password_change_code(user: CurrentUser, db_session: DbSession, context: Context) -> None:
-    await send_code(db_session, context, user=user, purpose=CodePurpose.PASSWORD_RESET)
+    await request_code(db_session, context, email=user.email, purpose=CodePurpose.PASSWORD_RESET)
 
 
 @router.post("/me/password", status_code=204)
@@ -79,6 +80,8 @@ async def send_email_change_codes(
 
 
 @router.post("/me/email")
-async def change_email(body: EmailChangeRequest, user: CurrentUser, db_session: DbSession, context: Context) -> Account:
-    await email_addresses.change_email(db_session, context, user=user, fields=body)
+async def change_email(
+    body: EmailChangeRequest, user: CurrentUser, session_id: CurrentSessionId, db_session: DbSession, context: Context
+) -> Account:
+    await email_addresses.change_email(db_session, context, user=user, session_id=session_id, fields=body)
     return Account.model_validate(user)

@@ -1,10 +1,10 @@
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
 
-from ojaiki.auth.ownership import lock_user_by_code
+from ojaiki.auth.ownership import lock_user_by_code, mark_email_confirmed
 from ojaiki.auth.schemas import EmailChangeCodesRequest, EmailChangeRequest
-from ojaiki.auth.security_mail import enqueue_code_mail, send_code, send_security_alert
 from ojaiki.auth.sign_in import confirm_password, find_user_by_email
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -12,8 +12,10 @@ from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.tasks import enqueue_mail
+from ojaiki.notifications.security_mail import enqueue_code_mail, send_code, send_security_alert
 from ojaiki.referrals.fingerprints import record_email
 from ojaiki.users.models import User
+from ojaiki.users.sessions import revoke_user_sessions
 from ojaiki.verification_codes.models import CodePurpose
 from ojaiki.verification_codes.service import issue_code, verify_code
 
@@ -23,6 +25,7 @@ EMAIL_CHANGE_LIMIT = RateLimit("email_change", max_count=10, window=timedelta(da
 
 async def confirm_email(db_session: DatabaseSession, context: AppContext, *, user: User, code: str) -> None:
     await lock_user_by_code(db_session, context, email=user.email, purpose=CodePurpose.EMAIL_CONFIRMATION, code=code)
+    mark_email_confirmed(user)
 
 
 async def send_email_change_codes(
@@ -54,7 +57,7 @@ async def send_email_change_codes(
 
 
 async def change_email(
-    db_session: DatabaseSession, context: AppContext, *, user: User, fields: EmailChangeRequest
+    db_session: DatabaseSession, context: AppContext, *, user: User, session_id: UUID, fields: EmailChangeRequest
 ) -> None:
     await confirm_password(db_session, context, user=user, password=fields.password)
     if user.email_confirmed_at:
@@ -83,8 +86,12 @@ async def change_email(
         db_session,
         user=user,
         title="Your email was changed",
-        body="Your Ojaiki account has a new email address. Its withdrawal PIN cannot be reset for 24 hours.",
+        body="Your Ojaiki account has a new email address. Sign in with it and your password from now on. "
+        "Your withdrawal PIN cannot be reset for 24 hours.",
     )
+    # Whoever controls the previous mailbox also controls its Google account, and may have signed in with it.
+    user.google_subject = None
+    await revoke_user_sessions(db_session, user_id=user.id, except_session_id=session_id)
     user.email = fields.new_email
     user.email_confirmed_at = user.email_changed_at = get_current_time()
     try:

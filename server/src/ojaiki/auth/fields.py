@@ -11,6 +11,8 @@ from ojaiki.core.schemas import CleanText
 from ojaiki.core.text import normalize_text
 from ojaiki.reference_data.accounts import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MIN_NAME_LENGTH, MIN_PASSWORD_LENGTH
 
+MIN_STAFF_PASSWORD_LENGTH = 12
+
 
 def normalize_email(text: str) -> str:
     # Not every mail server accepts a non-ASCII address.

@@ -4,18 +4,15 @@ from sqlalchemy import select
 
 from ojaiki.auth.errors import GoogleTokenRefusedError, LinkUnavailableError
 from ojaiki.auth.fields import normalize_email
-from ojaiki.auth.ownership import lock_user_by_code
+from ojaiki.auth.ownership import lock_user_by_code, mark_email_confirmed, reclaim_account
 from ojaiki.auth.registration import register_user
 from ojaiki.auth.schemas import GoogleCredential, GoogleLinkRequest, GoogleSignInResult, GoogleSignUpRequest
-from ojaiki.auth.security_mail import send_code, send_security_alert
 from ojaiki.auth.sign_in import confirm_password, find_user_by_email, grant_session
-from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.google import GoogleIdentity, InvalidGoogleTokenError
-from ojaiki.payments.user_data import remove_withdrawal_credentials
+from ojaiki.notifications.security_mail import send_code, send_security_alert
 from ojaiki.users.models import User
-from ojaiki.users.sessions import revoke_user_sessions
 from ojaiki.verification_codes.models import CodePurpose
 
 
@@ -56,7 +53,7 @@ async def sign_up_with_google(db_session: DatabaseSession, context: AppContext, 
         db_session, context, registration=fields, email=identity.email, google_subject=identity.subject
     )
     if identity.is_email_authoritative:
-        user.email_confirmed_at = get_current_time()
+        mark_email_confirmed(user)
     return user
 
 
@@ -78,18 +75,14 @@ async def link_google(db_session: DatabaseSession, context: AppContext, *, field
     user = await get_link_target(db_session, identity=identity)
     if fields.password is not None:
         await confirm_password(db_session, context, user=user, password=fields.password)
-        if identity.is_email_authoritative and user.email_confirmed_at is None:
-            user.email_confirmed_at = get_current_time()
+        if identity.is_email_authoritative:
+            mark_email_confirmed(user)
     else:
         assert fields.code is not None
-        user, was_unconfirmed = await lock_user_by_code(
+        user = await lock_user_by_code(
             db_session, context, email=identity.email, purpose=CodePurpose.GOOGLE_LINK, code=fields.code
         )
-        if was_unconfirmed:
-            # A stranger may have registered this address, so nothing that they set up survives.
-            user.password_hash = None
-            await remove_withdrawal_credentials(db_session, user_id=user.id)
-            await revoke_user_sessions(db_session, user_id=user.id)
+        await reclaim_account(db_session, user=user)
     user.google_subject = identity.subject
     await send_security_alert(
         db_session,

@@ -1,34 +1,34 @@
 from uuid import UUID
 
-from ojaiki.auth.ownership import lock_user_by_code
+from ojaiki.auth.fields import MIN_STAFF_PASSWORD_LENGTH
+from ojaiki.auth.ownership import lock_user_by_code, mark_email_confirmed, reclaim_account
 from ojaiki.auth.schemas import PasswordChangeRequest, PasswordResetRequest
-from ojaiki.auth.security_mail import send_security_alert
 from ojaiki.auth.sign_in import PASSWORD_ATTEMPT_LIMIT, confirm_password
-from ojaiki.auth.tasks import send_password_reset_code
 from ojaiki.core.database import DatabaseSession
+from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.hashing import hash_secret
 from ojaiki.core.rate_limits import reset_rate_limit
-from ojaiki.core.task_queue import enqueue_task
 from ojaiki.integrations.context import AppContext
+from ojaiki.notifications.security_mail import send_security_alert
 from ojaiki.users.models import User
 from ojaiki.users.sessions import revoke_user_sessions
+from ojaiki.verification_codes.errors import InvalidCodeError
 from ojaiki.verification_codes.models import CodePurpose
-from ojaiki.verification_codes.service import enforce_code_request_limits
 
 
-async def request_password_reset(db_session: DatabaseSession, context: AppContext, *, email: str) -> None:
-    """The worker looks the address up, so neither the response nor its timing reveals an account."""
-    await enforce_code_request_limits(context, email=email, purpose=CodePurpose.PASSWORD_RESET)
-    enqueue_task(db_session, send_password_reset_code, email=email)
+async def lock_user_by_reset_code(
+    db_session: DatabaseSession, context: AppContext, *, email: str | None, code: str
+) -> User:
+    user = await lock_user_by_code(db_session, context, email=email, purpose=CodePurpose.PASSWORD_RESET, code=code)
+    # The console's second factor is an emailed code, so the mailbox must not also yield the first.
+    if user.is_staff:
+        raise InvalidCodeError
+    return user
 
 
 async def reset_password(db_session: DatabaseSession, context: AppContext, *, fields: PasswordResetRequest) -> User:
-    user, was_unconfirmed = await lock_user_by_code(
-        db_session, context, email=fields.email, purpose=CodePurpose.PASSWORD_RESET, code=fields.code
-    )
-    if was_unconfirmed:
-        # Whoever linked Google may not be the mailbox's owner, and must not keep a way in.
-        user.google_subject = None
+    user = await lock_user_by_reset_code(db_session, context, email=fields.email, code=fields.code)
+    await reclaim_account(db_session, user=user)
     await replace_password(db_session, context, user=user, new_password=fields.new_password)
     return user
 
@@ -41,9 +41,10 @@ async def change_password(
         await confirm_password(db_session, context, user=user, password=fields.password)
     else:
         assert fields.code is not None
-        await lock_user_by_code(
-            db_session, context, email=user.email, purpose=CodePurpose.PASSWORD_RESET, code=fields.code
-        )
+        await lock_user_by_reset_code(db_session, context, email=user.email, code=fields.code)
+        mark_email_confirmed(user)
+    if user.is_staff and len(fields.new_password) < MIN_STAFF_PASSWORD_LENGTH:
+        raise InvalidFieldError("newPassword", "too_short", f"newPassword is below {MIN_STAFF_PASSWORD_LENGTH=}")
     await replace_password(
         db_session, context, user=user, new_password=fields.new_password, except_session_id=session_id
     )

@@ -6,13 +6,13 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
 from ojaiki.service_profiles.service import apply_owner_name_change
 from ojaiki.users.models import AuthSession, User
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_live_user
 
 
 async def update_profile(db_session: DatabaseSession, *, user: User, fields: ProfileUpdate) -> User:
     if fields.city and not fields.state:
         raise InvalidFieldError("state", "required", "city requires state")
-    user = await lock_user(db_session, user_id=user.id)
+    user = await lock_live_user(db_session, user_id=user.id)
     is_name_changed = fields.name != user.name
     for field_name, value in fields:
         setattr(user, field_name, value)

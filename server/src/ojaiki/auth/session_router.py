@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from ojaiki.auth import google, passwords, registration
 from ojaiki.auth.dependencies import IpAddressLimit
+from ojaiki.auth.ownership import request_code
 from ojaiki.auth.schemas import (
     GoogleCredential,
     GoogleLinkRequest,
@@ -18,6 +19,7 @@ from ojaiki.auth.schemas import (
 from ojaiki.auth.sign_in import authenticate_user, grant_session
 from ojaiki.core.context import DbSession
 from ojaiki.integrations.context import Context
+from ojaiki.verification_codes.models import CodePurpose
 
 router = APIRouter(prefix="/auth", dependencies=[IpAddressLimit])
 
@@ -36,7 +38,7 @@ async def sign_in(body: SignInRequest, db_session: DbSession, context: Context) 
 
 @router.post("/password-reset/code", status_code=204)
 async def request_password_reset(body: PasswordResetCodeRequest, db_session: DbSession, context: Context) -> None:
-    await passwords.request_password_reset(db_session, context, email=body.email)
+    await request_code(db_session, context, email=body.email, purpose=CodePurpose.PASSWORD_RESET)
 
 
 @router.post("/password-reset")

@@ -8,7 +8,6 @@ from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import ClaimRefusal, ClaimRefusedError, ReservationLimitError
-from ojaiki.campaigns.lifecycle import lock_active_user
 from ojaiki.campaigns.locks import load_slots, lock_campaign
 from ojaiki.campaigns.models import IDLE_SLOT_STATUSES, Campaign, CampaignStatus, Slot, SlotStatus, Submission
 from ojaiki.campaigns.reuse import build_handle_key, flag_reuse
@@ -26,6 +25,7 @@ from ojaiki.reference_data.campaigns import (
 )
 from ojaiki.uploads.attachments import attach_uploads
 from ojaiki.uploads.models import UploadPurpose
+from ojaiki.users.service import lock_active_user
 from ojaiki.users.visibility import build_visibility_filter
 
 SLOT_STATUS_REFUSALS = {

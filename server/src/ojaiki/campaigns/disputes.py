@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ojaiki.campaigns import notices
-from ojaiki.campaigns.errors import DisputeDecidedError, DisputeUsedError, OwnCaseError, RejectionFinalError
+from ojaiki.campaigns.errors import DisputeDecidedError, DisputeUsedError, RejectionFinalError
 from ojaiki.campaigns.locks import Proof, lock_proof
 from ojaiki.campaigns.models import Dispute, DisputeStatus, SlotStatus, Submission
 from ojaiki.campaigns.slots import pay_slot, release_slot, set_slot_status
@@ -44,17 +44,13 @@ async def open_dispute(db_session: DatabaseSession, *, submission_id: UUID, earn
     return dispute
 
 
-async def decide_dispute(
-    db_session: DatabaseSession, *, dispute_id: UUID, staff_id: UUID, is_upheld: bool, reason: str
-) -> Dispute:
+async def decide_dispute(db_session: DatabaseSession, *, dispute_id: UUID, is_upheld: bool, reason: str) -> Dispute:
     """Pay the earner from escrow, or release the slot. The earner and the advertiser both see `reason`."""
     dispute = await db_session.get(Dispute, dispute_id)
     if dispute is None:
         raise NotFoundError("dispute", dispute_id)
     proof = await lock_proof(db_session, dispute.submission_id)
     await db_session.refresh(dispute)
-    if staff_id in (proof.campaign.advertiser_id, proof.slot.earner_id):
-        raise OwnCaseError(f"staff_id={staff_id} is a party to dispute_id={dispute_id}")
     if dispute.status != DisputeStatus.OPEN:
         raise DisputeDecidedError(f"dispute_id={dispute_id} has status={dispute.status}")
     dispute.status = DisputeStatus.UPHELD if is_upheld else DisputeStatus.DISMISSED

@@ -140,11 +140,6 @@ def select_rewards(earner_id: UUID, *columns: Any) -> Select[*tuple[Any, ...]]:
     return select(*columns).join_from(Slot, Campaign).where(Slot.earner_id == earner_id)
 
 
-async def get_awaiting_review_kobo(db_session: DatabaseSession, *, earner_id: UUID) -> int:
-    statement = select_rewards(earner_id, func.sum(Campaign.reward_kobo)).where(IS_AWAITING_REVIEW)
-    return int(await db_session.scalar(statement) or 0)
-
-
 async def get_earning_totals(db_session: DatabaseSession, *, earner_id: UUID) -> EarningTotals:
     is_approved = Slot.status == SlotStatus.APPROVED
     statement = select_rewards(

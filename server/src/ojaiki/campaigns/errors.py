@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from ojaiki.core.errors import AppError, ForbiddenError, InvalidFieldError
+from ojaiki.core.errors import AppError, InvalidFieldError
 
 
 class ClaimRefusal(StrEnum):
@@ -65,7 +65,3 @@ class DisputeUsedError(AppError):
 
 class DisputeDecidedError(AppError):
     code = "dispute_decided"
-
-
-class OwnCaseError(ForbiddenError):
-    code = "own_case"

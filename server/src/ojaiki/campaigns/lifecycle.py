@@ -14,9 +14,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.scam_detection import detect_scam_request
 from ojaiki.reference_data.campaigns import PLATFORM_ACTIONS, campaign_settings
-from ojaiki.users.errors import AccountSuspendedError
-from ojaiki.users.models import UserStatus
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_active_user
 
 
 def preview_target(text: str) -> TargetPreview:
@@ -24,12 +22,6 @@ def preview_target(text: str) -> TargetPreview:
     if target.platform not in campaign_settings.enabled_platforms:
         raise InvalidTargetError("platform_disabled", f"platform={target.platform} is not in ENABLED_PLATFORMS")
     return TargetPreview(platform=target.platform, url=target.url, handle=find_target_handle(target))
-
-
-async def lock_active_user(db_session: DatabaseSession, *, user_id: UUID) -> None:
-    """Serialise with the user's suspension and deletion, which may have committed since authentication."""
-    if (await lock_user(db_session, user_id=user_id)).status != UserStatus.ACTIVE:
-        raise AccountSuspendedError(user_id)
 
 
 async def create_campaign(

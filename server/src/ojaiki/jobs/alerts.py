@@ -10,7 +10,7 @@ from ojaiki.jobs.errors import AlertLimitError
 from ojaiki.jobs.models import Job, JobAlert
 from ojaiki.jobs.schemas import JobAlertItem, JobFilters
 from ojaiki.reference_data.jobs import MAX_ALERT_COUNT
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_live_user
 
 
 def normalize_filters(filters: JobFilters) -> JobFilters:
@@ -31,7 +31,7 @@ def apply_filters(alert: JobAlert, filters: JobFilters) -> None:
 async def create_alert(db_session: DatabaseSession, *, user_id: UUID, filters: JobFilters) -> JobAlert:
     """Save `filters`, or return the user's alert that already has them, so that a retry creates no duplicate."""
     filters = normalize_filters(filters)
-    await lock_user(db_session, user_id=user_id)
+    await lock_live_user(db_session, user_id=user_id)
     if existing_alert := await db_session.scalar(select(JobAlert).filter_by(user_id=user_id, **dict(filters))):
         return existing_alert
     alert_count = await db_session.scalar(select(func.count()).where(JobAlert.user_id == user_id))

@@ -95,7 +95,7 @@ def choose_contact(row: Row[*tuple[Any, ...]], viewer_id: UUID) -> ContactDetail
             whatsapp_number=row.applicant.whatsapp_number or row.phone_number,
             contact_email=row.applicant.contact_email,
         )
-    if row.status == ApplicationStatus.ACCEPTED and row.poster.status == UserStatus.ACTIVE:
+    if row.status == ApplicationStatus.ACCEPTED and row.poster.status == UserStatus.ACTIVE and not row.hidden_at:
         return ContactDetails.model_validate(row.poster)
     return None
 
@@ -106,7 +106,7 @@ async def get_application_detail(
     """Return the application to its applicant or its job's poster. Anyone else, including staff, gets 404."""
     statement = (
         select_contents()
-        .add_columns(Poster, Application.phone_number)
+        .add_columns(Poster, Application.phone_number, Job.hidden_at)
         .where(Application.id == application_id, build_reader_filter(viewer_id))
     )
     row = (await db_session.execute(statement)).one_or_none()

@@ -15,7 +15,7 @@ from ojaiki.jobs.saved_cvs import attach_cv, save_cv
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.users.models import User
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_live_user
 
 DECISION_MESSAGES = {
     ApplicationStatus.ACCEPTED: ("Application accepted", "Good news! Your application for “{title}” was accepted."),
@@ -26,8 +26,7 @@ DECISION_MESSAGES = {
 async def create_application(
     db_session: DatabaseSession, *, applicant: User, job_id: UUID, fields: ApplicationFields, application_id: UUID
 ) -> None:
-    # Orders this request with the deletion of the applicant's account, which takes the same lock first.
-    await lock_user(db_session, user_id=applicant.id)
+    await lock_live_user(db_session, user_id=applicant.id)
     # A shared lock admits concurrent applicants, and makes closing the job wait for them.
     job_statement = (
         select(Job.poster_id, Job.title, build_open_filter().label("is_open"))
@@ -91,5 +90,5 @@ async def decide_application(
         kind=NotificationKind.APPLICATION_UPDATE,
         title=title,
         body=body.format(title=await db_session.scalar(select(Job.title).filter_by(id=application.job_id))),
-        target=NotificationTarget(TargetType.MY_APPLICATIONS),
+        target=NotificationTarget(TargetType.MY_APPLICATIONS, application.job_id),
     )

@@ -14,6 +14,7 @@ from ojaiki.jobs.schemas import JobFields
 from ojaiki.jobs.tasks import match_job_alerts
 from ojaiki.reference_data.jobs import CATEGORY_LABELS
 from ojaiki.reference_data.locations import list_location_keywords
+from ojaiki.users.service import lock_live_user
 
 
 async def apply_job_fields(db_session: DatabaseSession, job: Job, fields: JobFields) -> None:
@@ -33,6 +34,7 @@ async def apply_job_fields(db_session: DatabaseSession, job: Job, fields: JobFie
 
 
 async def create_job(db_session: DatabaseSession, *, poster_id: UUID, fields: JobFields, job_id: UUID) -> Job:
+    await lock_live_user(db_session, user_id=poster_id)
     job = Job(id=job_id, poster_id=poster_id)
     await apply_job_fields(db_session, job, fields)
     db_session.add(job)

@@ -6,7 +6,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.jobs.models import SavedCv
 from ojaiki.uploads.attachments import attach_uploads, release_uploads
 from ojaiki.uploads.models import Upload, UploadPurpose
-from ojaiki.users.service import lock_user
+from ojaiki.users.service import lock_live_user
 
 
 async def get_saved_cv(db_session: DatabaseSession, *, user_id: UUID) -> Upload | None:
@@ -24,7 +24,7 @@ async def delete_saved_cv(db_session: DatabaseSession, *, user_id: UUID) -> None
 
 
 async def save_cv(db_session: DatabaseSession, *, user_id: UUID, cv_id: UUID) -> None:
-    await lock_user(db_session, user_id=user_id)
+    await lock_live_user(db_session, user_id=user_id)
     await attach_cv(db_session, owner_id=user_id, cv_id=cv_id)
     await delete_saved_cv(db_session, user_id=user_id)
     db_session.add(SavedCv(user_id=user_id, cv_id=cv_id))

@@ -15,7 +15,7 @@ from ojaiki.reference_data.marketplace import PRODUCT_CATEGORY_LABELS
 from ojaiki.uploads.attachments import attach_uploads, release_uploads
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
-from ojaiki.users.service import require_contact_method
+from ojaiki.users.service import lock_live_user, require_contact_method
 
 
 async def write_fields(db_session: DatabaseSession, product: Product, fields: ProductFields) -> None:
@@ -42,7 +42,7 @@ async def write_fields(db_session: DatabaseSession, product: Product, fields: Pr
 async def create_product(
     db_session: DatabaseSession, *, product_id: UUID, seller: User, fields: ProductFields
 ) -> Product:
-    require_contact_method(seller)
+    require_contact_method(await lock_live_user(db_session, user_id=seller.id))
     product = Product(id=product_id, seller_id=seller.id, photo_ids=[])
     await write_fields(db_session, product, fields)
     return product

@@ -41,11 +41,11 @@ class TargetType(StrEnum):
     TRANSACTION = "transaction"
     JOB = "job"
     JOB_APPLICANTS = "job_applicants"
+    MY_APPLICATIONS = "my_applications"
     PRODUCT = "product"
     SERVICE_PROFILE = "service_profile"
     # These take no id.
     WALLET = "wallet"
-    MY_APPLICATIONS = "my_applications"
     MY_LISTINGS = "my_listings"
     REFERRALS = "referrals"
     MEMBERSHIP = "membership"

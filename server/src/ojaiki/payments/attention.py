@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PageRequest, fetch_page
@@ -46,10 +46,6 @@ async def list_payments_needing_attention(
     )
 
 
-async def count_payments_needing_attention(db_session: DatabaseSession) -> int:
-    return (await db_session.scalars(select(func.count()).where(NEEDS_ATTENTION))).one()
-
-
 async def get_payment_owner_id(db_session: DatabaseSession, *, payment_id: UUID) -> UUID:
     return (await records.get_payment(db_session, payment_id=payment_id)).transaction.user_id
 
@@ -86,7 +82,3 @@ async def list_withdrawal_suspensions(db_session: DatabaseSession, *, page: Page
         descending=False,
         build_item=WithdrawalSuspension.model_validate,
     )
-
-
-async def count_withdrawal_suspensions(db_session: DatabaseSession) -> int:
-    return (await db_session.scalars(select(func.count()).where(IS_OPEN_SHORTFALL))).one()

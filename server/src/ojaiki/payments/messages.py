@@ -1,10 +1,8 @@
-"""The notifications and mail that payments send."""
+"""The notifications that payments send."""
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.integrations.tasks import enqueue_mail
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
-from ojaiki.users.models import User
 from ojaiki.wallet.formatting import format_naira
 from ojaiki.wallet.models import Chargeback, WalletTransaction
 
@@ -16,7 +14,6 @@ TRANSACTION_MESSAGES = {
         "We couldn’t send {amount} to {description}. The money is back in your wallet.",
     ),
 }
-SECURITY_ADVICE = "If this wasn’t you, change your password now and contact Ojaiki support."
 
 
 async def notify_settlement(
@@ -46,16 +43,4 @@ async def notify_chargeback(db_session: DatabaseSession, chargeback: Chargeback)
         title="Payment reversed",
         body=f"{format_naira(chargeback.amount_kobo)} was returned to the card or account that paid it. {outcome}",
         target=NotificationTarget(TargetType.WALLET),
-    )
-
-
-async def send_security_alert(db_session: DatabaseSession, user: User, *, title: str, body: str) -> None:
-    enqueue_mail(db_session, to=user.email, subject=title, paragraphs=[body, SECURITY_ADVICE])
-    await create_notification(
-        db_session,
-        user_id=user.id,
-        kind=NotificationKind.SECURITY,
-        title=title,
-        body=f"{body} {SECURITY_ADVICE}",
-        target=NotificationTarget(TargetType.SECURITY),
     )

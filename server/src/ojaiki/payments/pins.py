@@ -9,15 +9,14 @@ from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import hash_secret, verify_secret
 from ojaiki.integrations.context import AppContext
-from ojaiki.integrations.tasks import enqueue_mail
+from ojaiki.notifications.security_mail import send_code, send_security_alert
 from ojaiki.payments.errors import PinLockedError, PinResetTooSoonError, WrongPinError
-from ojaiki.payments.messages import send_security_alert
 from ojaiki.payments.models import WithdrawalPin
 from ojaiki.reference_data.money import MAX_PIN_ATTEMPTS
 from ojaiki.users.models import User
 from ojaiki.users.service import lock_user
 from ojaiki.verification_codes.models import CodePurpose
-from ojaiki.verification_codes.service import issue_code, verify_code
+from ojaiki.verification_codes.service import verify_code
 
 # Gives the owner time to notice a stolen account whose email was replaced.
 PIN_RESET_DELAY = timedelta(hours=24)
@@ -49,7 +48,7 @@ async def confirm_pin(db_session: DatabaseSession, context: AppContext, *, user:
         raise WrongPinError(stored_pin.failed_attempt_count)
     await send_security_alert(
         db_session,
-        user,
+        user=user,
         title="Your withdrawal PIN is locked",
         body=f"A wrong PIN was entered {MAX_PIN_ATTEMPTS} times. Reset it from Withdraw.",
     )
@@ -63,14 +62,7 @@ def check_reset_delay(user: User) -> None:
 
 async def send_reset_code(db_session: DatabaseSession, context: AppContext, *, user: User) -> None:
     check_reset_delay(user)
-    code = await issue_code(db_session, context, user_id=user.id, email=user.email, purpose=CodePurpose.PIN_RESET)
-    enqueue_mail(
-        db_session,
-        to=user.email,
-        subject="Reset your withdrawal PIN",
-        paragraphs=["Enter this code in the Ojaiki app to choose a new withdrawal PIN."],
-        code=code,
-    )
+    await send_code(db_session, context, user=user, purpose=CodePurpose.PIN_RESET)
 
 
 async def reset_pin(db_session: DatabaseSession, context: AppContext, *, user_id: UUID, code: str, pin: str) -> None:
@@ -79,5 +71,8 @@ async def reset_pin(db_session: DatabaseSession, context: AppContext, *, user_id
     await verify_code(db_session, context, user_id=user.id, email=user.email, purpose=CodePurpose.PIN_RESET, code=code)
     await store_pin(db_session, context, user_id=user.id, pin=pin)
     await send_security_alert(
-        db_session, user, title="Your withdrawal PIN was changed", body="Your new PIN now confirms each withdrawal."
+        db_session,
+        user=user,
+        title="Your withdrawal PIN was changed",
+        body="Your new PIN now confirms each withdrawal.",
     )

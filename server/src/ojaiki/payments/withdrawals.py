@@ -11,9 +11,9 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.core.task_queue import enqueue_task
 from ojaiki.integrations.context import AppContext
+from ojaiki.notifications.security_mail import send_security_alert
 from ojaiki.payments import banks, pins, records
 from ojaiki.payments.errors import AmountBelowMinimumError, DailyLimitExceededError, WithdrawalsSuspendedError
-from ojaiki.payments.messages import send_security_alert
 from ojaiki.payments.models import BankAccount, Payment
 from ojaiki.payments.schemas import AccountLookup, WithdrawalOptions
 from ojaiki.payments.tasks import check_payment
@@ -169,7 +169,7 @@ async def save_destination(
     db_session.add(BankAccount(user_id=user.id, last_used_at=get_current_time(), **asdict(destination)))
     await send_security_alert(
         db_session,
-        user,
+        user=user,
         title="Withdrawal to a new bank account",
         body=f"{format_naira(amount_kobo)} is on its way to {destination.account_name}, {destination.label}.",
     )

@@ -6,15 +6,17 @@ from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse
 from pydantic import TypeAdapter, ValidationError
 
-from ojaiki.account_lifecycle.deletion import delete_account_with_code, send_deletion_code
+from ojaiki.account_lifecycle.deletion import delete_account_with_code
 from ojaiki.account_lifecycle.errors import PendingWithdrawalError
 from ojaiki.auth.dependencies import IpAddressLimit
 from ojaiki.auth.fields import EmailAddress
+from ojaiki.auth.ownership import request_code
 from ojaiki.core.context import DbSession
 from ojaiki.core.rate_limits import RateLimitedError
 from ojaiki.integrations.context import Context
 from ojaiki.public_pages.rendering import render_page
 from ojaiki.verification_codes.errors import InvalidCodeError
+from ojaiki.verification_codes.models import CodePurpose
 from ojaiki.verification_codes.schemas import EmailedCode
 
 EMAIL_ADAPTER = TypeAdapter(EmailAddress)
@@ -38,7 +40,7 @@ async def show_deletion_form() -> HTMLResponse:
 async def request_deletion_code(db_session: DbSession, context: Context, email: FormText = "") -> HTMLResponse:
     try:
         email = EMAIL_ADAPTER.validate_python(email)
-        await send_deletion_code(db_session, context, email=email)
+        await request_code(db_session, context, email=email, purpose=CodePurpose.ACCOUNT_DELETION)
     except ValidationError:
         return render_step("email", email=email, error="Enter your email address, like ada@example.com.")
     except RateLimitedError:

@@ -13,7 +13,7 @@ from ojaiki.service_profiles.schemas import ServiceProfileFields
 from ojaiki.uploads.attachments import attach_uploads
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
-from ojaiki.users.service import lock_user, require_contact_method
+from ojaiki.users.service import lock_live_user, require_contact_method
 
 TRADES_BY_KIND = {ProfileKind.PROFESSIONAL: PROFESSIONS, ProfileKind.ARTISAN: TRADES}
 
@@ -49,7 +49,7 @@ async def save_profile(
     if fields.trade not in TRADES_BY_KIND[kind]:
         raise InvalidFieldError("trade", "invalid", f"trade is not in /reference-data for kind={kind}")
     # Serialises two first saves, which have no profile row to lock.
-    user = await lock_user(db_session, user_id=user_id)
+    user = await lock_live_user(db_session, user_id=user_id)
     profile = await lock_own_profile(db_session, user_id=user_id, kind=kind)
     if profile is None:
         require_contact_method(user)

@@ -2,8 +2,8 @@
 
 from sqlalchemy import delete
 
+from ojaiki.auth.ownership import reclaim_account
 from ojaiki.auth.sign_in import find_user_by_email
-from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.hashing import hash_secret
@@ -25,11 +25,10 @@ async def create_staff(db_session: DatabaseSession, settings: Settings, *, field
         date_of_birth=fields.date_of_birth,
         terms_version=TERMS_VERSION,
     )
-    # Anyone can sign up with an unconfirmed address, so an existing password and its sessions are not trusted.
+    # Also confirms the address, which the password alone could otherwise change to redirect the sign-in codes.
+    await reclaim_account(db_session, user=user)
     user.password_hash = await hash_secret(settings, fields.password)
     await revoke_user_sessions(db_session, user_id=user.id)
-    # An unconfirmed address could be changed with the password alone, which would redirect the sign-in codes.
-    user.email_confirmed_at = user.email_confirmed_at or get_current_time()
     user.is_staff = True
     return user
 

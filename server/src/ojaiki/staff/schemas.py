@@ -5,12 +5,11 @@ from uuid import UUID
 from fastapi import Query
 from pydantic import Field
 
-from ojaiki.auth.fields import EmailAddress, NewPassword, Password, PersonName
+from ojaiki.auth.fields import MIN_STAFF_PASSWORD_LENGTH, EmailAddress, NewPassword, Password, PersonName
 from ojaiki.core.schemas import ApiModel, CleanText
 from ojaiki.staff.models import StaffActionKind
 from ojaiki.verification_codes.schemas import EmailedCode
 
-MIN_STAFF_PASSWORD_LENGTH = 12
 MIN_REASON_LENGTH = 5
 MAX_REASON_LENGTH = 500
 MAX_QUERY_LENGTH = 254

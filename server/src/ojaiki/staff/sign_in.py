@@ -2,11 +2,11 @@ from ojaiki.auth.errors import InvalidCredentialsError
 from ojaiki.auth.sign_in import authenticate_user
 from ojaiki.core.database import DatabaseSession
 from ojaiki.integrations.context import AppContext
-from ojaiki.integrations.tasks import enqueue_mail
+from ojaiki.notifications.security_mail import send_code
 from ojaiki.staff.sessions import create_staff_session, is_active_staff
 from ojaiki.users.models import User
 from ojaiki.verification_codes.models import CodePurpose
-from ojaiki.verification_codes.service import issue_code, verify_code
+from ojaiki.verification_codes.service import verify_code
 
 
 async def authenticate_staff(db_session: DatabaseSession, context: AppContext, *, email: str, password: str) -> User:
@@ -18,17 +18,7 @@ async def authenticate_staff(db_session: DatabaseSession, context: AppContext, *
 
 async def send_sign_in_code(db_session: DatabaseSession, context: AppContext, *, email: str, password: str) -> None:
     staff = await authenticate_staff(db_session, context, email=email, password=password)
-    code = await issue_code(db_session, context, user_id=staff.id, email=email, purpose=CodePurpose.STAFF_SIGN_IN)
-    enqueue_mail(
-        db_session,
-        to=email,
-        subject="Your Ojaiki staff sign-in code",
-        paragraphs=[
-            "Enter this code to sign in to the staff console.",
-            "If you are not signing in, someone else has your password. Change it now.",
-        ],
-        code=code,
-    )
+    await send_code(db_session, context, user=staff, purpose=CodePurpose.STAFF_SIGN_IN)
 
 
 async def sign_in_staff(

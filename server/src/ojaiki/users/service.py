@@ -4,10 +4,10 @@ from uuid import UUID
 
 from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.errors import NotFoundError
+from ojaiki.core.errors import NotFoundError, UnauthenticatedError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
-from ojaiki.users.errors import ContactRequiredError
-from ojaiki.users.models import AuthProvider, User
+from ojaiki.users.errors import AccountSuspendedError, ContactRequiredError
+from ojaiki.users.models import AuthProvider, User, UserStatus
 
 # Omits 0, O, 1 and I, which readers confuse.
 REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
@@ -49,6 +49,22 @@ async def lock_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
     user = await db_session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
     if user is None:
         raise NotFoundError("user", user_id)
+    return user
+
+
+async def lock_live_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
+    """Serialise the request's write with the user's deletion, which may have committed since authentication."""
+    user = await lock_user(db_session, user_id=user_id)
+    if user.status == UserStatus.DELETED:
+        raise UnauthenticatedError(f"user_id={user_id} is deleted")
+    return user
+
+
+async def lock_active_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
+    """Like `lock_live_user`, and also refuse a suspension that has committed since authentication."""
+    user = await lock_live_user(db_session, user_id=user_id)
+    if user.status == UserStatus.SUSPENDED:
+        raise AccountSuspendedError(user_id)
     return user
 
 

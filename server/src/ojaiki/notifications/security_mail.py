@@ -1,4 +1,4 @@
-"""The codes and alerts that this package sends."""
+"""The emailed codes that authorise a sensitive action, and the alerts that report one."""
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.integrations.context import AppContext
@@ -25,7 +25,17 @@ CODE_MESSAGES = {
         "Connect Google to your Ojaiki account",
         "Enter this code in the app to sign in with Google from now on.",
     ),
+    CodePurpose.PIN_RESET: ("Reset your withdrawal PIN", "Enter this code in the app to choose a new withdrawal PIN."),
+    CodePurpose.STAFF_SIGN_IN: (
+        "Your Ojaiki staff sign-in code",
+        "Enter this code to sign in to the staff console. Only someone who knows your password can ask for it.",
+    ),
+    CodePurpose.ACCOUNT_DELETION: (
+        "Your code to delete your account",
+        "Enter this code to delete your Ojaiki account for good.",
+    ),
 }
+SECURITY_ADVICE = "If this wasn’t you, reset your password now and contact Ojaiki support."
 
 
 def enqueue_code_mail(db_session: DatabaseSession, *, to: str | None, purpose: CodePurpose, code: str) -> None:
@@ -40,14 +50,13 @@ async def send_code(db_session: DatabaseSession, context: AppContext, *, user: U
 
 
 async def send_security_alert(db_session: DatabaseSession, *, user: User, title: str, body: str) -> None:
-    """Tell the owner about a change to their credentials, by mail and in the inbox."""
-    advice = "If this was not you, reset your password and contact support straight away."
-    enqueue_mail(db_session, to=user.email, subject=title, paragraphs=[body, advice])
+    """Tell the owner about a sensitive change to their account, by mail and in the inbox."""
+    enqueue_mail(db_session, to=user.email, subject=title, paragraphs=[body, SECURITY_ADVICE])
     await create_notification(
         db_session,
         user_id=user.id,
         kind=NotificationKind.SECURITY,
         title=title,
-        body=body,
+        body=f"{body} {SECURITY_ADVICE}",
         target=NotificationTarget(TargetType.SECURITY),
     )
