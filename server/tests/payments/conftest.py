@@ -1,6 +1,6 @@
 import pytest
 
-from ojaiki.payments.tasks import enqueue_due_checks
+from ojaiki.payments.tasks import check_due_payments
 from tests.factories.payments import create_wallet_client
 
 
@@ -23,7 +23,7 @@ async def funded_wallet(client, db_session):
 @pytest.fixture
 def run_due_checks(context, run_queued_tasks):
     async def run_due_checks():
-        await enqueue_due_checks(context)
+        await check_due_payments(context)
         await run_queued_tasks()
 
     return run_due_checks

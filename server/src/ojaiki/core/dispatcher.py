@@ -1,4 +1,6 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import socketio
 
@@ -28,12 +30,15 @@ class RedisDispatcher:
 
     def __init__(self, settings: Settings) -> None:
         self._celery_app = create_celery_app(settings)
+        # A send blocks for seconds while Redis is down, and would fill the default executor, which bcrypt needs.
+        self._task_executor = ThreadPoolExecutor(thread_name_prefix="send_task")
         self._socket_manager = SocketManager(settings, write_only=True)
 
     async def dispatch(self, side_effect: SideEffect) -> None:
         match side_effect:
             case TaskMessage(task_name, arguments):
-                await asyncio.to_thread(self._celery_app.send_task, task_name, kwargs=arguments, retry=False)
+                send_task = partial(self._celery_app.send_task, task_name, kwargs=arguments, retry=False)
+                await asyncio.get_running_loop().run_in_executor(self._task_executor, send_task)
             case RealtimeEvent(user_id, name):
                 await self._socket_manager.emit(name, {}, room=str(user_id))
             case SessionRevocation(session_id):

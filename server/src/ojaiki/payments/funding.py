@@ -22,6 +22,8 @@ from ojaiki.wallet.models import Chargeback, LedgerAccount, TransactionStatus, T
 
 CHECKOUT_RETURN_PATH = "/checkout/return"
 FUNDING_LIMIT = RateLimit("funding", max_count=30, window=timedelta(hours=1))
+# Longer than the request that creates a checkout page.
+CHECKOUT_START_TIMEOUT = timedelta(minutes=1)
 
 NOT_STARTED_REASON = "Paystack couldn’t start this payment. You were not charged."
 DECLINED_REASON = "Your bank declined this payment."
@@ -60,13 +62,17 @@ async def create_funding(
             return_url=context.settings.public_url + CHECKOUT_RETURN_PATH,
         )
     except ProviderUnavailableError:
-        # No checkout page reached the payer, so this reference can never be paid.
-        records.set_status(db_session, payment, TransactionStatus.FAILED, failure_reason=NOT_STARTED_REASON)
-        records.stop_checking(payment)
+        record_unstarted_checkout(db_session, payment)
         await db_session.commit()
         raise
     notify_wallet_updated(db_session, user_id=user.id)
     await db_session.commit()
+
+
+def record_unstarted_checkout(db_session: DatabaseSession, payment: Payment) -> None:
+    """No checkout page reached the payer, so this reference can never be paid."""
+    records.set_status(db_session, payment, TransactionStatus.FAILED, failure_reason=NOT_STARTED_REASON)
+    records.stop_checking(payment)
 
 
 async def settle_funding(db_session: DatabaseSession, context: AppContext, payment: Payment) -> None:
@@ -134,6 +140,14 @@ def record_unpaid_checkout(db_session: DatabaseSession, payment: Payment, charge
         records.stop_checking(payment)
     elif payment.transaction.failure_reason == NOT_STARTED_REASON:
         records.stop_checking(payment)
+    elif is_start_interrupted(payment, charge):
+        record_unstarted_checkout(db_session, payment)
+
+
+def is_start_interrupted(payment: Payment, charge: Charge | None) -> bool:
+    """Return whether the process that created the funding died before it stored the checkout page."""
+    is_unopened = payment.checkout_url is None and (charge is None or charge.status == "abandoned")
+    return is_unopened and get_current_time() - payment.created_at >= CHECKOUT_START_TIMEOUT
 
 
 async def reverse_funding(db_session: DatabaseSession, payment: Payment) -> None:

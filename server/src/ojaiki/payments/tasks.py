@@ -1,20 +1,25 @@
+import asyncio
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from celery.schedules import crontab
-from sqlalchemy import select, update
+from sqlalchemy import and_, select, update
+from sqlalchemy.orm import contains_eager
 
 from ojaiki.core.clock import get_current_time
-from ojaiki.core.task_queue import enqueue_task, register_task
+from ojaiki.core.task_queue import register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.payments import records
 from ojaiki.payments.models import AttentionReason, Payment
 from ojaiki.payments.settlement import try_verify_payment
-from ojaiki.wallet.models import TransactionStatus, TransactionType
+from ojaiki.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
 # With one batch per MIN_CHECK_INTERVAL, this stays below Paystack's limit of 600 calls a minute.
 CHECK_BATCH_SIZE = 100
 RECONCILIATION_PERIOD = timedelta(days=3)
+
+logger = structlog.get_logger()
 
 
 @register_task()
@@ -23,21 +28,39 @@ async def check_payment(context: AppContext, *, payment_id: UUID) -> None:
 
 
 @register_task(schedule=records.MIN_CHECK_INTERVAL)
-async def enqueue_due_checks(context: AppContext) -> None:
-    """Queue a check of each payment that is due, newest first, because those have a user waiting."""
+async def check_due_payments(context: AppContext) -> None:
+    """Verify a batch concurrently, so that Paystack's timeouts occupy one worker process, not one for each payment."""
+
+    async def check_and_log_failure(payment_id: UUID) -> None:
+        try:
+            await try_verify_payment(context, payment_id=payment_id)
+        except Exception:
+            logger.exception("payment_check_failed", payment_id=str(payment_id))
+
+    await asyncio.gather(*map(check_and_log_failure, await claim_due_payments(context)))
+
+
+async def claim_due_payments(context: AppContext) -> list[UUID]:
+    """Schedule the next check of each due payment. Held withdrawals come first, then the newest, whose users wait."""
+    is_held = and_(
+        WalletTransaction.type == TransactionType.WITHDRAWAL, WalletTransaction.status == TransactionStatus.PENDING
+    )
+    statement = (
+        select(Payment)
+        .join(Payment.transaction)
+        .options(contains_eager(Payment.transaction))
+        .where(Payment.next_check_at <= get_current_time())
+        .order_by(is_held.desc(), Payment.created_at.desc())
+        .limit(CHECK_BATCH_SIZE)
+        .with_for_update(key_share=True, skip_locked=True, of=Payment)
+    )
     async with context.open_session() as db_session:
-        payments = await db_session.scalars(
-            select(Payment)
-            .where(Payment.next_check_at <= get_current_time())
-            .order_by(Payment.created_at.desc())
-            .limit(CHECK_BATCH_SIZE)
-            .with_for_update(key_share=True, skip_locked=True, of=Payment)
-        )
+        payments = (await db_session.scalars(statement)).all()
         for payment in payments:
             payment.next_check_at = records.compute_next_check_time(payment.created_at)
             flag_overdue_withdrawal(payment)
-            enqueue_task(db_session, check_payment, payment_id=payment.id)
         await db_session.commit()
+    return [payment.id for payment in payments]
 
 
 def flag_overdue_withdrawal(payment: Payment) -> None:
