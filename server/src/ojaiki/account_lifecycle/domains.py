@@ -12,17 +12,18 @@ from ojaiki.uploads import user_data as uploads
 from ojaiki.verification_codes import user_data as verification_codes
 from ojaiki.wallet import user_data as wallet
 
-# In deletion order. Campaigns are locked before the wallet, reports are erased after the listings whose locks guard
-# them, uploads expire after every release, and the account's email is erased after its last use.
+# In deletion order. Referrals, payments and campaigns are locked before the wallet, which `campaigns` locks. Reports
+# are erased after the listings whose locks guard them, uploads expire after every release, and the account's email is
+# erased after its last use.
 USER_DATA_MODULES = {
+    "referrals": referrals,
+    "payments": payments,
     "campaigns": campaigns,
     "jobs": jobs,
     "marketplace": marketplace,
     "service_profiles": service_profiles,
     "moderation": moderation,
     "membership": membership,
-    "referrals": referrals,
-    "payments": payments,
     "wallet": wallet,
     "uploads": uploads,
     "notifications": notifications,

@@ -15,3 +15,10 @@ class NoMatchingAccountError(AppError):
 
     def __init__(self, deleted_user_id: UUID) -> None:
         super().__init__(f"no active account has the confirmed email of deleted_user_id={deleted_user_id}")
+
+
+class UnpaidChargebackError(AppError):
+    code = "unpaid_chargeback"
+
+    def __init__(self, user_id: UUID) -> None:
+        super().__init__(f"deleted user_id={user_id} has a chargeback shortfall that staff have not cleared")

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from ojaiki.account_lifecycle.errors import NoMatchingAccountError
+from ojaiki.account_lifecycle.errors import NoMatchingAccountError, UnpaidChargebackError
 from ojaiki.account_lifecycle.models import DeletedAccount
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
@@ -13,7 +13,7 @@ from ojaiki.core.settings import Settings
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.users.models import User, UserStatus
-from ojaiki.wallet.adjustments import move_remaining_balance
+from ojaiki.wallet.adjustments import is_withdrawal_suspended, move_remaining_balance
 
 
 def hash_email(settings: Settings, email: str | None) -> str:
@@ -44,6 +44,9 @@ async def return_remainder(
     deleted_account = await db_session.get(DeletedAccount, deleted_user_id)
     if deleted_account is None:
         raise NotFoundError("deleted account", deleted_user_id)
+    # The new account has no shortfall, so it could withdraw money that the deleted one owes.
+    if await is_withdrawal_suspended(db_session, user_id=deleted_user_id):
+        raise UnpaidChargebackError(deleted_user_id)
     recipient = await lock_recipient(db_session, settings, deleted_account)
     amount_kobo = await move_remaining_balance(
         db_session, source_user_id=deleted_user_id, destination_user_id=recipient.id
