@@ -21,6 +21,11 @@ export const browserServices = {
       downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name),
   },
   getDeviceId: async () => (localStorage.deviceId ??= randomUUID()),
+  interceptBackButton: (listener) => {
+    const handleKeyDown = (event) => event.key === 'Escape' && listener();
+    window.addEventListener('keydown', handleKeyDown);
+    return () => window.removeEventListener('keydown', handleKeyDown);
+  },
   links: {
     // Clears the address, so that a reload is a restart of the app and not a second use of the link.
     getInitialUrl: async () => {

@@ -17,6 +17,7 @@ export function createFakeServices() {
     files: { shareRemoteFile: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) },
     generateUuid: randomUUID,
     getDeviceId: async () => 'test-device',
+    interceptBackButton: jest.fn(() => () => {}),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     media: createFakeMedia(),
     pushService: { getPermission: async () => 'granted' },

@@ -11,6 +11,11 @@ function fetchAccount() {
   return apiClient.get('/me');
 }
 
+/** @returns {Promise<Account>} */
+export function replaceProfile(body) {
+  return apiClient.put('/me/profile', body);
+}
+
 export function useAccountQuery() {
   // The cache is updated by Home's response and by each mutation of the account.
   return useQuery({ queryKey: accountKey, queryFn: fetchAccount, staleTime: Infinity, meta: { isPinned: true } });

@@ -1,3 +1,5 @@
+import { showToast } from '../stores/toast';
+
 export class ApiError extends Error {
   constructor({ status, code, message = code, fieldErrors = {} }) {
     super(message);
@@ -42,4 +44,8 @@ const COMMON_MESSAGES = {
 /** Returns the user's wording for an error code. `messages` adds a feature's own codes. */
 export function getErrorMessage(code, messages = {}) {
   return messages[code] ?? COMMON_MESSAGES[code] ?? DEFAULT_MESSAGE;
+}
+
+export function showErrorToast(error, messages) {
+  showToast({ message: getErrorMessage(error.code, messages), isError: true });
 }

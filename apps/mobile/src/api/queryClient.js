@@ -72,3 +72,8 @@ export function createPersistOptions({ userId, appVersion }) {
     },
   };
 }
+
+/** Refetches the mounted queries whose key starts with one of `rootKeys`, and marks the others as stale. */
+export function invalidateQueryRoots(queryClient, rootKeys) {
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => rootKeys.includes(queryKey[0]) });
+}

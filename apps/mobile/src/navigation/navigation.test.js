@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { pressButtons, renderScreen } from '../../test';
 import { Text } from '../components/ui';
@@ -47,13 +46,12 @@ test('the Post sheet asks for membership before the job form', async () => {
 });
 
 test('the back button closes an open sheet', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  const { user } = renderScreen('Tasks');
+  const { user, services } = renderScreen('Tasks');
   await pressButtons(user, 'Post');
   await screen.findByText('Sell an item');
-  const [, pressBackButton] = addEventListener.mock.lastCall;
+  const [pressBackButton] = services.interceptBackButton.mock.lastCall;
 
-  act(() => void pressBackButton());
+  act(pressBackButton);
 
   await waitFor(() => expect(screen.queryByText('Sell an item')).toBeNull());
 });

@@ -4,7 +4,7 @@ import * as Application from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Platform, Share } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 
 import { version } from '../../package.json';
 import { checkout } from './checkout';
@@ -21,6 +21,13 @@ export const deviceServices = {
   generateUuid: randomUUID,
   getDeviceId: async () =>
     Platform.OS === 'android' ? Application.getAndroidId() : Application.getIosIdForVendorAsync(),
+  interceptBackButton: (listener) => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
   links: {
     getInitialUrl: Linking.getInitialURL,
     subscribe: (listener) => {

@@ -1,5 +1,6 @@
 import {
   AMOUNT_ERROR_MESSAGES,
+  formatNaira,
   normalizePhoneNumber,
   normalizeText,
   parseNairaAmount,
@@ -39,6 +40,11 @@ export function buildAmountSchema(options) {
     const { amountKobo, error } = parseNairaAmount(text);
     return { value: amountKobo, message: AMOUNT_ERROR_MESSAGES[error] };
   }, options);
+}
+
+/** The text with which an AmountField starts for `amountKobo`, which may be null. */
+export function toAmountText(amountKobo) {
+  return amountKobo ? formatNaira(amountKobo).replace('₦', '') : '';
 }
 
 /** Produces an E.164 number. */

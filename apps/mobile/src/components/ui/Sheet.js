@@ -1,9 +1,10 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { createContext, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services/ServicesContext';
 import { createStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -29,12 +30,12 @@ function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { interceptBackButton } = useServices();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
-  const closeOnBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const closeOnBackPress = useEffectEvent(onClose);
+
+  useEffect(() => interceptBackButton(() => closeOnBackPress()), [interceptBackButton]);
 
   // A layout effect, so that `dismiss` precedes the portal's clean-up, which ignores a sheet that has not opened yet.
   useLayoutEffect(() => {
@@ -42,10 +43,8 @@ function OpenSheet({ title, subtitle, onClose, hasOwnScrolling, children }) {
     isMountedRef.current = true;
     Keyboard.dismiss();
     modal.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOnBackPress());
     return () => {
       isMountedRef.current = false;
-      subscription.remove();
       modal.dismiss();
     };
   }, []);

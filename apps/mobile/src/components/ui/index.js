@@ -20,6 +20,7 @@ export * from './Section';
 export * from './Sheet';
 export * from './ShortcutGrid';
 export * from './Skeleton';
+export * from './Statistic';
 export * from './Text';
 export * from './ToastHost';
 export * from './Touchable';
