@@ -1,7 +1,9 @@
-import { fillCampaignForm } from '../support/campaigns.js';
+import { createCampaign, fillCampaignForm, signUpEarner, submitProof } from '../support/campaigns.js';
 import { expect, getField, getVisibleText, pressButton, test } from '../support/fixtures.js';
 import { captureScreen } from '../support/screenshots.js';
-import { signInSeedUser } from '../support/users.js';
+import { signInSeedUser, signUpUser } from '../support/users.js';
+
+const LONG_NAME = 'Oluwatobiloba Chukwuemeka Abdulrahman Example-Sample Venture';
 
 test('advertise', async ({ openApp }) => {
   const page = await openApp({ user: await signInSeedUser('advertiser'), path: '/advertise' });
@@ -54,4 +56,23 @@ test('my campaigns with none', async ({ openApp }) => {
   const page = await openApp({ user: await signInSeedUser('newcomer'), path: '/my-campaigns' });
   await expect(getVisibleText(page, 'No campaigns yet')).toBeVisible();
   await captureScreen(page, 'my-campaigns-empty');
+});
+
+test('paused campaign with long names, whose proofs then fail to load', async ({ openApp }) => {
+  const advertiser = await signUpUser();
+  const campaign = await createCampaign(advertiser, { targetName: LONG_NAME, rewardKobo: 9000, quantity: 100_000 });
+  const proofFields = { handle: '@oluwatobiloba_chukwuemeka_2027', proofText: 'I followed from my main account.' };
+  await submitProof(await signUpEarner({ name: LONG_NAME }), campaign, proofFields);
+  const page = await openApp({ user: advertiser, path: `/campaigns/${campaign.id}` });
+  await pressButton(page, 'Campaign options');
+  await captureScreen(page, 'campaign-menu');
+  await pressButton(page, /^Pause campaign/);
+  await expect(page.getByRole('button', { name: 'Resume campaign' })).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await captureScreen(page, 'campaign-paused');
+
+  await page.route('**/api/v1/campaigns/*/proofs*', (route) => route.abort());
+  await page.goto(`${process.env.APP_URL}/campaigns/${campaign.id}`);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'campaign-proofs-error');
 });

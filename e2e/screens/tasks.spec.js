@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createCampaign, signUpEarner } from '../support/campaigns.js';
 import { expect, getVisibleText, goOffline, pressButton, test } from '../support/fixtures.js';
 import { captureScreen } from '../support/screenshots.js';
@@ -73,4 +75,24 @@ test('my tasks with none', async ({ openApp }) => {
   const page = await openApp({ user: await signInSeedUser('newcomer'), path: '/my-tasks' });
   await expect(getVisibleText(page, 'No tasks yet')).toBeVisible();
   await captureScreen(page, 'my-tasks-empty');
+});
+
+test('task list that fails to load, or has no matches', async ({ openApp }) => {
+  const page = await openApp({ user: await signUpUser() });
+  await page.route('**/api/v1/tasks?*', (route) => route.abort());
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(getVisibleText(page, 'That didn’t load')).toBeVisible();
+  await captureScreen(page, 'tasks-error');
+
+  await page.route('**/api/v1/tasks?*', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await pressButton(page, 'Any action');
+  await captureScreen(page, 'tasks-action-sheet');
+  await page.getByRole('radio', { name: 'Review' }).click();
+  await captureScreen(page, 'tasks-no-matches');
+});
+
+test('task that no longer exists', async ({ openApp }) => {
+  const page = await openApp({ user: await signUpUser(), path: `/tasks/${randomUUID()}` });
+  await expect(getVisibleText(page, 'No longer available')).toBeVisible();
+  await captureScreen(page, 'task-unavailable');
 });

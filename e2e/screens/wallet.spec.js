@@ -8,6 +8,7 @@ import {
   fillWithdrawalForm,
   fundWallet,
   listPayouts,
+  openCheckout,
   openWallet,
   PIN,
   setPaystackStatus,
@@ -17,7 +18,7 @@ const LONG_NAME = 'OLUWADAMILOLA CHUKWUEMEKA ABDULRAHMAN OGHENEKARO-WILLIAMS JR'
 
 test('wallet with history', async ({ openApp }) => {
   const page = await openWallet(openApp, await signInSeedUser('earner'));
-  await expect(getVisibleText(page, 'Yesterday')).toBeVisible();
+  await expect(getVisibleText(page, 'Task approved').first()).toBeVisible();
   await captureScreen(page, 'wallet');
 
   await pressButton(page, 'Withdraw');
@@ -42,7 +43,10 @@ test('empty wallet and funding', async ({ openApp }) => {
   await pressButton(page, 'Fund');
   await pressButton(page, '₦5,000');
   await captureScreen(page, 'fund');
-  await pressButton(page, 'Continue to Paystack');
+  const checkoutPage = await openCheckout(page, 'Continue to Paystack');
+  await checkoutPage.waitForLoadState();
+  await captureScreen(checkoutPage, 'fake-checkout', { variants: [{ colorScheme: 'light', width: 390, height: 844 }] });
+  await checkoutPage.close();
   await expect(getVisibleText(page, 'Waiting for your payment')).toBeVisible();
   await captureScreen(page, 'receipt-unpaid');
   await pressButton(page, 'Back');
@@ -88,6 +92,32 @@ test('first withdrawal, with a large balance and a long name', async ({ openApp 
   await setPaystackStatus(reference, 'reversed');
   await expect(page.getByRole('heading', { name: 'Withdrawal failed' })).toBeVisible();
   await captureScreen(page, 'receipt-failed');
+});
+
+test('wallet that is loading, fails to load, and is offline', async ({ openApp }) => {
+  const page = await openApp({ user: await signInSeedUser('earner') });
+  await page.route('**/api/v1/wallet/transactions*', () => {});
+  await pressButton(page, /^₦[\d,]+\.\d\d/);
+  await captureScreen(page, 'wallet-loading', { isLoading: true });
+
+  await page.route('**/api/v1/{wallet,wallet/transactions*,withdrawal-options}', (route) => route.abort());
+  await page.goto(`${process.env.APP_URL}/wallet`);
+  await expect(getVisibleText(page, 'That didn’t load')).toBeVisible();
+  await captureScreen(page, 'wallet-error');
+  await pressButton(page, 'Withdraw');
+  await expect(page.getByRole('heading', { name: 'Withdraw', exact: true })).toBeVisible();
+  await captureScreen(page, 'withdraw-error');
+
+  await page.unrouteAll();
+  await page.goto(`${process.env.APP_URL}/wallet`);
+  await expect(getVisibleText(page, 'Referral bonus').first()).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'wallet-offline');
+});
+
+test('control page of the fakes', async ({ page }) => {
+  await page.goto(process.env.FAKES_URL);
+  await captureScreen(page, 'fake-controls', { variants: [{ colorScheme: 'light', width: 1280, height: 800 }] });
 });
 
 test('withdrawals paused after a chargeback', async ({ openApp }) => {

@@ -37,11 +37,13 @@ test('a short balance leads to Fund and back to the filled form', async ({ openA
   expect((await callApi(advertiser, 'GET', '/wallet')).balanceKobo).toBe(0);
 });
 
-test('share text for another platform switches the platform and says so', async ({ openApp }) => {
+test('pasted share text for another platform switches the platform and says so', async ({ openApp }) => {
   const page = await openApp({ user: await signUpUser(), path: '/advertise' });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await pressButton(page, 'Instagram');
+  await page.evaluate(() => navigator.clipboard.writeText('Watch this! https://youtu.be/dEmO0000001?si=a #new'));
 
-  await getField(page, 'Link to your page or post').fill('Watch this! https://youtu.be/dEmO0000001?si=a #new');
+  await pressButton(page, 'Paste');
 
   await expect(getVisibleText(page, 'That link is on YouTube, so we switched from Instagram.')).toBeVisible();
   await expect(getVisibleText(page, 'youtube.com/watch?v=dEmO0000001')).toBeVisible();
@@ -75,6 +77,20 @@ test('several proofs are approved at once', async ({ openApp }) => {
 
   await expect(getVisibleText(page, 'To review · 1')).toBeVisible();
   await expect(getVisibleText(page, 'Ngozi Example')).toBeVisible();
+});
+
+test('a paused campaign refuses new earners until it is resumed', async ({ openApp }) => {
+  const [advertiser, earner] = await Promise.all([signUpUser(), signUpEarner()]);
+  const campaign = await createCampaign(advertiser);
+  const page = await openApp({ user: advertiser, path: `/campaigns/${campaign.id}` });
+  const fetchRefusal = async () => (await callApi(earner, 'GET', `/tasks/${campaign.id}`)).refusal;
+
+  await pressButton(page, 'Campaign options');
+  await pressButton(page, /^Pause campaign/);
+  await expect.poll(fetchRefusal).toBe('campaign_paused');
+  await pressButton(page, 'Resume campaign');
+
+  await expect.poll(fetchRefusal).toBeNull();
 });
 
 test('cancelling refunds exactly the amount shown', async ({ openApp }) => {

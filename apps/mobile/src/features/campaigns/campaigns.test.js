@@ -1,6 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
 
-import { buildErrorResponse, buildPage, renderScreen } from '../../../test';
+import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen } from '../../../test';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -53,23 +56,19 @@ describe('Advertise', () => {
     return renderScreen('Advertise', { api, params });
   }
 
-  async function enterText(label, text) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-
   async function submitForm(user, { reward = '50', quantity = '20' } = {}) {
-    await enterText('Link to your page or post', 'See Instagram.com/tolu.styles?igsh=1');
-    await user.press(await findButton('Follow'));
-    await enterText('Reward per person', reward);
-    await enterText('Number of people', quantity);
-    await user.press(await findButton('Continue'));
+    await fillField(user, 'Link to your page or post', 'See Instagram.com/tolu.styles?igsh=1');
+    await pressButtons(user, 'Follow');
+    await fillField(user, 'Reward per person', reward);
+    await fillField(user, 'Number of people', quantity);
+    await pressButtons(user, 'Continue');
   }
 
   test('pays the total with its fee for the cleaned link', async () => {
     const { user, getRequests, getCurrentRoute } = renderAdvertise();
     await submitForm(user);
 
-    await user.press(await findButton('Pay ₦1,100'));
+    await pressButtons(user, 'Pay ₦1,100');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('CampaignDetail'));
     expect(getRequests('POST /campaigns')[0].body).toMatchObject({
@@ -83,7 +82,7 @@ describe('Advertise', () => {
     const { user, getCurrentRoute } = renderAdvertise({ balanceKobo: 80_000 });
     await submitForm(user);
 
-    await user.press(await findButton('Add ₦300'));
+    await pressButtons(user, 'Add ₦300');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Fund', params: { amountKobo: 30_000 } });
   });
@@ -101,18 +100,36 @@ describe('Advertise', () => {
 
   test('switches to the link’s platform and offers only its actions', async () => {
     const { user } = renderAdvertise();
-    await user.press(await findButton('YouTube'));
+    await pressButtons(user, 'YouTube');
 
-    await enterText('Link to your page or post', TARGET.url);
+    await fillField(user, 'Link to your page or post', TARGET.url);
 
     expect(await screen.findByText('That link is on Instagram, so we switched from YouTube.')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen());
   });
 
-  test('says why a link is refused', async () => {
-    renderAdvertise({ preview: buildErrorResponse(422, 'shortened_link', { targetUrl: 'shortened_link' }) });
+  test('pastes share text from the clipboard', async () => {
+    getStringAsync.mockResolvedValue(`Follow us ${TARGET.url}?igsh=1`);
 
-    await enterText('Link to your page or post', 'bit.ly/a');
+    await pressButtons(renderAdvertise().user, 'Paste');
+
+    expect(await screen.findByText('instagram.com/tolu.styles')).toBeOnTheScreen();
+  });
+
+  test('says that the clipboard is empty', async () => {
+    getStringAsync.mockResolvedValue('');
+
+    await pressButtons(renderAdvertise().user, 'Paste');
+
+    expect(await screen.findByText(/Nothing to paste/)).toBeOnTheScreen();
+  });
+
+  test('says why a link is refused', async () => {
+    const { user } = renderAdvertise({
+      preview: buildErrorResponse(422, 'shortened_link', { targetUrl: 'shortened_link' }),
+    });
+
+    await fillField(user, 'Link to your page or post', 'bit.ly/a');
 
     expect(await screen.findByText(/Shortened links hide where they go/)).toBeOnTheScreen();
   });
@@ -120,7 +137,7 @@ describe('Advertise', () => {
   test('fills a repeated campaign, whose link can be tested before paying', async () => {
     const { user, services } = renderAdvertise({ params: { repeatedCampaign: CAMPAIGN } });
 
-    await user.press(await findButton('Test link'));
+    await pressButtons(user, 'Test link');
 
     expect(screen.getByLabelText('Number of people')).toHaveDisplayValue('20');
     expect(services.links.openUrl).toHaveBeenCalledWith(TARGET.url);
@@ -137,7 +154,7 @@ describe('MyCampaigns', () => {
   test('invites a first campaign', async () => {
     const { user, getCurrentRoute } = renderScreen('MyCampaigns', { api: { 'GET /campaigns': buildPage([]) } });
 
-    await user.press(await findButton('Start a campaign'));
+    await pressButtons(user, 'Start a campaign');
 
     expect(getCurrentRoute().name).toBe('Advertise');
   });
@@ -171,7 +188,7 @@ describe('CampaignDetail', () => {
   test('advances to the next proof and its flag after an approval', async () => {
     const { user } = renderCampaignScreen('CampaignDetail');
 
-    await user.press(await findButton('Approve'));
+    await pressButtons(user, 'Approve');
 
     expect(await screen.findByText('Ngozi Example')).toBeOnTheScreen();
     expect(screen.getByText('Screenshot used before')).toBeOnTheScreen();
@@ -179,19 +196,18 @@ describe('CampaignDetail', () => {
 
   test('requires a reason to reject', async () => {
     const { user } = renderCampaignScreen('CampaignDetail');
-    await user.press(await findButton('Reject'));
+    await pressButtons(user, 'Reject');
 
-    await user.press(await findButton('Reject proof'));
+    await pressButtons(user, 'Reject proof');
 
     expect(await screen.findByText('Choose or write a reason.')).toBeOnTheScreen();
   });
 
   test('rejects with a preset reason', async () => {
     const { user, getRequests } = renderCampaignScreen('CampaignDetail');
-    await user.press(await findButton('Reject'));
-    await user.press(await findButton('Unclear'));
+    await pressButtons(user, 'Reject', 'Unclear');
 
-    await user.press(await findButton('Reject proof'));
+    await pressButtons(user, 'Reject proof');
 
     await screen.findByText('Ngozi Example');
     expect(getRequests('POST /submissions/proof-1/reject')[0].body.reason).toMatch(/too unclear/);
@@ -202,10 +218,9 @@ describe('CampaignDetail', () => {
     const { user, getRequests } = renderCampaignScreen('CampaignDetail', {
       [route]: buildErrorResponse(409, 'refund_changed'),
     });
-    await user.press(await findButton('Campaign options'));
-    await user.press(await findButton('Cancel campaign'));
+    await pressButtons(user, 'Campaign options', 'Cancel campaign');
 
-    await user.press(await findButton('Cancel and refund'));
+    await pressButtons(user, 'Cancel and refund');
 
     expect(await screen.findByText(/the refund changed/)).toBeOnTheScreen();
     expect(getRequests(route)[0].body).toEqual({ expectedRefundKobo: 71_500 });
@@ -214,11 +229,31 @@ describe('CampaignDetail', () => {
   test('pauses an active campaign', async () => {
     const api = { 'POST /campaigns/campaign-1/pause': { ...CAMPAIGN, status: 'paused' } };
     const { user } = renderCampaignScreen('CampaignDetail', api);
-    await user.press(await findButton('Campaign options'));
+    await pressButtons(user, 'Campaign options');
 
-    await user.press(await findButton(/^Pause/));
+    await pressButtons(user, /^Pause/);
 
     expect(await screen.findByText('Campaign paused.')).toBeOnTheScreen();
+  });
+
+  test('resumes a paused campaign', async () => {
+    const { user } = renderCampaignScreen('CampaignDetail', {
+      'GET /campaigns/campaign-1': { ...CAMPAIGN, status: 'paused' },
+      'POST /campaigns/campaign-1/resume': CAMPAIGN,
+    });
+
+    await pressButtons(user, 'Resume campaign');
+
+    expect(await screen.findByText('Your campaign is live again.')).toBeOnTheScreen();
+  });
+
+  test('offers to repeat a completed campaign', async () => {
+    const api = { 'GET /campaigns/campaign-1': { ...CAMPAIGN, status: 'completed' } };
+    const { user } = renderCampaignScreen('CampaignDetail', api);
+
+    await pressButtons(user, 'Repeat campaign');
+
+    expect(await screen.findByLabelText('Number of people')).toHaveDisplayValue('20');
   });
 });
 
@@ -226,9 +261,9 @@ test('SelectProofs leaves flagged proofs out of Select all', async () => {
   const route = 'POST /campaigns/campaign-1/approvals';
   const { user, getRequests } = renderCampaignScreen('SelectProofs', { [route]: { approvedCount: 1 } });
   await screen.findByText('Musa Example');
-  await user.press(await findButton('Select all'));
+  await pressButtons(user, 'Select all');
 
-  await user.press(await findButton('Approve 1 and pay ₦50'));
+  await pressButtons(user, 'Approve 1 and pay ₦50');
 
   await screen.findByText('1 proof approved and paid.');
   expect(getRequests(route)[0].body).toEqual({ submissionIds: ['proof-1'] });

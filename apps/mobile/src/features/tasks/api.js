@@ -45,11 +45,6 @@ export function fetchSubmissions(params) {
   return apiClient.get('/submissions', { params });
 }
 
-/** @returns {Promise<Schemas['EarningTotals']>} */
-export function fetchEarningTotals() {
-  return apiClient.get('/submissions/totals');
-}
-
 /** @returns {Promise<Schemas['SubmissionDetail']>} */
 export function fetchSubmission(submissionId) {
   return apiClient.get(`/submissions/${submissionId}`);

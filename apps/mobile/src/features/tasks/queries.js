@@ -11,7 +11,6 @@ const taskKeys = {
 };
 const submissionKeys = {
   lists: ['submissions', 'list'],
-  totals: ['submissions', 'totals'],
   detail: (submissionId) => ['submissions', 'detail', submissionId],
 };
 
@@ -67,13 +66,13 @@ export function useReleaseMutation(campaignId) {
   return useTaskMutation(() => api.releaseReservation(campaignId));
 }
 
-export function useSubmitProofMutation(campaignId, { onCreated }) {
+export function useSubmitProofMutation(campaignId, { name, onCreated }) {
   const invalidateTasks = useTaskInvalidation();
   return useIdempotentMutation({
-    name: `proof:${campaignId}`,
-    send: (body, requestConfig) => api.submitProof(campaignId, body, requestConfig),
-    onCreated: (submissionId) => {
-      invalidateTasks();
+    name,
+    send: (body, requestConfig) => api.submitProof(campaignId, body, requestConfig).finally(invalidateTasks),
+    onCreated: (submissionId, submission) => {
+      if (!submission) invalidateTasks();
       onCreated(submissionId);
     },
   });
@@ -84,10 +83,6 @@ export function useSubmissionsQuery(status) {
     queryKey: [...submissionKeys.lists, status],
     fetchPage: (cursor) => api.fetchSubmissions({ status, cursor }),
   });
-}
-
-export function useEarningTotalsQuery() {
-  return useQuery({ queryKey: submissionKeys.totals, queryFn: api.fetchEarningTotals });
 }
 
 export function useSubmissionQuery(submissionId) {

@@ -9,10 +9,10 @@ export function describeSubmissionStatus(submission) {
   const { status, slotStatus, expiresAt } = submission;
   if (status === 'approved') return { label: 'Approved', tint: 'green' };
   if (status === 'pending') {
-    const outlook = isBeforeDeadline(submission) ? `Auto-approves in ${formatTimeLeft(expiresAt)}` : 'Approving now';
-    return { label: 'Pending', tint: 'amber', outlook };
+    const nextStep = isBeforeDeadline(submission) ? `Auto-approves in ${formatTimeLeft(expiresAt)}` : 'Approving now';
+    return { label: 'Pending', tint: 'amber', nextStep };
   }
-  if (slotStatus === 'disputed') return { label: 'Disputed', tint: 'blue', outlook: 'With our team' };
+  if (slotStatus === 'disputed') return { label: 'Disputed', tint: 'blue', nextStep: 'With our team' };
   const canRespond = slotStatus === 'rejected' && isBeforeDeadline(submission);
-  return { label: 'Rejected', tint: 'rose', outlook: canRespond ? `${formatTimeLeft(expiresAt)} to respond` : null };
+  return { label: 'Rejected', tint: 'rose', nextStep: canRespond ? `${formatTimeLeft(expiresAt)} to respond` : null };
 }

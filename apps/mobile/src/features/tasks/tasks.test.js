@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, renderScreen } from '../../../test';
+import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
 
 const MINUTE_MS = 60_000;
@@ -76,7 +76,7 @@ describe('Tasks', () => {
   test('requests the chosen platform', async () => {
     const { user, getRequests } = renderTasks([]);
 
-    await user.press(await findButton('YouTube'));
+    await pressButtons(user, 'YouTube');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
     expect(getRequests('GET /tasks').at(-1).params).toMatchObject({ platform: 'youtube' });
@@ -85,7 +85,7 @@ describe('Tasks', () => {
   test('offers to continue a reserved task', async () => {
     const { user, getCurrentRoute } = renderTasks([]);
 
-    await user.press(await findButton(/Continue your task/));
+    await pressButtons(user, /Continue your task/);
 
     expect(getCurrentRoute()).toMatchObject({ name: 'TaskDetail', params: { campaignId: 'task-1' } });
   });
@@ -102,7 +102,7 @@ describe('TaskDetail', () => {
   test('opens the link after reserving the slot', async () => {
     const { user, services, getRequests } = await renderTask(TASK, { api: { 'PUT /tasks/task-1/reservation': TASK } });
 
-    await user.press(await findButton('Open'));
+    await pressButtons(user, 'Open');
 
     await waitFor(() => expect(services.links.openUrl).toHaveBeenCalledWith(TASK.targetUrl));
     expect(getRequests('PUT /tasks/task-1/reservation')).toHaveLength(1);
@@ -112,7 +112,7 @@ describe('TaskDetail', () => {
     const api = { 'PUT /tasks/task-1/reservation': buildErrorResponse(409, 'no_slots_left') };
     const { user, services } = await renderTask(TASK, { api });
 
-    await user.press(await findButton('Open'));
+    await pressButtons(user, 'Open');
 
     expect(await screen.findByText(/All the slots are taken/)).toBeOnTheScreen();
     expect(services.links.openUrl).not.toHaveBeenCalled();
@@ -122,7 +122,7 @@ describe('TaskDetail', () => {
     const task = { ...TASK, reservedUntil: buildFutureTime(28 * MINUTE_MS) };
     const { user, getRequests } = await renderTask(task, { api: { 'DELETE /tasks/task-1/reservation': null } });
 
-    await user.press(await findButton('Release'));
+    await pressButtons(user, 'Release');
 
     await waitFor(() => expect(getRequests('DELETE /tasks/task-1/reservation')).toHaveLength(1));
   });
@@ -137,7 +137,7 @@ describe('TaskDetail', () => {
   test('sends a non-member to Membership before the form', async () => {
     const { user, getCurrentRoute } = await renderTask(TASK, { account: { isMember: false } });
 
-    await user.press(await findButton('Submit proof'));
+    await pressButtons(user, 'Submit proof');
 
     expect(getCurrentRoute().name).toBe('Membership');
   });
@@ -162,14 +162,14 @@ describe('TaskDetail', () => {
 });
 
 describe('SubmitProof', () => {
-  function renderProofForm(response) {
+  function renderProofForm(response, params) {
     const api = {
       'GET /tasks/task-1': { ...TASK, lastHandle: '@ada' },
       'POST /uploads': createUploadHandler(),
       'POST /tasks/task-1/submissions': response,
     };
     return renderScreen('SubmitProof', {
-      params: { campaignId: 'task-1' },
+      params: { campaignId: 'task-1', ...params },
       api,
       services: { media: createFakeMedia() },
     });
@@ -178,7 +178,7 @@ describe('SubmitProof', () => {
   test('requires a screenshot', async () => {
     const { user } = renderProofForm();
 
-    await user.press(await findButton('Send proof'));
+    await pressButtons(user, 'Send proof');
 
     expect(await screen.findByText('Add a screenshot that shows the task done.')).toBeOnTheScreen();
   });
@@ -187,18 +187,28 @@ describe('SubmitProof', () => {
     const { user, getRequests, getCurrentRoute } = renderProofForm({ id: 'submission-1' });
     await addPhotos(user, 'Screenshot');
 
-    await user.press(await findButton('Send proof'));
+    await pressButtons(user, 'Send proof');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('SubmissionDetail'));
     const [{ body }] = getRequests('POST /tasks/task-1/submissions');
     expect(body).toEqual({ imageIds: ['upload-1'], handle: '@ada', proofText: '' });
   });
 
+  test('starts a resubmission without the draft of the first attempt', async () => {
+    const firstAttempt = renderProofForm();
+    await fillField(firstAttempt.user, 'Note', 'First attempt');
+    firstAttempt.unmount();
+
+    renderProofForm(undefined, { previousSubmissionId: 'submission-1' });
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  });
+
   test('keeps the screenshot after a refusal', async () => {
     const { user } = renderProofForm(buildErrorResponse(409, 'campaign_paused'));
     await addPhotos(user, 'Screenshot');
 
-    await user.press(await findButton('Send proof'));
+    await pressButtons(user, 'Send proof');
 
     expect(await screen.findByText('The advertiser has paused this task.')).toBeOnTheScreen();
     expect(await findButton('Screenshot 1, uploaded')).toBeOnTheScreen();
@@ -241,10 +251,10 @@ describe('SubmissionDetail', () => {
 
   test('sends a dispute with its note', async () => {
     const { user, getRequests } = renderSubmission();
-    await user.press(await findButton('Dispute'));
+    await pressButtons(user, 'Dispute');
     await user.type(await screen.findByLabelText('What happened?'), 'I did');
 
-    await user.press(await findButton('Send dispute'));
+    await pressButtons(user, 'Send dispute');
 
     expect(await screen.findByText(/Dispute sent/)).toBeOnTheScreen();
     expect(getRequests('POST /submissions/submission-1/dispute')[0].body).toEqual({ note: 'I did' });
@@ -252,9 +262,9 @@ describe('SubmissionDetail', () => {
 
   test('accepts a rejection after a confirmation', async () => {
     const { user, getRequests } = renderSubmission();
-    await user.press(await findButton('Accept'));
+    await pressButtons(user, 'Accept');
 
-    await user.press(await findButton('Accept rejection'));
+    await pressButtons(user, 'Accept rejection');
 
     await waitFor(() => expect(getRequests('POST /submissions/submission-1/accept')).toHaveLength(1));
   });

@@ -8,7 +8,7 @@ export function fetchBalances() {
 }
 
 /** @returns {Promise<Schemas['EarningTotals']>} */
-export function fetchEarningsTotals() {
+export function fetchEarningTotals() {
   return apiClient.get('/submissions/totals');
 }
 

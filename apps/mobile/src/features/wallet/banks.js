@@ -1,6 +1,7 @@
 import { normalizeText } from '@ojaiki/shared';
 
 const MAX_BANK_OPTIONS = 60;
+const MASKED_DIGITS = ' ···· ';
 const PHONE_NUMBER = /^(?:0|\+?2340?)([789]\d{9})$/;
 
 function compactText(text) {
@@ -43,5 +44,14 @@ export function parseAccountNumber(text, { bank, length }) {
 }
 
 export function formatBankAccount({ bankName, accountNumber }) {
-  return `${bankName} ···· ${accountNumber.slice(-4)}`;
+  return `${bankName}${MASKED_DIGITS}${accountNumber.slice(-4)}`;
+}
+
+/** Returns the bank that all of `heldKobo` is being sent to, or null unless `transactions` show a single one. */
+export function findDestinationBankName(transactions, heldKobo) {
+  const withdrawals = transactions.filter(({ type, status }) => type === 'withdrawal' && status === 'pending');
+  const totalKobo = withdrawals.reduce((sumKobo, { amountKobo }) => sumKobo - amountKobo, 0);
+  // The server describes a withdrawal in the format of formatBankAccount.
+  const bankNames = [...new Set(withdrawals.map(({ description }) => description.split(MASKED_DIGITS)[0]))];
+  return bankNames.length === 1 && totalKobo === heldKobo ? bankNames[0] : null;
 }

@@ -1,4 +1,4 @@
-import { parseAccountNumber, searchBanks } from './banks';
+import { findDestinationBankName, parseAccountNumber, searchBanks } from './banks';
 
 const BANKS = [
   { name: 'OPay', registeredName: 'OPay Digital Services Limited (OPay)', acceptsPhoneNumber: true },
@@ -49,4 +49,21 @@ test.each([
   ['00000000l7', 'Use only the digits of the account number.'],
 ])('refuses the GTBank account number "%s"', (text, expectedMessage) => {
   expect(parseAccountNumber(text, { bank: GTBANK, length: 10 })).toEqual({ message: expectedMessage });
+});
+
+describe('findDestinationBankName', () => {
+  const buildWithdrawal = (bankName, status = 'pending') => ({
+    type: 'withdrawal',
+    status,
+    amountKobo: -100_000,
+    description: `${bankName} ···· 0017`,
+  });
+
+  test.each([
+    ['one bank', [buildWithdrawal('GTBank'), buildWithdrawal('GTBank'), buildWithdrawal('OPay', 'success')], 'GTBank'],
+    ['two banks', [buildWithdrawal('GTBank'), buildWithdrawal('OPay')], null],
+    ['a withdrawal beyond the loaded page', [buildWithdrawal('GTBank')], null],
+  ])('handles %s', (_title, transactions, expectedName) => {
+    expect(findDestinationBankName(transactions, 200_000)).toBe(expectedName);
+  });
 });

@@ -4,10 +4,10 @@ import { z } from 'zod/v3';
 import { buildAmountSchema, emailedCodeSchema } from '../../components/forms';
 import { parseAccountNumber } from './banks';
 
-/** `findProblem(amountKobo)` returns the message for an amount that is refused. */
-function buildAmountFormSchema(findProblem) {
+/** `getRefusalMessage(amountKobo)` returns the message for an amount that is refused. */
+function buildAmountFormSchema(getRefusalMessage) {
   const amount = buildAmountSchema().superRefine((amountKobo, context) => {
-    const message = Number.isInteger(amountKobo) && findProblem(amountKobo);
+    const message = Number.isInteger(amountKobo) && getRefusalMessage(amountKobo);
     if (message) context.addIssue({ code: 'custom', message });
   });
   return z.object({ amount });

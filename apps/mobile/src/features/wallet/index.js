@@ -5,7 +5,7 @@ import { WalletScreen } from './screens/WalletScreen';
 import { WithdrawScreen } from './screens/WithdrawScreen';
 
 export { BalanceCard } from './components/BalanceCard';
-export { useBalancesQuery } from './queries';
+export { useBalancesQuery, useEarningTotalsQuery } from './queries';
 
 export const walletScreens = [
   { name: 'Wallet', component: WalletScreen, path: 'wallet' },

@@ -29,8 +29,8 @@ export function useBalancesQuery() {
   return useQuery({ queryKey: walletKeys.balances, queryFn: api.fetchBalances, meta: { isPinned: true } });
 }
 
-export function useAwaitingReviewKobo() {
-  return useQuery({ queryKey: ['submissions', 'totals'], queryFn: api.fetchEarningsTotals }).data?.awaitingReviewKobo;
+export function useEarningTotalsQuery() {
+  return useQuery({ queryKey: ['submissions', 'totals'], queryFn: api.fetchEarningTotals });
 }
 
 export function useTransactionsQuery(filter) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { buildErrorResponse, buildPage, renderScreen } from '../../../test';
+import { buildErrorResponse, buildPage, NETWORK_ERROR, pressButtons, renderScreen } from '../../../test';
 import { buildReceipt } from '../../../test/walletFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -17,7 +17,6 @@ const WALLET_API = {
   'POST /wallet/verify': '',
 };
 
-const getButton = (name) => screen.getByRole('button', { name });
 const findButton = (name) => screen.findByRole('button', { name });
 
 function renderWalletScreen(name, { api, ...options } = {}) {
@@ -41,11 +40,33 @@ describe('Wallet', () => {
     expect(await screen.findByText('₦350 awaiting review')).toBeOnTheScreen();
   });
 
+  test('names the bank of a pending withdrawal, whichever filter is chosen', async () => {
+    const withdrawal = buildReceipt({
+      type: 'withdrawal',
+      status: 'pending',
+      amountKobo: -500_000,
+      description: 'GTBank ···· 0017',
+    });
+    const listTransactions = ({ params }) => buildPage(params.filter ? [] : [withdrawal]);
+    const { user } = renderWalletScreen('Wallet', { api: { 'GET /wallet/transactions': listTransactions } });
+
+    await pressButtons(user, 'Earnings');
+
+    await screen.findByText('No matches');
+    expect(screen.getByText('₦5,000 on its way to GTBank')).toBeOnTheScreen();
+  });
+
+  test('offers a retry when the balance fails to load', async () => {
+    renderWalletScreen('Wallet', { api: { 'GET /wallet': NETWORK_ERROR } });
+
+    expect(await findButton('Retry')).toBeOnTheScreen();
+  });
+
   test('hides every amount on the card', async () => {
     const { user } = renderWalletScreen('Wallet');
     await screen.findByText('₦12,450.50');
 
-    await user.press(getButton('Hide balance'));
+    await pressButtons(user, 'Hide balance');
 
     expect(screen.queryByText(/₦\d/)).toBeNull();
   });
@@ -79,7 +100,7 @@ describe('Wallet', () => {
     const { user } = renderWalletScreen('Wallet', { api: { 'GET /wallet/transactions': listTransactions } });
     await screen.findByText('No transactions yet');
 
-    await user.press(getButton('Earnings'));
+    await pressButtons(user, 'Earnings');
 
     expect(await screen.findByText('+₦120')).toBeOnTheScreen();
   });
@@ -97,8 +118,7 @@ describe('Wallet', () => {
       api: { 'GET /wallet/transactions': buildPage([UNPAID_FUNDING]), [RECEIPT_ROUTE]: UNPAID_FUNDING },
     });
 
-    await user.press(await findButton('Resume'));
-    await user.press(await findButton('Continue payment'));
+    await pressButtons(user, 'Resume', 'Continue payment');
 
     await waitFor(() => expect(services.checkout.open).toHaveBeenCalledWith(CHECKOUT_URL));
   });
@@ -111,7 +131,7 @@ describe('Fund', () => {
     const { user } = renderWalletScreen('Fund');
 
     await user.type(screen.getByLabelText('Amount'), '99.99');
-    await user.press(getButton('Continue to Paystack'));
+    await pressButtons(user, 'Continue to Paystack');
 
     expect(await screen.findByText('The minimum is ₦100.')).toBeOnTheScreen();
   });
@@ -120,7 +140,7 @@ describe('Fund', () => {
     const { user, services, getRequests } = renderWalletScreen('Fund', { api: PAID_API });
 
     await user.type(screen.getByLabelText('Amount'), '1k');
-    await user.press(getButton('Continue to Paystack'));
+    await pressButtons(user, 'Continue to Paystack');
 
     expect(await screen.findByRole('heading', { name: 'Wallet funded' })).toBeOnTheScreen();
     expect(getRequests('POST /fundings')[0].body).toEqual({ amountKobo: 100_000 });
@@ -136,7 +156,7 @@ describe('Fund', () => {
   test('returns to the caller once a requested amount is paid', async () => {
     const { user, getCurrentRoute } = renderWalletScreen('Fund', { params: { amountKobo: 100_000 }, api: PAID_API });
 
-    await user.press(getButton('Continue to Paystack'));
+    await pressButtons(user, 'Continue to Paystack');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   });
@@ -145,7 +165,7 @@ describe('Fund', () => {
     const api = { 'POST /fundings': buildErrorResponse(503, 'provider_unavailable') };
     const { user } = renderWalletScreen('Fund', { params: { amountKobo: 100_000 }, api });
 
-    await user.press(getButton('Continue to Paystack'));
+    await pressButtons(user, 'Continue to Paystack');
 
     expect(await screen.findByText(/You were not charged/)).toBeOnTheScreen();
   });
@@ -162,7 +182,7 @@ describe('Receipt', () => {
     renderReceipt({ ...UNPAID_FUNDING, status: 'failed', failureReason: 'Insufficient funds' });
 
     expect(await screen.findByText('Insufficient funds')).toBeOnTheScreen();
-    expect(getButton('Try paying again')).toBeEnabled();
+    expect(await findButton('Try paying again')).toBeEnabled();
   });
 
   test('polls a pending withdrawal until it is sent', async () => {
@@ -182,7 +202,7 @@ describe('Receipt', () => {
   test('copies the reference', async () => {
     const { user } = renderReceipt(buildReceipt());
 
-    await user.press(await findButton('Copy reference'));
+    await pressButtons(user, 'Copy reference');
 
     expect(setStringAsync).toHaveBeenCalledWith('fund-0a1b');
   });
@@ -190,7 +210,7 @@ describe('Receipt', () => {
   test('shares the amount, status and reference', async () => {
     const { user, services } = renderReceipt(buildReceipt());
 
-    await user.press(await findButton('Share receipt'));
+    await pressButtons(user, 'Share receipt');
 
     expect(services.shareText).toHaveBeenCalledWith(expect.stringMatching(/₦1,000\nStatus: Successful[^]*fund-0a1b$/));
   });

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, NETWORK_ERROR, renderScreen } from '../../../test';
+import { buildErrorResponse, NETWORK_ERROR, pressButtons, renderScreen } from '../../../test';
 import { buildReceipt } from '../../../test/walletFixtures';
 
 const RESOLVE_ROUTE = 'POST /bank-accounts/resolve';
@@ -32,27 +32,22 @@ function renderWithdraw({ options, api } = {}) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function submitAmount(user, amount) {
   await user.type(await screen.findByLabelText('Amount'), amount);
-  await pressButton(user, 'Continue');
+  await pressButtons(user, 'Continue');
 }
 
 async function acceptSummary(user) {
   await submitAmount(user, '5000');
-  await pressButton(user, 'Withdraw ₦5,000');
+  await pressButtons(user, 'Withdraw ₦5,000');
 }
 
-async function enterPin(user, pin) {
-  for (const digit of pin) await pressButton(user, digit);
+function enterPin(user, pin) {
+  return pressButtons(user, ...pin);
 }
 
 async function enterAccount(user, bankName, accountNumber) {
-  await pressButton(user, 'Bank');
-  await pressButton(user, bankName);
+  await pressButtons(user, 'Bank', bankName);
   await user.paste(screen.getByLabelText('Account number'), accountNumber);
 }
 
@@ -182,7 +177,7 @@ describe('confirmation', () => {
     const { user, getCurrentRoute } = renderWithdraw({ options: { remainingPinAttempts: 0 } });
 
     await acceptSummary(user);
-    await pressButton(user, 'Reset PIN');
+    await pressButtons(user, 'Reset PIN');
 
     expect(getCurrentRoute().name).toBe('ResetPin');
   });
@@ -216,8 +211,7 @@ test('removes a saved account after confirmation', async () => {
     },
   });
 
-  await pressButton(user, 'Remove GTBank ···· 0017');
-  await pressButton(user, 'Remove');
+  await pressButtons(user, 'Remove GTBank ···· 0017', 'Remove');
 
   expect(await screen.findByLabelText('Account number')).toBeOnTheScreen();
 });
@@ -226,9 +220,9 @@ describe('PIN reset', () => {
   async function submitReset(resetResponse) {
     const api = { 'POST /withdrawal-pin/reset-code': '', 'POST /withdrawal-pin/reset': resetResponse };
     const view = renderScreen('ResetPin', { api });
-    await pressButton(view.user, 'Email me a code');
+    await pressButtons(view.user, 'Email me a code');
     await view.user.type(await screen.findByLabelText('Code'), '123 456');
-    await pressButton(view.user, 'Choose a new PIN');
+    await pressButtons(view.user, 'Choose a new PIN');
     await enterPin(view.user, '43214321');
     return view;
   }

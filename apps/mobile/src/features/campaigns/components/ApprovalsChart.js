@@ -1,18 +1,29 @@
 import { darkColors } from '@ojaiki/shared';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 
 import { Row, Stack, Text } from '../../../components/ui';
 import { createStyles, spacing } from '../../../theme';
-import { formatDate, formatDay } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dates';
 
 const CHART_HEIGHT = 56;
 const EMPTY_BAR_HEIGHT = 3;
+
+// With the year, the labels do not fit one line.
+function formatAxisDay(day) {
+  return isToday(parseISO(day)) ? 'Today' : format(parseISO(day), 'd MMM');
+}
+
+function AxisLabel(props) {
+  return <Text variant="caption" color="muted" {...props} />;
+}
 
 export function ApprovalsChart({ days }) {
   const styles = useStyles();
   const maxCount = Math.max(...days.map((day) => day.approvedCount));
   const description = days.map(({ day, approvedCount }) => `${formatDate(day)}: ${approvedCount}`).join(', ');
-  const labels = [formatDate(days[0].day), 'Approved each day', formatDay(days.at(-1).day)];
   return (
     <Stack accessible role="img" aria-label={`Approved each day. ${description}`} gap="sm">
       <Row gap="xs" align="flex-end">
@@ -27,12 +38,12 @@ export function ApprovalsChart({ days }) {
           />
         ))}
       </Row>
-      <Row justify="space-between">
-        {labels.map((label) => (
-          <Text key={label} variant="caption" color="muted">
-            {label}
-          </Text>
-        ))}
+      <Row align="flex-start">
+        <AxisLabel>{formatAxisDay(days[0].day)}</AxisLabel>
+        <AxisLabel align="center" style={{ flex: 1 }}>
+          Approved each day
+        </AxisLabel>
+        <AxisLabel>{formatAxisDay(days.at(-1).day)}</AxisLabel>
       </Row>
     </Stack>
   );

@@ -7,7 +7,7 @@ import { Banner, ConfirmSheet, ErrorBanner } from '../../../components/ui';
 import { formatTargetUrl, getActionTerms, PLATFORMS } from '../../tasks';
 import { CostSummary } from './CostSummary';
 
-/** The last look before paying. With a short balance it leads to Fund instead. */
+/** The summary before paying. With a short balance it leads to Fund instead. */
 export function PaymentSheet({ order, cost, balanceKobo, onConfirm, onClose }) {
   const navigation = useNavigation();
   const { money, campaigns } = useReferenceData();
@@ -21,6 +21,7 @@ export function PaymentSheet({ order, cost, balanceKobo, onConfirm, onClose }) {
 
   if (shortfallKobo > 0) {
     const amountKobo = Math.min(Math.max(shortfallKobo, money.minFundingKobo), money.maxFundingKobo);
+    const limitText = amountKobo < shortfallKobo ? `, up to ${formatNaira(amountKobo)} at a time` : '';
     const openFund = () => {
       onClose();
       navigation.navigate('Fund', { amountKobo });
@@ -34,7 +35,7 @@ export function PaymentSheet({ order, cost, balanceKobo, onConfirm, onClose }) {
       >
         <CostSummary cost={cost} balanceKobo={balanceKobo} />
         <ErrorBanner
-          message={`Add ${formatNaira(shortfallKobo)} to start this campaign. We’ll keep what you entered.`}
+          message={`Add ${formatNaira(shortfallKobo)} to start this campaign${limitText}. We’ll keep what you entered.`}
         />
       </ConfirmSheet>
     );

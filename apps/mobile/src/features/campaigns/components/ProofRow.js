@@ -1,7 +1,7 @@
 import { Row, Stack } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { ProofPhotos } from '../../tasks';
-import { ProofDetails } from './ProofDetails';
+import { ProofBadges, ProofDetails, ProofNote } from './ProofDetails';
 
 export function ProofRow({ proof, trailing, children }) {
   return (
@@ -11,6 +11,8 @@ export function ProofRow({ proof, trailing, children }) {
         <ProofDetails proof={proof} />
         {trailing}
       </Row>
+      <ProofBadges proof={proof} />
+      <ProofNote proof={proof} />
       {children}
     </Stack>
   );

@@ -5,27 +5,39 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { getErrorMessage, useIsOnline } from '../../../api';
-import { Button, Card, ErrorBanner, ListRow, Row, RowGroup, Section, Skeleton, Text } from '../../../components/ui';
+import { Button, Card, ErrorBanner, ListRow, Row, RowGroup, Section, Skeleton } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { ProofPhotos } from '../../tasks';
 import { CAMPAIGN_ERROR_MESSAGES } from '../errorMessages';
 import { useApproveMutation, useRejectMutation } from '../queries';
-import { ProofDetails } from './ProofDetails';
+import { ProofBadges, ProofDetails, ProofNote } from './ProofDetails';
 import { RejectSheet } from './RejectSheet';
+
+const MIN_WIDTH_FOR_SIDE_BADGES = 380;
 
 function ReviewCard({ proof, isApproving, onApprove, onReject }) {
   const disabled = !useIsOnline();
-  const photoWidth = useWindowDimensions().width / 3;
+  const { width, fontScale } = useWindowDimensions();
+  const photoWidth = width / 3;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGES;
   return (
     <Card>
       <Row gap="md" align="flex-start">
         <ProofPhotos photos={proof.photos} width={photoWidth} height={photoWidth * 1.28} />
-        <ProofDetails proof={proof} />
+        <ProofDetails proof={proof}>{!isNarrow && <ProofBadges proof={proof} />}</ProofDetails>
       </Row>
-      {proof.proofText && <Text variant="small">{`“${proof.proofText}”`}</Text>}
+      {isNarrow && <ProofBadges proof={proof} />}
+      <ProofNote proof={proof} />
       <Row>
-        <Button label="Reject" variant="dangerSecondary" fill isCompact disabled={disabled} onPress={onReject} />
+        <Button
+          label="Reject"
+          variant="dangerSecondary"
+          fill
+          isCompact
+          disabled={disabled || isApproving}
+          onPress={onReject}
+        />
         <Button label="Approve" fill isCompact disabled={disabled} isBusy={isApproving} onPress={onApprove} />
       </Row>
     </Card>

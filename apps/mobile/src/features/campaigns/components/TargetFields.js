@@ -7,6 +7,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useReferenceData } from '../../../api';
 import { ChipField, TextField } from '../../../components/forms';
 import { Banner, Button, Card, Row, Stack, Text } from '../../../components/ui';
+import { showToast } from '../../../stores/toast';
 import { spacing } from '../../../theme';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import {
@@ -72,11 +73,12 @@ export function TargetFields() {
   const target = targetQuery.data;
   const actions = platforms.find((item) => item.platform === platform)?.actions ?? [];
   const platformSwitch = useTargetPlatform(target, actions);
-  const targetProblem = TARGET_ERROR_MESSAGES[targetQuery.error?.code];
+  const targetErrorMessage = TARGET_ERROR_MESSAGES[targetQuery.error?.code];
 
   async function pasteLink() {
     const clipboardText = await Clipboard.getStringAsync();
-    if (clipboardText) form.setValue('targetUrl', clipboardText, { shouldValidate: true });
+    if (clipboardText.trim()) form.setValue('targetUrl', clipboardText, { shouldValidate: true });
+    else showToast({ message: 'Nothing to paste. Copy the link to your page or post first.', isError: true });
   }
 
   return (
@@ -90,7 +92,7 @@ export function TargetFields() {
         autoCorrect={false}
         trailing={<Button label="Paste" variant="link" style={{ marginRight: 14 }} onPress={pasteLink} />}
       />
-      {targetProblem && !errors.targetUrl && <Banner tint="amber" message={targetProblem} />}
+      {targetErrorMessage && !errors.targetUrl && <Banner tint="amber" message={targetErrorMessage} />}
       {target && <TargetCard target={target} />}
       {platformSwitch && (
         <Banner

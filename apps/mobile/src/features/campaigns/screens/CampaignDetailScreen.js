@@ -5,7 +5,7 @@ import History from 'lucide-react-native/icons/history';
 import { Card, DetailScreen, Divider, ListRow, RowGroup, Section, SummaryRow, Text } from '../../../components/ui';
 import { HiddenNotice } from '../../safety';
 import { formatTargetUrl, useOpenLink } from '../../tasks';
-import { CampaignMenu } from '../components/CampaignMenu';
+import { CampaignMenu, InactiveCampaignButton } from '../components/CampaignActions';
 import { ResultsCard } from '../components/ResultsCard';
 import { ReviewQueue } from '../components/ReviewQueue';
 import { isLiveCampaign } from '../labels';
@@ -17,7 +17,7 @@ function BudgetSection({ campaign }) {
     <Section title="Budget">
       <Card gap="sm">
         <SummaryRow label="Spent" value={formatNaira(budget.spentKobo)} />
-        <SummaryRow label="Held for work in progress" value={formatNaira(budget.heldKobo)} />
+        <SummaryRow label="Held for earners" value={formatNaira(budget.heldKobo)} />
         {isLiveCampaign(campaign) ? (
           <SummaryRow label="Refundable" value={formatNaira(budget.refundableKobo)} />
         ) : (
@@ -43,6 +43,9 @@ export function CampaignDetailScreen({ navigation, route }) {
       title="Campaign"
       query={{ ...campaignQuery, refetch }}
       renderActions={(campaign) => isLoaded && <CampaignMenu campaign={campaign} />}
+      renderFooter={(campaign) =>
+        isLoaded && campaign.status !== 'active' && <InactiveCampaignButton campaign={campaign} />
+      }
     >
       {(campaign) => (
         <>

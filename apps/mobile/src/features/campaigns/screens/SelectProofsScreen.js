@@ -5,13 +5,18 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 
 import { getErrorMessage, useIsOnline, useReferenceData } from '../../../api';
-import { Button, ErrorBanner, IconButton, MessageState, QueryList, Screen } from '../../../components/ui';
+import { Banner, Button, ErrorBanner, IconButton, MessageState, QueryList, Screen } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { ProofRow } from '../components/ProofRow';
+import { CAMPAIGN_ERROR_MESSAGES } from '../errorMessages';
 import { useBatchApproveMutation, useProofsQuery } from '../queries';
+
+function isFlagged(proof) {
+  return proof.isImageReused || proof.isHandleReused;
+}
 
 export function SelectProofsScreen({ navigation, route }) {
   const { campaignId, rewardKobo } = route.params;
@@ -22,12 +27,11 @@ export function SelectProofsScreen({ navigation, route }) {
   const [selectedIds, setSelectedIds] = useState([]);
   // A selected proof can leave the queue by approving automatically.
   const submissionIds = selectedIds.filter((id) => proofsQuery.items.some((proof) => proof.id === id));
-  const count = submissionIds.length;
+  const selectedCount = submissionIds.length;
+  const unflaggedProofs = proofsQuery.items.filter((proof) => !isFlagged(proof));
 
-  // A flagged proof deserves a look, so it is selected only by hand.
   function selectUnflaggedProofs() {
-    const proofs = proofsQuery.items.filter((proof) => !proof.isImageReused && !proof.isHandleReused);
-    setSelectedIds(proofs.slice(0, maxBatchApprovalCount).map((proof) => proof.id));
+    setSelectedIds(unflaggedProofs.slice(0, maxBatchApprovalCount).map((proof) => proof.id));
   }
 
   function confirmApproval({ approvedCount }) {
@@ -45,7 +49,7 @@ export function SelectProofsScreen({ navigation, route }) {
         aria-checked={isSelected}
         icon={isSelected ? SquareCheck : Square}
         color={isSelected ? 'link' : 'fieldBorder'}
-        disabled={!isSelected && count >= maxBatchApprovalCount}
+        disabled={!isSelected && selectedCount >= maxBatchApprovalCount}
         style={{ margin: -10 }}
         onPress={() =>
           setSelectedIds(isSelected ? submissionIds.filter((id) => id !== proof.id) : [...submissionIds, proof.id])
@@ -60,20 +64,25 @@ export function SelectProofsScreen({ navigation, route }) {
       title="Approve several"
       actions={
         <Button
-          label={count > 0 ? 'Clear' : 'Select all'}
+          label={selectedCount > 0 ? 'Clear' : 'Select all'}
           variant="link"
           style={{ marginRight: spacing.md }}
-          onPress={count > 0 ? () => setSelectedIds([]) : selectUnflaggedProofs}
+          disabled={selectedCount === 0 && unflaggedProofs.length === 0}
+          onPress={selectedCount > 0 ? () => setSelectedIds([]) : selectUnflaggedProofs}
         />
       }
       footer={
         <>
-          {approveMutation.error && <ErrorBanner message={getErrorMessage(approveMutation.error.code)} />}
+          {approveMutation.error && (
+            <ErrorBanner message={getErrorMessage(approveMutation.error.code, CAMPAIGN_ERROR_MESSAGES)} />
+          )}
           <Button
             label={
-              count > 0 ? `Approve ${count} and pay ${formatNaira(count * rewardKobo)}` : 'Select proofs to approve'
+              selectedCount > 0
+                ? `Approve ${selectedCount} and pay ${formatNaira(selectedCount * rewardKobo)}`
+                : 'Select proofs to approve'
             }
-            disabled={count === 0 || !isOnline}
+            disabled={selectedCount === 0 || !isOnline}
             isBusy={approveMutation.isPending}
             onPress={() => approveMutation.mutate({ submissionIds }, { onSuccess: confirmApproval })}
           />
@@ -83,6 +92,11 @@ export function SelectProofsScreen({ navigation, route }) {
       <QueryList
         query={proofsQuery}
         renderItem={renderProof}
+        header={
+          proofsQuery.items.some(isFlagged) && (
+            <Banner message="Select all skips flagged proofs. Check those yourself." />
+          )
+        }
         emptyState={
           <MessageState
             icon={Inbox}

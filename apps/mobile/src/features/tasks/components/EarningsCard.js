@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useReferenceData } from '../../../api';
 import { Button, Card, ProgressBar, Row, Stack, Text } from '../../../components/ui';
-import { useBalancesQuery } from '../../wallet';
-import { useEarningTotalsQuery } from '../queries';
+import { spacing } from '../../../theme';
 import { Statistic } from './Statistic';
 
 function WithdrawalProgress({ balanceKobo }) {
@@ -18,13 +17,13 @@ function WithdrawalProgress({ balanceKobo }) {
         <Text variant="small" color="muted" style={{ flex: 1 }}>
           {missingKobo > 0
             ? `${formatNaira(missingKobo)} more to reach the ${formatNaira(minWithdrawalKobo)} minimum withdrawal`
-            : 'Your balance is enough'}
+            : 'Minimum reached'}
         </Text>
         {missingKobo <= 0 && (
           <Button
             label="Withdraw"
             variant="link"
-            style={{ marginVertical: -12 }}
+            style={{ marginVertical: -spacing.md }}
             onPress={() => navigation.navigate('Withdraw')}
           />
         )}
@@ -33,9 +32,8 @@ function WithdrawalProgress({ balanceKobo }) {
   );
 }
 
-export function EarningsCard() {
-  const totals = useEarningTotalsQuery().data;
-  const balances = useBalancesQuery().data;
+/** `totals` and `balances` are undefined while they load. */
+export function EarningsCard({ totals, balances }) {
   return (
     <Card gap="lg">
       <Row align="flex-start">

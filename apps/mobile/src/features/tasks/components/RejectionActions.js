@@ -52,15 +52,20 @@ export function RejectionActions({ submission }) {
   const disabled = !useIsOnline();
   const acceptMutation = useAcceptRejectionMutation(id);
   const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
   const secondaryProps = { variant: 'secondary', fill: true, disabled };
+
+  function closeSheet() {
+    setSheetName(null);
+    acceptMutation.reset();
+  }
+
   return (
     <>
       {canResubmit && (
         <Button
           label="Resubmit proof"
           disabled={disabled}
-          onPress={() => navigation.navigate('SubmitProof', { campaignId })}
+          onPress={() => navigation.navigate('SubmitProof', { campaignId, previousSubmissionId: id })}
         />
       )}
       {canAccept && (

@@ -9,7 +9,7 @@ import { PlatformRow, RowSubtitle } from './PlatformRow';
 
 export const SubmissionRow = memo(function SubmissionRow({ submission }) {
   const navigation = useNavigation();
-  const { label, tint, outlook } = describeSubmissionStatus(submission);
+  const { label, tint, nextStep } = describeSubmissionStatus(submission);
   const isRejected = submission.status === 'rejected';
   return (
     <PlatformRow
@@ -27,7 +27,7 @@ export const SubmissionRow = memo(function SubmissionRow({ submission }) {
       <Row wrap style={{ marginTop: 2 }}>
         <Badge label={label} tint={tint} />
         <Text variant="caption" color="muted">
-          {outlook ?? formatTimeAgo(submission.createdAt)}
+          {nextStep ?? formatTimeAgo(submission.createdAt)}
         </Text>
       </Row>
     </PlatformRow>

@@ -16,6 +16,8 @@ export function TaskActions({ task }) {
   const openLink = useOpenLink();
   const reserveMutation = useReserveMutation(task.id);
   const openTarget = () => openLink(task.targetUrl);
+  const openProofForm = () =>
+    navigation.navigate('SubmitProof', { campaignId: task.id, previousSubmissionId: task.submission?.id });
 
   // The link opens only once the slot is saved, so that nobody starts a task that has just filled up.
   function startTask() {
@@ -50,7 +52,7 @@ export function TaskActions({ task }) {
           label="Submit proof"
           fill={3}
           disabled={!isOnline || Boolean(task.refusal)}
-          onPress={() => requireMembership(() => navigation.navigate('SubmitProof', { campaignId: task.id }))}
+          onPress={() => requireMembership(openProofForm)}
         />
       </Row>
     </>

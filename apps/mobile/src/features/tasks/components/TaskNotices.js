@@ -14,13 +14,13 @@ import { useRemainingMinutes } from '../useRemainingMinutes';
 
 function SubmissionNotice({ task: { submission, refusal } }) {
   const navigation = useNavigation();
-  const status = refusal ? TASK_ERROR_MESSAGES[refusal] : 'Your proof was rejected. You can submit once more.';
+  const statusMessage = refusal ? TASK_ERROR_MESSAGES[refusal] : 'Your proof was rejected. You can submit once more.';
   const isRejected = submission.status === 'rejected';
   return (
     <Banner
       tint={describeSubmissionStatus(submission).tint}
-      title={isRejected ? status : null}
-      message={isRejected ? `Reason: ${submission.rejectReason}` : status}
+      title={isRejected ? statusMessage : null}
+      message={isRejected ? `Reason: ${submission.rejectReason}` : statusMessage}
       action={{
         label: 'Details',
         onPress: () => navigation.navigate('SubmissionDetail', { submissionId: submission.id }),
@@ -40,7 +40,7 @@ function ReservationNotice({ task }) {
 
   function releaseSlot() {
     releaseMutation.mutate(undefined, {
-      onError: (error) => showToast({ message: getErrorMessage(error.code), isError: true }),
+      onError: (error) => showToast({ message: getErrorMessage(error.code, TASK_ERROR_MESSAGES), isError: true }),
     });
   }
 

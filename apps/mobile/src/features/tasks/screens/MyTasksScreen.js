@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Chip, ChipRow, MessageState, QueryList, Screen } from '../../../components/ui';
 import { openTab } from '../../../utils/openTab';
+import { useBalancesQuery, useEarningTotalsQuery } from '../../wallet';
 import { EarningsCard } from '../components/EarningsCard';
 import { SubmissionRow } from '../components/SubmissionRow';
 import { useSubmissionsQuery } from '../queries';
@@ -21,14 +22,18 @@ function renderSubmission(submission) {
 export function MyTasksScreen({ navigation }) {
   const [selectedFilter, setSelectedFilter] = useState(FILTERS[0]);
   const submissionsQuery = useSubmissionsQuery(selectedFilter.status);
+  const totalsQuery = useEarningTotalsQuery();
+  const balancesQuery = useBalancesQuery();
+  const refetch = () => Promise.all([submissionsQuery.refetch(), totalsQuery.refetch(), balancesQuery.refetch()]);
+
   return (
     <Screen title="My tasks">
       <QueryList
-        query={submissionsQuery}
+        query={{ ...submissionsQuery, refetch }}
         renderItem={renderSubmission}
         header={
           <>
-            <EarningsCard />
+            <EarningsCard totals={totalsQuery.data} balances={balancesQuery.data} />
             <ChipRow>
               {FILTERS.map((filter) => (
                 <Chip

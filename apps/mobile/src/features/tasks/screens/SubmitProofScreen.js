@@ -16,16 +16,19 @@ import { describeProofRequirement } from '../steps';
 const TITLE = 'Submit proof';
 const ERROR_MESSAGES = { ...UPLOAD_ERROR_MESSAGES, ...TASK_ERROR_MESSAGES };
 
-function ProofForm({ task }) {
+function ProofForm({ task, previousSubmissionId = 'none' }) {
   const navigation = useNavigation();
   const limits = useReferenceData().campaigns;
   const promptForPush = usePushPermissionPrompt();
+  // After a lost response an attempt leaves its draft and idempotency key, which a resubmission must not inherit.
+  const draftName = `proof:${task.id}:${previousSubmissionId}`;
   const { form, deleteFormDraft } = useAppForm({
     schema: buildProofSchema(limits),
     defaultValues: { photos: [], handle: task.lastHandle ?? '', proofText: '' },
-    draftName: `proof:${task.id}`,
+    draftName,
   });
   const submitMutation = useSubmitProofMutation(task.id, {
+    name: draftName,
     onCreated: (submissionId) => {
       deleteFormDraft();
       showToast({ message: 'Proof sent. We’ll tell you when it’s reviewed.' });
@@ -82,9 +85,10 @@ function ProofForm({ task }) {
 }
 
 export function SubmitProofScreen({ route }) {
-  const taskQuery = useTaskQuery(route.params.campaignId);
+  const { campaignId, previousSubmissionId } = route.params;
+  const taskQuery = useTaskQuery(campaignId);
   // The form's default handle is only in the full response.
   const fullTaskQuery = taskQuery.isPlaceholderData ? { ...taskQuery, data: undefined } : taskQuery;
   if (!hasQueryContent(fullTaskQuery)) return <QueryFallbackScreen title={TITLE} query={fullTaskQuery} />;
-  return <ProofForm task={taskQuery.data} />;
+  return <ProofForm task={taskQuery.data} previousSubmissionId={previousSubmissionId} />;
 }

@@ -23,10 +23,11 @@ function describeTotals(totals) {
   return `${totals.taskCount.toLocaleString('en-US')} open · ${formatNaira(totals.totalRewardKobo)} to earn`;
 }
 
-// On a narrow phone the label would cut off the totals beside it.
+// On a narrow phone or with large text, the label would cut off the totals beside it.
 function MyTasksButton({ onPress }) {
   const props = { label: 'My tasks', icon: ListChecks, onPress };
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_SCREEN_WIDTH;
   return isNarrow ? <IconButton isOutlined {...props} /> : <Button variant="secondary" isCompact {...props} />;
 }
 
@@ -34,12 +35,8 @@ export function TasksScreen({ navigation }) {
   const [filters, setFilters] = useState({ ...NO_FILTERS, order: 'highest_reward' });
   const tasksQuery = useTasksQuery(filters);
   const totalsQuery = useOpenTaskTotalsQuery();
-  const reservations = useReservationsQuery().data ?? [];
-
-  function refetchTasks() {
-    totalsQuery.refetch();
-    return tasksQuery.refetch();
-  }
+  const reservationsQuery = useReservationsQuery();
+  const refetch = () => Promise.all([tasksQuery.refetch(), totalsQuery.refetch(), reservationsQuery.refetch()]);
 
   return (
     <TabScreen
@@ -48,12 +45,12 @@ export function TasksScreen({ navigation }) {
       actions={<MyTasksButton onPress={() => navigation.navigate('MyTasks')} />}
     >
       <QueryList
-        query={{ ...tasksQuery, refetch: refetchTasks }}
+        query={{ ...tasksQuery, refetch }}
         renderItem={renderTask}
         header={
           <>
             <TaskFilters filters={filters} onChange={setFilters} />
-            {reservations.map((reservation) => (
+            {reservationsQuery.data?.map((reservation) => (
               <ContinueTaskCard key={reservation.task.id} reservation={reservation} />
             ))}
           </>

@@ -15,8 +15,11 @@ const HIDDEN_AMOUNT = '₦ ••••';
 // From ₦1,000,000 the largest type overflows a narrow phone.
 const LONG_BALANCE_KOBO = 100_000_000;
 
-/** `balanceKobo` is undefined while it loads. With `onPress`, the amounts open the wallet. */
-export function BalanceCard({ balanceKobo, heldKobo, awaitingReviewKobo, onPress }) {
+/**
+ * `balanceKobo` is undefined while it loads. `bankName` is the destination of `heldKobo`, if known. With `onPress`, the
+ * amounts open the wallet.
+ */
+export function BalanceCard({ balanceKobo, heldKobo, bankName, awaitingReviewKobo, onPress }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isHidden = usePreferencesStore((state) => state.isBalanceHidden);
@@ -24,7 +27,7 @@ export function BalanceCard({ balanceKobo, heldKobo, awaitingReviewKobo, onPress
   const Amounts = onPress ? Touchable : View;
   const formatAmount = (amountKobo) => (isHidden ? HIDDEN_AMOUNT : formatNaira(amountKobo));
   const notes = [
-    heldKobo > 0 && `${formatAmount(heldKobo)} on its way to your bank`,
+    heldKobo > 0 && `${formatAmount(heldKobo)} on its way to ${bankName ?? 'your bank'}`,
     awaitingReviewKobo > 0 && `${formatAmount(awaitingReviewKobo)} awaiting review`,
   ].filter(Boolean);
 

@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { use, useEffect, useRef } from 'react';
 
 import { getErrorMessage } from '../../../api';
 import { SelectField, TextField } from '../../../components/forms';
-import { Banner, ErrorBanner, useAnnouncement } from '../../../components/ui';
+import { Banner, ErrorBanner, ScrollToViewContext, Stack, useAnnouncement } from '../../../components/ui';
 import { searchBanks } from '../banks';
 import { ACCOUNT_LOOKUP_ERROR_MESSAGES } from '../errorMessages';
 
@@ -27,6 +28,23 @@ export function NewAccountFields({ banksQuery, bank, holderQuery }) {
         searchOptions={(text) => searchBanks(banks, text).map(({ code, name }) => ({ value: code, label: name }))}
         getLabel={() => bank?.name}
       />
+      <AccountNumberField bank={bank} holderQuery={holderQuery} />
+    </>
+  );
+}
+
+function AccountNumberField({ bank, holderQuery }) {
+  const viewRef = useRef(null);
+  const scrollToView = use(ScrollToViewContext);
+  const resultTime = Math.max(holderQuery.dataUpdatedAt, holderQuery.errorUpdatedAt);
+
+  // The result appears below the field, where the keyboard or the footer would cover it.
+  useEffect(() => {
+    if (resultTime > 0) scrollToView(viewRef.current);
+  }, [resultTime, scrollToView]);
+
+  return (
+    <Stack ref={viewRef} collapsable={false} gap="lg">
       <TextField
         name="accountNumber"
         label="Account number"
@@ -36,7 +54,7 @@ export function NewAccountFields({ banksQuery, bank, holderQuery }) {
         autoComplete="off"
       />
       <AccountHolderStatus query={holderQuery} />
-    </>
+    </Stack>
   );
 }
 

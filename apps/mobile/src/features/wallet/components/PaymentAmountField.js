@@ -32,11 +32,13 @@ export function PaymentAmountField({ hint, presets }) {
         }
         style={[inputStyles.input, inputStyles.afterLeading, LARGE_INPUT_STYLE]}
       />
-      <ChipRow>
-        {presets.map(({ value, label }) => (
-          <Chip key={label} label={label} isSelected={value === amountKobo} onPress={() => selectPreset(value)} />
-        ))}
-      </ChipRow>
+      {presets.length > 0 && (
+        <ChipRow>
+          {presets.map(({ value, label }) => (
+            <Chip key={label} label={label} isSelected={value === amountKobo} onPress={() => selectPreset(value)} />
+          ))}
+        </ChipRow>
+      )}
     </Stack>
   );
 }

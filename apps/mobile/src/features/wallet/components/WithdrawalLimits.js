@@ -2,6 +2,7 @@ import { formatNaira } from '@ojaiki/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../../components/ui';
+import { openTab } from '../../../utils/openTab';
 
 /** Explains the one limit, if any, that keeps the user from withdrawing their whole balance. */
 export function WithdrawalLimits({ options, limits }) {
@@ -12,7 +13,10 @@ export function WithdrawalLimits({ options, limits }) {
   if (balanceKobo < minWithdrawalKobo) {
     const shortfallText = formatNaira(minWithdrawalKobo - balanceKobo);
     return (
-      <Banner message={`Withdrawals start at ${formatNaira(minWithdrawalKobo)}. You need ${shortfallText} more.`} />
+      <Banner
+        message={`Withdrawals start at ${formatNaira(minWithdrawalKobo)}. You need ${shortfallText} more.`}
+        action={{ label: 'Find a task', onPress: () => openTab(navigation, 'Tasks') }}
+      />
     );
   }
   if (balanceKobo <= remainingDailyLimitKobo) return null;

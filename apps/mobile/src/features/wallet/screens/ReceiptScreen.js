@@ -19,13 +19,13 @@ import {
   Text,
 } from '../../../components/ui';
 import { useServices } from '../../../services/ServicesContext';
+import { useContactSupport } from '../../../services/useContactSupport';
 import { showToast } from '../../../stores/toast';
 import { spacing } from '../../../theme';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { ReceiptStatus } from '../components/ReceiptStatus';
 import { useReceiptQuery } from '../queries';
 import { formatReceiptText, listReceiptDetails } from '../transactionLabels';
-import { useSupportEmail } from '../useSupportEmail';
 
 /** Calls `onSuccess` when `status` becomes 'success' while the screen is open. */
 function useSuccessEffect(status, onSuccess) {
@@ -41,7 +41,7 @@ export function ReceiptScreen({ navigation, route }) {
   const { transactionId, opensCheckout, closesOnSuccess } = route.params;
   const { checkout, shareText } = useServices();
   const isOnline = useIsOnline();
-  const emailSupport = useSupportEmail();
+  const { contactSupport } = useContactSupport();
   const query = useReceiptQuery(transactionId);
   // The payment is verified however the browser closes.
   const checkoutMutation = useMutation({ mutationFn: (url) => checkout.open(url), onSettled: () => query.refetch() });
@@ -60,6 +60,8 @@ export function ReceiptScreen({ navigation, route }) {
   });
 
   function renderFooter({ status, checkoutUrl }) {
+    // A list row has no checkout URL, and Done would turn into another button under the user's finger.
+    if (query.isPlaceholderData && query.isFetching) return null;
     if (!checkoutUrl) return <Button label="Done" onPress={() => navigation.goBack()} />;
     return (
       <>
@@ -89,7 +91,7 @@ export function ReceiptScreen({ navigation, route }) {
           <Button
             variant="link"
             label="Get help with this"
-            onPress={() => emailSupport(`Help with ${receipt.reference}`)}
+            onPress={() => contactSupport(`Help with ${receipt.reference}`)}
           />
         </>
       )}

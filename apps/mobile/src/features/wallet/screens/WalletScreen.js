@@ -6,9 +6,10 @@ import { useState } from 'react';
 import { Banner, Chip, ChipRow, MessageState, QueryList, Screen } from '../../../components/ui';
 import { formatDay } from '../../../utils/dates';
 import { openTab } from '../../../utils/openTab';
+import { findDestinationBankName } from '../banks';
 import { BalanceCard } from '../components/BalanceCard';
 import { TransactionRow } from '../components/TransactionRow';
-import { useAwaitingReviewKobo, useBalancesQuery, usePaymentVerification, useTransactionsQuery } from '../queries';
+import { useBalancesQuery, useEarningTotalsQuery, usePaymentVerification, useTransactionsQuery } from '../queries';
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -24,14 +25,21 @@ const getDayTitle = (transaction) => formatDay(transaction.createdAt);
 export function WalletScreen({ navigation }) {
   const [filter, setFilter] = useState(null);
   const balancesQuery = useBalancesQuery();
-  const awaitingReviewKobo = useAwaitingReviewKobo();
+  const totalsQuery = useEarningTotalsQuery();
   const transactionsQuery = useTransactionsQuery(filter);
-  const pendingFunding = transactionsQuery.items.find(({ type, status }) => type === 'fund' && status === 'pending');
-  usePaymentVerification({ isPolling: Boolean(pendingFunding) || balancesQuery.data?.heldKobo > 0 });
+  // The header describes the whole wallet, whichever filter the list has.
+  const recentTransactions = useTransactionsQuery(null).items;
+  const heldKobo = balancesQuery.data?.heldKobo;
+  const pendingFunding = recentTransactions.find(({ type, status }) => type === 'fund' && status === 'pending');
+  usePaymentVerification({ isPolling: Boolean(pendingFunding) || heldKobo > 0 });
 
   const header = (
     <>
-      <BalanceCard {...balancesQuery.data} awaitingReviewKobo={awaitingReviewKobo} />
+      <BalanceCard
+        {...balancesQuery.data}
+        bankName={findDestinationBankName(recentTransactions, heldKobo)}
+        awaitingReviewKobo={totalsQuery.data?.awaitingReviewKobo}
+      />
       {pendingFunding && (
         <Banner
           tint="amber"
@@ -56,7 +64,8 @@ export function WalletScreen({ navigation }) {
       <QueryList
         query={{
           ...transactionsQuery,
-          refetch: () => Promise.all([balancesQuery.refetch(), transactionsQuery.refetch()]),
+          isRefetchError: transactionsQuery.isRefetchError || balancesQuery.isError,
+          refetch: () => Promise.all([balancesQuery.refetch(), totalsQuery.refetch(), transactionsQuery.refetch()]),
         }}
         header={header}
         renderItem={renderTransaction}

@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useAccount, useReferenceData } from '../../../api';
 import { FormScreen, useAppForm } from '../../../components/forms';
 import { hasQueryContent, MessageState, QueryFallbackScreen, ScrollScreen } from '../../../components/ui';
+import { useContactSupport } from '../../../services/useContactSupport';
 import { showToast } from '../../../stores/toast';
 import { parseAccountNumber } from '../banks';
 import { NewAccountFields } from '../components/NewAccountFields';
@@ -16,14 +17,13 @@ import { WithdrawalLimits } from '../components/WithdrawalLimits';
 import { WITHDRAWAL_ERROR_MESSAGES } from '../errorMessages';
 import { buildWithdrawalSchema } from '../formSchemas';
 import { useAccountHolderQuery, useBanksQuery, useWithdrawalMutation, useWithdrawalOptionsQuery } from '../queries';
-import { useSupportEmail } from '../useSupportEmail';
 
 const TITLE = 'Withdraw';
 const PRESET_AMOUNTS_KOBO = [100_000, 500_000, 1_000_000];
 
 export function WithdrawScreen({ navigation }) {
   const account = useAccount();
-  const emailSupport = useSupportEmail();
+  const { contactSupport } = useContactSupport();
   const optionsQuery = useWithdrawalOptionsQuery();
   const banksQuery = useBanksQuery();
   const mutation = useWithdrawalMutation((transactionId, receipt) => {
@@ -45,7 +45,7 @@ export function WithdrawScreen({ navigation }) {
         tint="amber"
         title="Withdrawals are paused"
         message={`${cause} Contact us and we’ll sort it out with you.`}
-        action={{ label: 'Contact support', onPress: () => emailSupport('My withdrawals are paused') }}
+        action={{ label: 'Contact support', onPress: () => contactSupport('My withdrawals are paused') }}
       />
     </ScrollScreen>
   );
@@ -69,6 +69,7 @@ function WithdrawalForm({ options, banksQuery, mutation }) {
   const banks = banksQuery.data;
   const [selectedId, setSelectedId] = useState(savedAccounts[0]?.id);
   const [withdrawal, setWithdrawal] = useState(null);
+  const [isResolvingAccount, setIsResolvingAccount] = useState(false);
   const savedAccount = savedAccounts.find(({ id }) => id === selectedId);
 
   const { form } = useAppForm({
@@ -80,8 +81,15 @@ function WithdrawalForm({ options, banksQuery, mutation }) {
   const accountNumber = parseAccountNumber(accountNumberText, { bank, length: limits.accountNumberLength }).value;
   const holderQuery = useAccountHolderQuery({ bank, accountNumber });
 
+  async function resolveAccount() {
+    setIsResolvingAccount(true);
+    const { data: holder } = await holderQuery.refetch({ cancelRefetch: false });
+    setIsResolvingAccount(false);
+    return holder;
+  }
+
   async function reviewWithdrawal({ amount }) {
-    const destination = savedAccount ?? holderQuery.data ?? (await holderQuery.refetch({ cancelRefetch: false })).data;
+    const destination = savedAccount ?? holderQuery.data ?? (await resolveAccount());
     if (!destination) return;
     mutation.reset();
     setWithdrawal({ amountKobo: amount, ...destination });
@@ -98,7 +106,7 @@ function WithdrawalForm({ options, banksQuery, mutation }) {
       confirmDiscard={!withdrawal}
       submitLabel="Continue"
       onSubmit={reviewWithdrawal}
-      mutation={{ ...mutation, error: formError }}
+      mutation={{ ...mutation, error: formError, isPending: mutation.isPending || isResolvingAccount }}
       errorMessages={WITHDRAWAL_ERROR_MESSAGES}
       fieldNames={{ amountKobo: 'amount' }}
     >
