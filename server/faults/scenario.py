@@ -116,10 +116,13 @@ class Scenario:
         for service in self.stack.services:
             service.get_running_process()
         deadlock_count = self.stack.postgresql.log_path.read_text().count("deadlock detected")
+        # Celery logs this before a shutdown that can outlast the run, or that a later fault can hide.
+        worker_failure_count = self.stack.worker.log_path.read_text().count("Unrecoverable error")
         async with self.context.open_read_session() as db_session:
             return [
                 *map(str, await audit_ledger(db_session)),
                 *await find_provider_violations(db_session, self.paystack.state),
                 *await find_journal_violations(db_session, self.journal, self.paystack.state),
                 *([f"no_deadlock: PostgreSQL logged {deadlock_count=}"] if deadlock_count else []),
+                *([f"worker_survives: Celery logged {worker_failure_count=}"] if worker_failure_count else []),
             ]

@@ -6,8 +6,7 @@ import sys
 from functools import partial
 from pathlib import Path
 
-from kombu.exceptions import OperationalError
-from redis import RedisError
+from redis.asyncio import Redis
 
 from dev.databases import create_database
 from dev.processes import find_free_port, is_port_open
@@ -15,15 +14,20 @@ from dev.settings import SERVER_DIRECTORY, DevSettings
 from faults.postgresql import SUPERUSER_NAME, create_postgresql
 from faults.services import Condition, Service
 from ojaiki.core.migration import upgrade_database
-from ojaiki.core.task_queue import create_celery_app
 from tests.settings import TEST_SECRET_KEY
 
 API_COUNT = 2
-WORKER_CONCURRENCY = 4
+WORKER_COMMAND = "celery --quiet -A dev.worker worker --concurrency 4 --without-mingle --without-gossip"
+SCHEDULER_COMMAND = "celery --quiet -A dev.worker beat --scheduler celery.beat:Scheduler"
 
 
 def build_port_condition(port: int) -> Condition:
     return partial(asyncio.to_thread, is_port_open, port)
+
+
+def create_redis(directory: Path, *, port: int) -> Service:
+    options = ["--bind", "127.0.0.1", "--port", port, "--dir", directory, "--save", "", "--appendonly", "yes"]
+    return Service("redis", ["redis-server", *options], directory, build_port_condition(port))
 
 
 class Stack:
@@ -46,17 +50,11 @@ class Stack:
 
         self.postgresql = create_postgresql(directory, port=postgresql_port)
         self.redis_data_directory = directory / "appendonlydir"
-        self.redis = self._create_redis(redis_port)
+        self.redis = create_redis(directory, port=redis_port)
         self.apis = [self._create_api(index, port) for index, port in enumerate(self.api_ports)]
-        celery_command = "celery --quiet -A dev.worker"
-        worker_command = f"{celery_command} worker --concurrency {WORKER_CONCURRENCY} --without-mingle --without-gossip"
-        self.worker = self._create_python_service("worker", worker_command, self.is_worker_ready)
-        self.scheduler = self._create_python_service("scheduler", f"{celery_command} beat -S celery.beat:Scheduler")
+        self.worker = self._create_python_service("worker", WORKER_COMMAND, self.is_worker_ready)
+        self.scheduler = self._create_python_service("scheduler", SCHEDULER_COMMAND)
         self.services = [*self.apis, self.worker, self.scheduler, self.redis, self.postgresql]
-
-    def _create_redis(self, port: int) -> Service:
-        options = ["--bind", "127.0.0.1", "--port", port, "--dir", self.directory, "--save", "", "--appendonly", "yes"]
-        return Service("redis", ["redis-server", *options], self.directory, build_port_condition(port))
 
     def _create_api(self, index: int, port: int) -> Service:
         command = f"uvicorn dev.main:app --port {port} --log-level warning --timeout-graceful-shutdown 30"
@@ -67,11 +65,9 @@ class Stack:
         return Service(name, [sys.executable, "-m", *command.split()], self.directory, is_ready, popen_options)
 
     async def is_worker_ready(self) -> bool:
-        with create_celery_app(self.settings) as celery_app:
-            try:
-                return bool(await asyncio.to_thread(celery_app.control.ping, limit=1))
-            except (OperationalError, RedisError):
-                return False
+        """Return whether a client waits on the queue, or has taken a task from it."""
+        async with Redis.from_url(self.settings.redis_url) as redis:
+            return any(client["cmd"] == "brpop" for client in await redis.client_list())
 
     async def start_services(self) -> None:
         await asyncio.gather(self.postgresql.start_process(), self.redis.start_process())

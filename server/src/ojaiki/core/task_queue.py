@@ -55,6 +55,9 @@ def create_celery_app(settings: Settings) -> Celery:
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
         timezone=LAGOS_TIMEZONE.key,
+        # With a broadcast channel open, a Celery 5.7 worker that loses Redis during a task stops consuming for good.
+        # Gossip opens one too, so the worker runs with --without-gossip.
+        worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
