@@ -1,6 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { findCachedItem, updateCachedItems, useIdempotentMutation, usePagedQuery } from '../../api';
+import {
+  findCachedItem,
+  invalidateQueryRoots,
+  updateCachedItems,
+  useIdempotentMutation,
+  usePagedQuery,
+} from '../../api';
 import { SIGNED_PHOTO_OPTIONS } from '../tasks';
 import * as api from './api';
 
@@ -9,10 +15,6 @@ const campaignKeys = {
   detail: (campaignId) => ['campaigns', 'detail', campaignId],
   proofs: (campaignId, status) => ['campaigns', 'proofs', campaignId, status],
 };
-
-function invalidateRoots(queryClient, rootKeys) {
-  for (const rootKey of rootKeys) queryClient.invalidateQueries({ queryKey: [rootKey] });
-}
 
 export function buildTargetQueryOptions(text) {
   return {
@@ -26,7 +28,7 @@ export function buildTargetQueryOptions(text) {
 
 export function useCreateCampaignMutation({ name, onCreated }) {
   const queryClient = useQueryClient();
-  const invalidateCampaigns = () => invalidateRoots(queryClient, ['campaigns', 'wallet', 'home']);
+  const invalidateCampaigns = () => invalidateQueryRoots(queryClient, ['campaigns', 'wallet', 'home']);
   return useIdempotentMutation({
     name,
     // A refusal can mean that the balance on screen is out of date.
@@ -68,7 +70,7 @@ function useStatusMutation(mutationFn) {
   return useMutation({
     mutationFn,
     onSuccess: (campaign) => queryClient.setQueryData(campaignKeys.detail(campaign.id), campaign),
-    onSettled: () => invalidateRoots(queryClient, ['campaigns', 'wallet', 'home']),
+    onSettled: () => invalidateQueryRoots(queryClient, ['campaigns', 'wallet', 'home']),
   });
 }
 
@@ -89,7 +91,7 @@ function useReviewMutation(campaignId, mutationFn) {
       updateCachedItems(queryClient, campaignKeys.proofs(campaignId, 'pending'), (proofs) =>
         proofs.filter((proof) => !submissionIds.includes(proof.id)),
       ),
-    onSettled: () => invalidateRoots(queryClient, ['campaigns']),
+    onSettled: () => invalidateQueryRoots(queryClient, ['campaigns']),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { findCachedItem, useIdempotentMutation, usePagedQuery } from '../../api';
+import { findCachedItem, invalidateQueryRoots, useIdempotentMutation, usePagedQuery } from '../../api';
 import * as api from './api';
 
 const taskKeys = {
@@ -19,9 +19,7 @@ export const SIGNED_PHOTO_OPTIONS = { refetchInterval: 5 * 60 * 1000, meta: { is
 
 function useTaskInvalidation() {
   const queryClient = useQueryClient();
-  return function invalidateTasks() {
-    for (const rootKey of ['tasks', 'submissions', 'home']) queryClient.invalidateQueries({ queryKey: [rootKey] });
-  };
+  return () => invalidateQueryRoots(queryClient, ['tasks', 'submissions', 'home']);
 }
 
 export function useTasksQuery(filters) {

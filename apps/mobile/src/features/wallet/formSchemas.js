@@ -47,8 +47,3 @@ export function buildWithdrawalSchema({ limits, options, banks, isNewAccount }) 
 }
 
 export const pinResetSchema = z.object({ code: emailedCodeSchema });
-
-/** Returns an amount as the text of an amount field, which shows the ₦ sign itself. */
-export function formatAmountInput(amountKobo) {
-  return formatNaira(amountKobo).replace('₦', '');
-}

@@ -73,15 +73,17 @@ describe('Wallet', () => {
 
   test('shows a payment that verification credits on opening', async () => {
     let balanceKobo = 0;
+    let completeVerification;
     renderWalletScreen('Wallet', {
       api: {
         'GET /wallet': () => ({ balanceKobo, heldKobo: 0 }),
-        'POST /wallet/verify': async () => {
-          await screen.findByText('₦0.00');
-          balanceKobo = 100_000;
-        },
+        'POST /wallet/verify': () => new Promise((resolve) => (completeVerification = resolve)),
       },
     });
+    await screen.findByText('₦0.00');
+
+    balanceKobo = 100_000;
+    completeVerification();
 
     expect(await screen.findByText('₦1,000.00')).toBeOnTheScreen();
   });
@@ -150,7 +152,8 @@ describe('Fund', () => {
   test('raises a requested amount to the minimum', async () => {
     renderWalletScreen('Fund', { params: { amountKobo: 5_000 } });
 
-    expect(await screen.findByDisplayValue('100')).toBeOnTheScreen();
+    await screen.findByText('New balance');
+    expect(screen.getByDisplayValue('100')).toBeOnTheScreen();
   });
 
   test('returns to the caller once a requested amount is paid', async () => {

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
-import { getErrorMessage, useIsOnline } from '../../../api';
+import { showErrorToast, useIsOnline } from '../../../api';
 import { ActionSheet, Button, IconButton } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { CAMPAIGN_ERROR_MESSAGES } from '../errorMessages';
@@ -24,7 +24,7 @@ function useCampaignActions(campaign) {
       await pauseMutation.mutateAsync(isPaused);
       showToast({ message: isPaused ? 'Campaign paused.' : 'Your campaign is live again.' });
     } catch (error) {
-      showToast({ message: getErrorMessage(error.code, CAMPAIGN_ERROR_MESSAGES), isError: true });
+      showErrorToast(error, CAMPAIGN_ERROR_MESSAGES);
     }
   }
 

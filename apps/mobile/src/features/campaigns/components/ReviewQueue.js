@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getErrorMessage, useIsOnline } from '../../../api';
+import { getErrorMessage, showErrorToast, useIsOnline } from '../../../api';
 import { Button, Card, ErrorBanner, ListRow, Row, RowGroup, Section, Skeleton } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { playSuccessHaptic } from '../../../utils/haptics';
@@ -78,7 +78,7 @@ export function ReviewQueue({ campaign, proofsQuery }) {
           playSuccessHaptic();
           showToast({ message });
         },
-        onError: (error) => showToast({ message: getErrorMessage(error.code, CAMPAIGN_ERROR_MESSAGES), isError: true }),
+        onError: (error) => showErrorToast(error, CAMPAIGN_ERROR_MESSAGES),
       },
     );
   }

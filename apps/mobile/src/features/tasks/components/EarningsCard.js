@@ -2,9 +2,8 @@ import { formatNaira } from '@ojaiki/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { useReferenceData } from '../../../api';
-import { Button, Card, ProgressBar, Row, Stack, Text } from '../../../components/ui';
+import { Button, Card, ProgressBar, Row, Stack, Statistic, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { Statistic } from './Statistic';
 
 function WithdrawalProgress({ balanceKobo }) {
   const navigation = useNavigation();

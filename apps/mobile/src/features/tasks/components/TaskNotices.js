@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { getErrorMessage, useAccount, useReferenceData } from '../../../api';
+import { showErrorToast, useAccount, useReferenceData } from '../../../api';
 import { Banner } from '../../../components/ui';
-import { showToast } from '../../../stores/toast';
 import { formatCount } from '../../../utils/formatCount';
 import { TASK_ERROR_MESSAGES } from '../errorMessages';
 import { PLATFORMS } from '../platforms';
@@ -40,7 +39,7 @@ function ReservationNotice({ task }) {
 
   function releaseSlot() {
     releaseMutation.mutate(undefined, {
-      onError: (error) => showToast({ message: getErrorMessage(error.code, TASK_ERROR_MESSAGES), isError: true }),
+      onError: (error) => showErrorToast(error, TASK_ERROR_MESSAGES),
     });
   }
 

@@ -1,9 +1,19 @@
 import { formatNaira } from '@ojaiki/shared';
 
-import { Badge, Banner, Button, Card, DetailScreen, Divider, Row, Section, Skeleton } from '../../../components/ui';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  DetailScreen,
+  Divider,
+  Row,
+  Section,
+  Skeleton,
+  Statistic,
+} from '../../../components/ui';
 import { openTab } from '../../../utils/openTab';
 import { RejectionActions } from '../components/RejectionActions';
-import { Statistic } from '../components/Statistic';
 import { SubmissionTimeline } from '../components/SubmissionTimeline';
 import { TaskHeading } from '../components/TaskHeading';
 import { useSubmissionQuery } from '../queries';

@@ -1,11 +1,10 @@
 import { formatNaira } from '@ojaiki/shared';
 
 import { useReferenceData } from '../../../api';
-import { Avatar, Card, DetailScreen, Divider, Row, Section, Stack, Text } from '../../../components/ui';
+import { Avatar, Card, DetailScreen, Divider, Row, Section, Stack, Statistic, Text } from '../../../components/ui';
 import { formatDuration } from '../../../utils/dates';
 import { MemberName } from '../../members';
 import { SafetyMenu, ScamWarning } from '../../safety';
-import { Statistic } from '../components/Statistic';
 import { TaskActions } from '../components/TaskActions';
 import { TaskHeading } from '../components/TaskHeading';
 import { TaskNotices } from '../components/TaskNotices';

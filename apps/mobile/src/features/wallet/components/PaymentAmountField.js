@@ -1,10 +1,9 @@
 import { parseNairaAmount } from '@ojaiki/shared';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { AmountField } from '../../../components/forms';
+import { AmountField, toAmountText } from '../../../components/forms';
 import { Chip, ChipRow, Stack, Text, useInputStyles } from '../../../components/ui';
 import { fontFamilies, textVariants } from '../../../theme';
-import { formatAmountInput } from '../formSchemas';
 
 const LARGE_INPUT_STYLE = { minHeight: 64, fontSize: textVariants.title.fontSize, fontFamily: fontFamilies.bold };
 
@@ -15,7 +14,7 @@ export function PaymentAmountField({ hint, presets }) {
   const { amountKobo } = parseNairaAmount(useWatch({ name: 'amount' }));
 
   function selectPreset(value) {
-    setValue('amount', formatAmountInput(value), { shouldValidate: true, shouldDirty: true });
+    setValue('amount', toAmountText(value), { shouldValidate: true, shouldDirty: true });
   }
 
   return (

@@ -4,11 +4,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWatch } from 'react-hook-form';
 
 import { useReferenceData } from '../../../api';
-import { FormScreen, useAppForm } from '../../../components/forms';
+import { FormScreen, toAmountText, useAppForm } from '../../../components/forms';
 import { Card, Divider, ListRow, RowGroup, SummaryRow } from '../../../components/ui';
 import { PaymentAmountField } from '../components/PaymentAmountField';
 import { FUNDING_ERROR_MESSAGES } from '../errorMessages';
-import { buildFundingSchema, formatAmountInput } from '../formSchemas';
+import { buildFundingSchema } from '../formSchemas';
 import { useBalancesQuery, useFundingMutation } from '../queries';
 
 const PRESETS = [100_000, 200_000, 500_000, 1_000_000].map((value) => ({ value, label: formatNaira(value) }));
@@ -20,7 +20,7 @@ export function FundScreen({ navigation, route }) {
   const balanceKobo = useBalancesQuery().data?.balanceKobo;
   const { form } = useAppForm({
     schema: buildFundingSchema(limits),
-    defaultValues: { amount: requiredKobo ? formatAmountInput(Math.max(requiredKobo, limits.minFundingKobo)) : '' },
+    defaultValues: { amount: requiredKobo ? toAmountText(Math.max(requiredKobo, limits.minFundingKobo)) : '' },
   });
   const { amountKobo = 0 } = parseNairaAmount(useWatch({ control: form.control, name: 'amount' }));
   const mutation = useFundingMutation((transactionId, receipt) =>
