@@ -33,6 +33,18 @@ test('Market and its filters', async ({ openApp }) => {
   await captureScreen(page, 'market-no-matches');
 });
 
+test('Market while loading and after a failure', async ({ openApp }) => {
+  const page = await openApp({ user: await signUpUser() });
+  let failRequests;
+  const failureTrigger = new Promise((resolve) => (failRequests = resolve));
+  await page.route('**/api/v1/products*', (route) => failureTrigger.then(() => route.abort()));
+  await page.getByRole('tab', { name: 'Market' }).click();
+  await captureScreen(page, 'market-loading', { isLoading: true });
+  failRequests();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'market-error');
+});
+
 test('Product and its seller', async ({ openApp }) => {
   const page = await openMarket(openApp);
   await getField(page, 'Search the market').fill('leather sofa');
@@ -47,6 +59,11 @@ test('Product offline', async ({ openApp }) => {
   const page = await openMarket(openApp);
   await expect(page.getByRole('button', { name: /^₦/ }).first()).toBeVisible();
   await goOffline(page);
+  // Stands in for the phone's image cache, which has the thumbnail: routing turns the browser's cache off.
+  await page.route('**/thumbnails/*', async (route) => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({ body: Buffer.from(await response.arrayBuffer()) });
+  });
   await page.getByRole('button', { name: /^₦/ }).first().click();
   await captureScreen(page, 'product-offline');
 });
@@ -55,7 +72,7 @@ test('Product with extreme values', async ({ openApp }) => {
   const seller = await signUpUser({ name: LONG_NAME });
   const product = await createProduct(seller, {
     title: 'Hand-carved mahogany console table with two drawers and a matching wall mirror',
-    description: 'Pay a deposit first, then send the OTP.',
+    description: `Pay a deposit first, then send the OTP.${'\nSolid wood, polished by hand.'.repeat(12)}`,
     priceKobo: 2_500_000_000,
     photoCount: 3,
     state: 'Rivers',
@@ -65,9 +82,20 @@ test('Product with extreme values', async ({ openApp }) => {
   const buyerPage = await openApp({ user: await signUpUser(), path });
   await expect(buyerPage.getByRole('button', { name: 'WhatsApp' })).toBeVisible();
   await captureScreen(buyerPage, 'product-extreme');
+  await buyerPage.mouse.move(100, 400);
+  await buyerPage.mouse.wheel(0, 2000);
+  await captureScreen(buyerPage, 'product-scrolled');
+  await pressButton(buyerPage, /Joined/);
+  await captureScreen(buyerPage, 'member-extreme');
   const sellerPage = await openApp({ user: seller, path });
   await expect(sellerPage.getByRole('button', { name: 'Edit' })).toBeVisible();
   await captureScreen(sellerPage, 'product-own');
+  await pressButton(sellerPage, /^Manage/);
+  await captureScreen(sellerPage, 'product-own-menu');
+  await callApi(seller, 'PUT', `${path}/status`, { status: 'sold' });
+  const lateBuyerPage = await openApp({ user: await signUpUser(), path });
+  await expect(getVisibleText(lateBuyerPage, 'This item has been sold.')).toBeVisible();
+  await captureScreen(lateBuyerPage, 'product-sold');
   await sellerPage.goto(process.env.API_URL + path);
   await captureScreen(sellerPage, 'product-public-page');
   await callApi(seller, 'DELETE', path);

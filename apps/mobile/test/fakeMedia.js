@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
+import { pressButtons } from './userActions';
 
 /** A gallery that returns one photo, and a document picker that returns a 1 MB PDF. */
 export function createFakeMedia(overrides) {
@@ -27,11 +29,6 @@ export function createUploadHandler() {
 
 /** Adds the fake gallery's photos to the PhotoField named `label`, and waits until the first is uploaded. */
 export async function addPhotos(user, label) {
-  // A closed sheet stays mounted in Jest, where its closing animation never ends.
-  const listGalleryButtons = () => screen.queryAllByRole('button', { name: 'Choose from gallery' });
-  const closedSheetCount = listGalleryButtons().length;
-  await user.press(await screen.findByRole('button', { name: `Add photo: ${label}` }));
-  await waitFor(() => expect(listGalleryButtons()).toHaveLength(closedSheetCount + 1));
-  await user.press(listGalleryButtons().at(-1));
+  await pressButtons(user, `Add photo: ${label}`, 'Choose from gallery');
   await screen.findByRole('button', { name: `${label} 1, uploaded` });
 }

@@ -1,6 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const ANDROID_10_API_LEVEL = 29;
 
 function getAssetUris(result) {
   return result?.assets?.map((asset) => asset.uri) ?? [];
@@ -18,10 +21,10 @@ async function renderImage(uri, width) {
 export const media = {
   /** `source` is 'camera' or 'gallery'. */
   async requestPermission(source) {
-    const { granted } = await (source === 'camera'
-      ? ImagePicker.requestCameraPermissionsAsync()
-      : ImagePicker.requestMediaLibraryPermissionsAsync());
-    return granted;
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return false;
+    // Before Android 10, the camera also needs the storage permission.
+    const needsStorage = source === 'gallery' || (Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL);
+    return !needsStorage || (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
   },
 
   /** Resolves with the chosen images' URIs, which are none if the user cancels. */

@@ -1,14 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, renderScreen } from '../../../test';
+import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen } from '../../../test';
 import { createFakeMedia } from '../../../test/fakeMedia';
 import { buildProductSummary, buildServiceProfile, SELLER } from '../../../test/listings';
 
 const PROFILE = buildServiceProfile();
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
 
 function renderWithOwnProfiles(screenName, profiles, { api, ...options } = {}) {
   return renderScreen(screenName, {
@@ -26,9 +22,9 @@ describe('Hire and Artisans', () => {
   ])('%s filters its own kind by trade and verification', async (screenName, kind, chipLabel, trade) => {
     const { user, getRequests } = renderScreen(screenName, { api: { 'GET /service-profiles': buildPage([PROFILE]) } });
 
-    await user.press(await findButton(chipLabel));
+    await pressButtons(user, chipLabel);
     await user.press(await screen.findByRole('radio', { name: trade }));
-    await user.press(await findButton('Verified'));
+    await pressButtons(user, 'Verified');
 
     expect(getRequests('GET /service-profiles').at(-1).params).toEqual({
       kind,
@@ -47,7 +43,7 @@ describe('Hire and Artisans', () => {
     await user.press(name);
 
     expect(await screen.findByText('12 years')).toBeOnTheScreen();
-    expect(await findButton('Get in touch')).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Get in touch' })).toBeDisabled();
   });
 });
 
@@ -71,7 +67,7 @@ describe('Service profile', () => {
 
     renderProfile({ ...PROFILE, photos });
 
-    expect(await findButton('All 4 photos')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'All 4 photos' })).toBeOnTheScreen();
   });
 
   test('says that a removed profile is unavailable', async () => {
@@ -88,7 +84,7 @@ describe('My listings', () => {
       services: { billing: { getProduct: async () => null } },
     });
 
-    await user.press(await findButton('List my skills'));
+    await pressButtons(user, 'List my skills');
 
     expect(getCurrentRoute().name).toBe('Membership');
   });
@@ -117,9 +113,9 @@ describe('Listing form', () => {
   test('sends skills and years as people type them', async () => {
     const { user, getRequests, getCurrentRoute } = renderWithOwnProfiles('EditListing', [PROFILE]);
 
-    await user.paste(await screen.findByLabelText('Skills'), 'Doors, beds; doors');
-    await user.paste(screen.getByLabelText('Years of experience'), '10+ years');
-    await user.press(await findButton('Save changes'));
+    await fillField(user, 'Skills', 'Doors, beds; doors');
+    await fillField(user, 'Years of experience', '10+ years');
+    await pressButtons(user, 'Save changes');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     const [{ body }] = getRequests('PUT /service-profiles/mine/artisan');
@@ -129,10 +125,31 @@ describe('Listing form', () => {
   test('refuses a year in place of a number of years', async () => {
     const { user } = renderWithOwnProfiles('EditListing', [PROFILE]);
 
-    await user.paste(await screen.findByLabelText('Years of experience'), '2015');
-    await user.press(await findButton('Save changes'));
+    await fillField(user, 'Years of experience', '2015');
+    await pressButtons(user, 'Save changes');
 
     expect(await screen.findByText('Enter a whole number of years, from 0 to 60.')).toBeOnTheScreen();
+  });
+
+  test('keeps the draft of a new listing after the user leaves', async () => {
+    const { user, unmount } = renderWithOwnProfiles('EditListing', []);
+    await fillField(user, 'Business name', 'Musa and Sons');
+    unmount();
+
+    renderWithOwnProfiles('EditListing', []);
+
+    expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Musa and Sons');
+  });
+
+  test('forgets the discarded changes to a published listing', async () => {
+    const { user, unmount } = renderWithOwnProfiles('EditListing', [PROFILE]);
+    await fillField(user, 'Business name', 'Musa and Sons');
+    await pressButtons(user, 'Back', 'Discard');
+    unmount();
+
+    renderWithOwnProfiles('EditListing', [PROFILE]);
+
+    expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Emeka Woodworks');
   });
 
   test('warns a verified owner about losing the badge', async () => {

@@ -54,7 +54,9 @@ export function useProfileQuery(profileId) {
   return useQuery({
     queryKey: profileKeys.detail(profileId),
     queryFn: () => fetchProfile(profileId),
-    placeholderData: () => findCachedItem(queryClient, profileKeys.all, profileId),
+    placeholderData: () =>
+      queryClient.getQueryData(profileKeys.own)?.find(({ id }) => id === profileId) ??
+      findCachedItem(queryClient, profileKeys.all, profileId),
   });
 }
 

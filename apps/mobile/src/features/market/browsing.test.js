@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, renderScreen } from '../../../test';
+import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { buildProductDetail, buildProductSummary, CONTACT, SELLER } from '../../../test/listings';
 import { SaveButton } from './components/SaveButton';
 
@@ -13,28 +13,28 @@ jest.mock('./components/SaveButton', () => ({
   SaveButton: jest.fn(jest.requireActual('./components/SaveButton').SaveButton),
 }));
 
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
 function renderMarket(api) {
   const view = renderScreen('Market', { api: { 'GET /products': buildPage([SOFA, LAPTOP]), ...api } });
   return { ...view, getLastParams: () => view.getRequests('GET /products').at(-1).params };
 }
 
-function renderProduct(fields, options) {
+async function renderProduct(fields, options) {
+  const product = buildProductDetail(fields);
   const api = {
-    'GET /products/product-1': buildProductDetail(fields),
-    'GET /members/seller-1': { ...SELLER, productCount: 3, jobCount: 1, serviceProfileCount: 0 },
+    'GET /products/product-1': product,
+    [`GET /members/${product.seller.id}`]: { ...product.seller, productCount: 3, jobCount: 1, serviceProfileCount: 0 },
   };
-  return renderScreen('ProductDetail', { params: { productId: 'product-1' }, api, ...options });
+  const view = renderScreen('ProductDetail', { params: { productId: 'product-1' }, api, ...options });
+  // The seller's listing count is the last response to arrive.
+  await screen.findByText(/listings$/);
+  return view;
 }
 
 describe('Market', () => {
   test('filters by the pressed category tile', async () => {
     const { user, getLastParams } = renderMarket();
 
-    await user.press(await findButton('Phones'));
+    await pressButtons(user, 'Phones');
 
     expect(getLastParams()).toEqual({ category: 'phones', cursor: null });
   });
@@ -42,12 +42,10 @@ describe('Market', () => {
   test('sends the price range, condition and order from the filter sheet', async () => {
     const { user, getLastParams } = renderMarket();
 
-    await user.press(await findButton('Filters'));
-    await user.type(await screen.findByLabelText('Price from'), '5k');
-    await user.type(screen.getByLabelText('Price up to'), '1.5m');
-    await user.press(await findButton('New'));
-    await user.press(await findButton('Lowest price'));
-    await user.press(await findButton('Show results'));
+    await pressButtons(user, 'Filters');
+    await fillField(user, 'Price from', '5k');
+    await fillField(user, 'Price up to', '1.5m');
+    await pressButtons(user, 'New', 'Lowest price', 'Show results');
 
     const expectedParams = {
       minPriceKobo: 500_000,
@@ -61,10 +59,10 @@ describe('Market', () => {
   test('refuses a reversed price range', async () => {
     const { user } = renderMarket();
 
-    await user.press(await findButton('Filters'));
-    await user.type(await screen.findByLabelText('Price from'), '9k');
-    await user.type(screen.getByLabelText('Price up to'), '5k');
-    await user.press(await findButton('Show results'));
+    await pressButtons(user, 'Filters');
+    await fillField(user, 'Price from', '9k');
+    await fillField(user, 'Price up to', '5k');
+    await pressButtons(user, 'Show results');
 
     expect(await screen.findByText('This is below the starting price.')).toBeOnTheScreen();
   });
@@ -74,7 +72,7 @@ describe('Market', () => {
       'GET /products': ({ params }) => ({ ...buildPage([SOFA]), correctedQuery: params.query ? 'sofa' : null }),
     });
 
-    await user.type(await screen.findByLabelText('Search the market'), 'soffa');
+    await fillField(user, 'Search the market', 'soffa');
 
     expect(await screen.findByText('Showing results for “sofa”')).toBeOnTheScreen();
   });
@@ -82,33 +80,48 @@ describe('Market', () => {
   test('restores the feed when filters with no matches are cleared', async () => {
     const { user } = renderMarket({ 'GET /products': ({ params }) => buildPage(params.category ? [] : [SOFA]) });
 
-    await user.press(await findButton('Fashion'));
-    await user.press(await findButton('Clear filters'));
+    await pressButtons(user, 'Fashion', 'Clear filters');
 
     expect(await screen.findByText('Leather sofa')).toBeOnTheScreen();
   });
 
   test('renders no other tile when one product is saved', async () => {
     const { user, getRequests } = renderMarket({ 'PUT /saved-products/product-1': '' });
-    const saveButton = await findButton('Save Leather sofa');
-    await findButton('Save Laptop');
+    const saveButton = await screen.findByRole('button', { name: 'Save Leather sofa' });
+    await screen.findByRole('button', { name: 'Save Laptop' });
     SaveButton.mockClear();
 
     await user.press(saveButton);
 
-    await findButton('Unsave Leather sofa');
+    await screen.findByRole('button', { name: 'Unsave Leather sofa' });
     expect(getRequests('PUT /saved-products/product-1')).toHaveLength(1);
     const renderedIds = SaveButton.mock.calls.map(([props]) => props.product.id);
     expect(new Set(renderedIds)).toEqual(new Set(['product-1']));
   });
 
+  test('lists a product whose save completes while Saved is loading', async () => {
+    let completeSave;
+    const fetchSavedProducts = jest.fn(() => buildPage([{ ...SOFA, title: 'Saved sofa' }]));
+    fetchSavedProducts.mockReturnValueOnce(new Promise(() => {}));
+    const { user } = renderMarket({
+      'PUT /saved-products/product-1': () => new Promise((resolve) => (completeSave = resolve)),
+      'GET /saved-products': fetchSavedProducts,
+    });
+    await pressButtons(user, 'Save Leather sofa', 'Saved');
+    await waitFor(() => expect(fetchSavedProducts).toHaveBeenCalled());
+
+    completeSave('');
+
+    expect(await screen.findByText('Saved sofa')).toBeOnTheScreen();
+  });
+
   test('undoes a save that the server refuses', async () => {
     const { user } = renderMarket({ 'PUT /saved-products/product-1': buildErrorResponse(404, 'not_found') });
 
-    await user.press(await findButton('Save Leather sofa'));
+    await pressButtons(user, 'Save Leather sofa');
 
     expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
-    expect(await findButton('Save Leather sofa')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Save Leather sofa' })).toBeOnTheScreen();
   });
 
   test('opens a product offline from its row, with contact disabled', async () => {
@@ -119,13 +132,13 @@ describe('Market', () => {
     await user.press(title);
 
     expect(await screen.findByRole('heading', { name: 'Leather sofa' })).toBeOnTheScreen();
-    expect(await findButton('Get in touch')).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Get in touch' })).toBeDisabled();
   });
 });
 
 describe('Product', () => {
   test('shows when the seller joined and their listing count', async () => {
-    renderProduct();
+    await renderProduct();
 
     expect(await screen.findByText('Joined March 2026 · 4 listings')).toBeOnTheScreen();
   });
@@ -135,44 +148,44 @@ describe('Product', () => {
     ['Call', 'tel:+2348030000002'],
     ['Email', `mailto:ngozi@example.com?subject=Leather%20sofa&body=${WHATSAPP_TEXT}`],
   ])('%s opens its app', async (name, expectedUrl) => {
-    const { user, services } = renderProduct();
+    const { user, services } = await renderProduct();
 
-    await user.press(await findButton(name));
+    await pressButtons(user, name);
 
     expect(services.links.openUrl.mock.calls).toEqual([[expectedUrl]]);
   });
 
   test('opens the web link when WhatsApp is not installed', async () => {
-    const { user, services } = renderProduct();
+    const { user, services } = await renderProduct();
     services.links.openUrl.mockRejectedValueOnce(new Error('No app handles the URL'));
 
-    await user.press(await findButton('WhatsApp'));
+    await pressButtons(user, 'WhatsApp');
 
     const expectedUrl = `https://wa.me/2348030000003?text=${WHATSAPP_TEXT}`;
     await waitFor(() => expect(services.links.openUrl).toHaveBeenLastCalledWith(expectedUrl));
   });
 
   test('shows the address when no app opens it', async () => {
-    const { user, services } = renderProduct();
+    const { user, services } = await renderProduct();
     services.links.openUrl.mockRejectedValue(new Error('No app handles the URL'));
 
-    await user.press(await findButton('Email'));
+    await pressButtons(user, 'Email');
 
     expect(await screen.findByText(/Use ngozi@example.com/)).toBeOnTheScreen();
   });
 
   test('hides a contact button whose field is empty', async () => {
-    renderProduct({ contact: { ...CONTACT, whatsappNumber: null, contactEmail: null } });
+    await renderProduct({ contact: { ...CONTACT, whatsappNumber: null, contactEmail: null } });
 
-    await findButton('Call');
+    await screen.findByRole('button', { name: 'Call' });
 
     expect(screen.queryByRole('button', { name: /WhatsApp|Email/ })).toBeNull();
   });
 
   test('shares its link', async () => {
-    const { user, services } = renderProduct({}, { services: { apiUrl: 'https://example.com' } });
+    const { user, services } = await renderProduct({}, { services: { apiUrl: 'https://example.com' } });
 
-    await user.press(await findButton('Share'));
+    await pressButtons(user, 'Share');
 
     expect(services.shareText).toHaveBeenCalledWith(
       'Leather sofa for ₦385,000 on Ojaiki\nhttps://example.com/products/product-1',
@@ -180,13 +193,27 @@ describe('Product', () => {
   });
 
   test('warns about a flagged listing', async () => {
-    renderProduct({ isScamFlagged: true });
+    await renderProduct({ isScamFlagged: true });
 
     expect(await screen.findByText(/may be a scam/)).toBeOnTheScreen();
   });
 
+  test('tells the seller of a flagged listing how to remove the warning', async () => {
+    await renderProduct({ isScamFlagged: true, seller: TEST_ACCOUNT });
+
+    expect(await screen.findByText(/Edit that out/)).toBeOnTheScreen();
+  });
+
+  test('offers no link to a hidden product', async () => {
+    await renderProduct({ hiddenAt: '2027-01-10T10:00:00Z', hiddenReason: 'Prohibited item.', seller: TEST_ACCOUNT });
+
+    await screen.findByText('Prohibited item.');
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
   test('says that a sold item is sold in place of the contact buttons', async () => {
-    renderProduct({ status: 'sold', contact: null });
+    await renderProduct({ status: 'sold', contact: null });
 
     expect(await screen.findByText('This item has been sold.')).toBeOnTheScreen();
   });
@@ -208,7 +235,7 @@ describe('Saved', () => {
       },
     });
 
-    await user.press(await findButton('Unsave Leather sofa'));
+    await pressButtons(user, 'Unsave Leather sofa');
 
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   });

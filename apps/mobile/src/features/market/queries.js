@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { findCachedItem, getErrorMessage, updateCachedItems, usePagedQuery } from '../../api';
+import { findCachedItem, getErrorMessage, updateCachedItems, useAccount, usePagedQuery } from '../../api';
 import { showToast } from '../../stores/toast';
 import { memberKeys } from '../members';
 import * as api from './api';
@@ -29,12 +29,18 @@ export function useSavedProductsQuery() {
   return usePagedQuery({ queryKey: productKeys.saved, fetchPage: api.fetchSavedProducts });
 }
 
+function findCachedProduct(queryClient, account, productId) {
+  const ownProduct = findCachedItem(queryClient, productKeys.own, productId);
+  return ownProduct ? { ...ownProduct, seller: account } : findCachedItem(queryClient, productKeys.lists, productId);
+}
+
 export function useProductQuery(productId) {
   const queryClient = useQueryClient();
+  const account = useAccount();
   return useQuery({
     queryKey: productKeys.detail(productId),
     queryFn: () => api.fetchProduct(productId),
-    placeholderData: () => findCachedItem(queryClient, productKeys.lists, productId),
+    placeholderData: () => findCachedProduct(queryClient, account, productId),
   });
 }
 
@@ -67,7 +73,9 @@ export function useSaveProductMutation() {
     scope: { id: 'saveProduct' },
     mutationFn: ({ productId, isSaved }) => api.setProductSaved(productId, isSaved),
     onMutate: ({ productId, isSaved }) => updateCachedProduct(queryClient, productId, { isSaved }),
-    onSuccess: () => {
+    onSuccess: async () => {
+      // Invalidation alone would reuse a first fetch that started before the change.
+      await queryClient.cancelQueries({ queryKey: productKeys.saved });
       queryClient.invalidateQueries({ queryKey: productKeys.saved });
     },
     onError: (error, { productId, isSaved }) => {

@@ -1,14 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, renderScreen, TEST_ACCOUNT } from '../../../test';
+import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
-import { buildProductDetail } from '../../../test/listings';
+import { buildProductDetail, buildProductSummary } from '../../../test/listings';
 
 const OWN_PRODUCT = buildProductDetail({ seller: TEST_ACCOUNT });
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
 
 function renderSell({ api, account } = {}) {
   return renderScreen('Sell', {
@@ -20,9 +16,9 @@ function renderSell({ api, account } = {}) {
 
 async function fillProductForm(user) {
   await addPhotos(user, 'Photos');
-  await user.paste(screen.getByLabelText('Title'), ' Leather sofa ');
-  await user.paste(screen.getByLabelText('Price'), 'N385k');
-  await user.press(await findButton('Category'));
+  await fillField(user, 'Title', ' Leather sofa ');
+  await fillField(user, 'Price', 'N385k');
+  await pressButtons(user, 'Category');
   await user.press(await screen.findByRole('radio', { name: 'Home' }));
   await user.press(screen.getByText('Used'));
 }
@@ -32,7 +28,7 @@ describe('Sell', () => {
     const { user, getRequests, getCurrentRoute } = renderSell();
     await fillProductForm(user);
 
-    await user.press(await findButton('Post item'));
+    await pressButtons(user, 'Post item');
 
     await waitFor(() => expect(getCurrentRoute().params).toEqual({ productId: 'product-1' }));
     expect(getRequests('POST /products')[0].body).toEqual({
@@ -50,7 +46,7 @@ describe('Sell', () => {
   test('names each missing field', async () => {
     const { user } = renderSell({ account: { state: null, city: null } });
 
-    await user.press(await findButton('Post item'));
+    await pressButtons(user, 'Post item');
 
     for (const message of ['Add at least one photo.', 'Choose a category.', 'Choose where the item is.']) {
       expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -63,9 +59,9 @@ describe('Sell', () => {
       api: { 'PUT /me/profile': TEST_ACCOUNT },
     });
     await fillProductForm(user);
-    await user.paste(screen.getByLabelText('Phone number'), '0803 000 0001');
+    await fillField(user, 'Phone number', '0803 000 0001');
 
-    await user.press(await findButton('Post item'));
+    await pressButtons(user, 'Post item');
 
     await waitFor(() => expect(getRequests('POST /products')).toHaveLength(1));
     const { name, state, city, phoneNumber, whatsappNumber } = TEST_ACCOUNT;
@@ -76,7 +72,7 @@ describe('Sell', () => {
     const { user } = renderSell({ api: { 'POST /products': buildErrorResponse(429, 'rate_limited') } });
     await fillProductForm(user);
 
-    await user.press(await findButton('Post item'));
+    await pressButtons(user, 'Post item');
 
     expect(await screen.findByText(/too many tries/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('N385k');
@@ -89,14 +85,14 @@ describe('Sell', () => {
 
     renderSell();
 
-    expect(await findButton('Photos 1, uploaded')).toBeOnTheScreen();
-    expect(await findButton('Category: Home')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Photos 1, uploaded' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Category: Home' })).toBeOnTheScreen();
   });
 
   test('starts empty after a product is posted', async () => {
     const { user, unmount, getCurrentRoute } = renderSell();
     await fillProductForm(user);
-    await user.press(await findButton('Post item'));
+    await pressButtons(user, 'Post item');
     await waitFor(() => expect(getCurrentRoute().name).toBe('ProductDetail'));
     unmount();
 
@@ -114,8 +110,8 @@ describe('Edit product', () => {
       api: { 'GET /products/product-1': OWN_PRODUCT, 'PUT /products/product-1': OWN_PRODUCT },
     });
 
-    await user.paste(await screen.findByLabelText('Price'), '350,000');
-    await user.press(await findButton('Save changes'));
+    await fillField(user, 'Price', '350,000');
+    await pressButtons(user, 'Save changes');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(getRequests('PUT /products/product-1')[0].body).toMatchObject({
@@ -140,7 +136,7 @@ describe('My products', () => {
   test('leads a new seller to the Sell form', async () => {
     const { user, getCurrentRoute } = renderMyProducts([]);
 
-    await user.press(await findButton('List your first product'));
+    await pressButtons(user, 'List your first product');
 
     expect(getCurrentRoute().name).toBe('Sell');
   });
@@ -148,8 +144,7 @@ describe('My products', () => {
   test('marks a product as sold', async () => {
     const { user } = renderMyProducts([OWN_PRODUCT]);
 
-    await user.press(await findButton('Manage Leather sofa'));
-    await user.press(await findButton('Mark as sold'));
+    await pressButtons(user, 'Manage Leather sofa', 'Mark as sold');
 
     expect(await screen.findByText('Sold')).toBeOnTheScreen();
   });
@@ -157,11 +152,19 @@ describe('My products', () => {
   test('deletes a product after confirmation', async () => {
     const { user } = renderMyProducts([OWN_PRODUCT]);
 
-    await user.press(await findButton('Manage Leather sofa'));
-    await user.press(await findButton('Delete'));
-    await user.press(await findButton('Delete product'));
+    await pressButtons(user, 'Manage Leather sofa', 'Delete', 'Delete product');
 
     expect(await screen.findByText('Nothing listed yet')).toBeOnTheScreen();
+  });
+
+  test('opens a product offline with the seller’s actions', async () => {
+    const { user, setOffline } = renderMyProducts([buildProductSummary()]);
+    const title = await screen.findByText('Leather sofa');
+    setOffline();
+
+    await user.press(title);
+
+    expect(await screen.findByRole('button', { name: 'Mark as sold' })).toBeOnTheScreen();
   });
 
   test('marks a product that moderation hid', async () => {

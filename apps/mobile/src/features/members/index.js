@@ -5,5 +5,5 @@ export { describeMember } from './describeMember';
 export { buildLocationSchema, LISTING_FORM_PROPS, toLocationValue } from './listingForms';
 export { memberKeys, useMemberQuery } from './queries';
 export { useContactMethod } from './useContactMethod';
-export { useLeaveOnSuccess } from './useLeaveOnSuccess';
+export { useEditForm } from './useEditForm';
 export { useShareListing } from './useShareListing';

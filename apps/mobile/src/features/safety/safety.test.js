@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, renderScreen, TEST_ACCOUNT } from '../../../test';
+import { buildErrorResponse, buildPage, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
-import { pressButtons } from '../../../test/pressButtons';
 import { useSessionStore } from '../../stores/session';
 import { SafetyMenu, VerifiedBadge } from '.';
 

@@ -5,6 +5,14 @@ import { apiClient } from '../../api';
 // Five megabytes take about four minutes on a weak 3G connection.
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 const UNREADABLE_PHOTO_MESSAGE = 'We couldn’t read that photo. Remove it and choose another.';
+const REFUSAL_CODES = [
+  'corrupt_image',
+  'file_too_large',
+  'http_413',
+  'too_many_pixels',
+  'unsupported_document_type',
+  'unsupported_image_type',
+];
 
 export const UPLOAD_ERROR_MESSAGES = {
   corrupt_image: UNREADABLE_PHOTO_MESSAGE,
@@ -13,6 +21,11 @@ export const UPLOAD_ERROR_MESSAGES = {
   unsupported_document_type: 'Save your CV as PDF or DOCX.',
   upload_not_found: 'A file you added has expired. Remove it and add it again.',
 };
+
+/** Whether `error` refuses the file itself, so that sending it again cannot succeed. */
+export function isFileRefused(error) {
+  return REFUSAL_CODES.includes(error.code);
+}
 
 /** @returns {Promise<UploadSummary>} */
 export async function uploadFile(media, { purpose, file, onProgress, signal }) {

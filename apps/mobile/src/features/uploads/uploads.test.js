@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod/v3';
 
-import { buildErrorResponse, NETWORK_ERROR, renderScreen } from '../../../test';
+import { buildErrorResponse, NETWORK_ERROR, pressButtons, renderScreen } from '../../../test';
 import { addPhotos, createFakeMedia, createUploadHandler } from '../../../test/fakeMedia';
-import { pressButtons } from '../../../test/pressButtons';
 import { FormScreen, useAppForm } from '../../components/forms';
 import { Button, Text } from '../../components/ui';
 import { buildPhotosSchema, getUploadIds, PhotoField, useDocumentUpload } from '.';
@@ -109,6 +108,24 @@ describe('PhotoField', () => {
     await pressButtons(user, 'Add photo: Photos', 'Choose from gallery');
 
     expect(await screen.findByText(/We couldn’t read that photo/)).toBeOnTheScreen();
+  });
+
+  test('offers no retry for a photo that the server refuses', async () => {
+    const { user } = renderPhotoForm({ handleUpload: buildErrorResponse(422, 'too_many_pixels') });
+
+    await pressButtons(user, 'Add photo: Photos', 'Choose from gallery');
+
+    await screen.findByText(/That photo is too large/);
+    expect(screen.queryByRole('button', { name: /Retry/ })).toBeNull();
+  });
+
+  test('downscales an uncompressed photo in the viewer', async () => {
+    const { user } = renderPhotoForm();
+    await addPhotos(user, 'Photos');
+
+    await pressButtons(user, 'Photos 1, uploaded', 'View photo');
+
+    expect(screen.getAllByLabelText('Photo 1').at(-1)).toHaveProp('allowDownscaling', true);
   });
 
   test('links to the settings when the camera permission is denied', async () => {

@@ -4,15 +4,14 @@ import { useState } from 'react';
 import { ApiError, getErrorMessage, useReferenceData } from '../../api';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../stores/toast';
-import { UPLOAD_ERROR_MESSAGES, uploadFile } from './uploadFile';
+import { isFileRefused, UPLOAD_ERROR_MESSAGES, uploadFile } from './uploadFile';
 
 const BYTES_PER_MEGABYTE = 2 ** 20;
-const REFUSAL_CODES = ['file_too_large', 'http_413', 'unsupported_document_type'];
 
 function getUploadStatus({ isPending, error }) {
   if (isPending) return 'uploading';
   if (!error) return 'idle';
-  return REFUSAL_CODES.includes(error.code) ? 'refused' : 'failed';
+  return isFileRefused(error) ? 'refused' : 'failed';
 }
 
 /** Picks and uploads a CV. `status` is 'failed' when a retry can succeed, and 'refused' when it needs another file. */

@@ -18,7 +18,14 @@ export function PortfolioGallery({ title, photos }) {
       style={{ flex: index === 0 ? 2 : 1 }}
       onPress={() => setViewerIndex(index)}
     >
-      <Image source={index === 0 ? photo.url : photo.thumbnailUrl} transition={150} alt="" style={styles.photo} />
+      <Image
+        source={index === 0 ? photo.url : photo.thumbnailUrl}
+        placeholder={photo.thumbnailUrl}
+        placeholderContentFit="cover"
+        transition={150}
+        alt=""
+        style={styles.photo}
+      />
     </Touchable>
   ));
   const allPhotosAction = { label: `All ${photos.length} photos`, onPress: () => setViewerIndex(0) };

@@ -12,9 +12,9 @@ function describeVerification({ isVerified, owner }) {
   return { value: 'Verified', caption: owner?.isIdentityVerified ? 'ID and work' : 'Work checked' };
 }
 
-function Statistic({ value, caption }) {
+function Statistic({ value, caption, style }) {
   return (
-    <Stack accessible style={styles.statistic}>
+    <Stack accessible style={[styles.statistic, style]}>
       <Text weight="semibold" align="center">
         {value}
       </Text>
@@ -48,7 +48,7 @@ export function ProfileHeader({ profile }) {
       <Divider />
       <Row align="flex-start">
         <Statistic value={formatExperience(profile.experienceYears)} caption="Experience" />
-        <Statistic value={profile.rateText || 'On request'} caption="Rate" />
+        <Statistic value={profile.rateText || 'On request'} caption="Rate" style={styles.rate} />
         <Statistic {...describeVerification(profile)} />
       </Row>
     </Card>
@@ -58,5 +58,6 @@ export function ProfileHeader({ profile }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl },
   names: { width: '100%', gap: 2 },
-  statistic: { flex: 1 },
+  statistic: { flexGrow: 1, maxWidth: '45%' },
+  rate: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useState } from 'react';
 
 import { useAccount, useReferenceData } from '../../../api';
-import { FormScreen, OptionField, TextField, useAppForm } from '../../../components/forms';
+import { FormScreen, OptionField, TextField, useLeaveOnSuccess } from '../../../components/forms';
 import { Banner, hasQueryContent, QueryFallbackScreen } from '../../../components/ui';
 import { LocationField } from '../../locations';
-import { ContactMethodFields, LISTING_FORM_PROPS, useContactMethod, useLeaveOnSuccess } from '../../members';
+import { ContactMethodFields, LISTING_FORM_PROPS, useContactMethod, useEditForm } from '../../members';
 import { PhotoField } from '../../uploads';
 import { buildProfileSchema, toProfileBody, toProfileValues } from '../formSchemas';
 import { listTradeOptions, PROFILE_KINDS } from '../profileKinds';
@@ -15,20 +16,23 @@ export function EditListingScreen({ route }) {
   const { kind } = route.params;
   const profilesQuery = useOwnProfilesQuery();
   if (!hasQueryContent(profilesQuery)) return <QueryFallbackScreen title="My listing" query={profilesQuery} />;
-  return <ListingForm kind={kind} profile={profilesQuery.data.find((profile) => profile.kind === kind)} />;
+  return <ListingForm kind={kind} initialProfile={profilesQuery.data.find((profile) => profile.kind === kind)} />;
 }
 
-function ListingForm({ kind, profile }) {
+function ListingForm({ kind, initialProfile }) {
+  // Publishing refetches the profile, which must not turn this into the edit form before it closes.
+  const [profile] = useState(initialProfile);
   const { state, city } = useAccount();
   const referenceData = useReferenceData();
   const contactMethod = useContactMethod();
   const refreshProfiles = useRefreshProfiles();
   const limits = referenceData.serviceProfiles;
   const wording = PROFILE_KINDS[kind];
-  const { form, deleteFormDraft } = useAppForm({
+  const { form, deleteFormDraft } = useEditForm({
     schema: buildProfileSchema(kind, limits, contactMethod.shape),
     defaultValues: { ...toProfileValues(profile ?? { state, city }), ...contactMethod.defaultValues },
-    draftName: profile ? undefined : `listing:${kind}`,
+    draftName: `listing:${profile?.id ?? kind}`,
+    keepsDraft: !profile,
   });
   const mutation = useMutation({
     mutationFn: async (values) => {
@@ -37,10 +41,9 @@ function ListingForm({ kind, profile }) {
     },
     onSuccess: () => {
       deleteFormDraft();
-      refreshProfiles();
+      return refreshProfiles();
     },
   });
-
   useLeaveOnSuccess(mutation, profile ? 'Changes saved.' : `You’re now listed in ${wording.directoryTitle}.`);
 
   return (

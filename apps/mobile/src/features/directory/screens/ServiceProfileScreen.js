@@ -19,19 +19,20 @@ export function ServiceProfileScreen({ route }) {
   const shareListing = useShareListing();
   const openListingForm = useOpenListingForm();
   const profileQuery = useProfileQuery(route.params.profileId);
+  const isOwn = profileQuery.data?.owner?.id === userId;
 
-  function renderActions({ id, name, trade, owner }) {
+  function renderActions({ id, name, trade, owner, isPaused, hiddenAt }) {
     const listing = { path: `profiles/${id}`, title: `${name} (${trade})` };
     return (
       <>
-        <IconButton icon={Share} label="Share" onPress={() => shareListing(listing)} />
+        {!isPaused && !hiddenAt && <IconButton icon={Share} label="Share" onPress={() => shareListing(listing)} />}
         {owner && <SafetyMenu targetType="profile" targetId={id} owner={owner} />}
       </>
     );
   }
 
-  function renderFooter({ kind, title, owner, contact }) {
-    if (owner?.id !== userId) return <ContactBar contact={contact} listingTitle={title} />;
+  function renderFooter({ kind, title, contact }) {
+    if (!isOwn) return <ContactBar contact={contact} listingTitle={title} />;
     return <Button label="Edit listing" icon={Pencil} variant="secondary" onPress={() => openListingForm(kind)} />;
   }
 
@@ -45,7 +46,7 @@ export function ServiceProfileScreen({ route }) {
         <>
           {profile.hiddenAt && <HiddenNotice reason={profile.hiddenReason} hiddenAt={profile.hiddenAt} />}
           {profile.isPaused && <Banner tint="amber" icon={Pause} message="Paused. Only you can see this listing." />}
-          {profile.isScamFlagged && <ScamWarning />}
+          {profile.isScamFlagged && <ScamWarning isOwn={isOwn} />}
           <ProfileHeader profile={profile} />
           <Section title="Skills">
             <Row wrap>
@@ -63,7 +64,9 @@ export function ServiceProfileScreen({ route }) {
             </Section>
           ) : null}
           {profile.owner && <MemberCard member={profile.owner} />}
-          <Banner icon={ShieldCheck} message="Agree on the price first, and see the work before you pay in full." />
+          {!isOwn && (
+            <Banner icon={ShieldCheck} message="Agree on the price first, and see the work before you pay in full." />
+          )}
         </>
       )}
     </DetailScreen>

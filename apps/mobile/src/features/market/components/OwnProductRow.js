@@ -22,7 +22,7 @@ export const OwnProductRow = memo(function OwnProductRow({ product }) {
         <Image source={product.thumbnailUrl} recyclingKey={product.id} alt="" style={styles.photo} />
         <Stack fill gap="xs">
           <Stack>
-            <Text weight="medium" numberOfLines={1}>
+            <Text weight="medium" numberOfLines={2}>
               {product.title}
             </Text>
             <AmountText>{formatNaira(product.priceKobo)}</AmountText>

@@ -1,16 +1,18 @@
 import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '../../../components/ui';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, radii, spacing, useTheme } from '../../../theme';
 import { ImageViewer } from '../../uploads';
 
-const HEIGHT_RATIO = 0.95;
+export const PHOTO_HEIGHT_RATIO = 0.95;
 
 /** Swipes through `photos`, each `{ url, thumbnailUrl }`. Pressing one opens it full screen. */
 export function PhotoCarousel({ photos }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const [visibleIndex, setVisibleIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState(null);
@@ -23,7 +25,7 @@ export function PhotoCarousel({ photos }) {
           placeholder={photo.thumbnailUrl}
           placeholderContentFit="cover"
           alt=""
-          style={{ width, height: width * HEIGHT_RATIO }}
+          style={{ width, height: width * PHOTO_HEIGHT_RATIO }}
         />
       </Touchable>
     );
@@ -31,6 +33,10 @@ export function PhotoCarousel({ photos }) {
 
   return (
     <View style={styles.carousel}>
+      {/* Shows through when neither the photo nor its thumbnail is in the image cache. */}
+      <View style={styles.fallback}>
+        <ImageIcon size={48} strokeWidth={1.5} color={colors.muted} />
+      </View>
       <FlatList
         data={photos}
         renderItem={renderPhoto}
@@ -58,6 +64,7 @@ export function PhotoCarousel({ photos }) {
 
 const useStyles = createStyles((colors) => ({
   carousel: { backgroundColor: colors.tints.neutral.background },
+  fallback: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   counter: {
     position: 'absolute',
     right: spacing.lg,

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { AmountField, ChipField, Field, PickerButton, useAppForm } from '../../../components/forms';
+import { AmountField, ChipField, PickerField, useAppForm } from '../../../components/forms';
 import { Button, Row, Sheet, Stack } from '../../../components/ui';
 import { formatLocation, LocationFilterSheet } from '../../locations';
 import { productFilterSchema, toFilterValues } from '../formSchemas';
@@ -22,24 +21,6 @@ export function ProductFilterSheet({ isOpen, onClose, filters, onChange }) {
   );
 }
 
-function LocationFilterField() {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <Field name="location" label="Location">
-      {({ value, onChange }) => (
-        <>
-          <PickerButton
-            label="Location"
-            valueText={value ? formatLocation(value) : 'All of Nigeria'}
-            onPress={() => setIsOpen(true)}
-          />
-          <LocationFilterSheet isOpen={isOpen} onSelect={onChange} onClose={() => setIsOpen(false)} />
-        </>
-      )}
-    </Field>
-  );
-}
-
 function FilterForm({ filters, onSubmit }) {
   const { form } = useAppForm({ schema: productFilterSchema, defaultValues: toFilterValues(filters) });
   // The server's default order is relevance during a search, and newest otherwise.
@@ -48,7 +29,9 @@ function FilterForm({ filters, onSubmit }) {
     : buildOptions(ORDER_LABELS).map((option) => (option.value === 'newest' ? { ...option, value: null } : option));
   return (
     <FormProvider {...form}>
-      <LocationFilterField />
+      <PickerField name="location" label="Location" placeholder="All of Nigeria" getLabel={formatLocation}>
+        {(sheetProps) => <LocationFilterSheet {...sheetProps} />}
+      </PickerField>
       <Row gap="md" align="flex-start">
         <Stack fill>
           <AmountField name="minPriceKobo" label="Price from" placeholder="Any" />

@@ -25,7 +25,9 @@ const ProductTile = memo(function ProductTile({ product }) {
           style={[styles.photo, isSold && styles.soldPhoto]}
         />
         <Stack style={styles.details}>
-          <AmountText numberOfLines={1}>{formatNaira(product.priceKobo)}</AmountText>
+          <AmountText numberOfLines={1} adjustsFontSizeToFit>
+            {formatNaira(product.priceKobo)}
+          </AmountText>
           <Text variant="small" numberOfLines={1}>
             {product.title}
           </Text>

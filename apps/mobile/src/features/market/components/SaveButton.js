@@ -7,7 +7,7 @@ import { playPressHaptic } from '../../../utils/haptics';
 import { useSaveProductMutation } from '../queries';
 
 /** The heart over a photo. `isCompact` draws it smaller inside the same touch target. */
-export function SaveButton({ product, isCompact, style }) {
+export function SaveButton({ product, isCompact, disabled, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { mutate } = useSaveProductMutation();
@@ -20,7 +20,12 @@ export function SaveButton({ product, isCompact, style }) {
   }
 
   return (
-    <Touchable label={`${isSaved ? 'Unsave' : 'Save'} ${title}`} onPress={toggleSaved} style={[styles.target, style]}>
+    <Touchable
+      label={`${isSaved ? 'Unsave' : 'Save'} ${title}`}
+      disabled={disabled}
+      onPress={toggleSaved}
+      style={[styles.target, style]}
+    >
       <View style={[styles.target, isCompact ? styles.circle : styles.square]}>
         <Heart
           size={isCompact ? 18 : 20}

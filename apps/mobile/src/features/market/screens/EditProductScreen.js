@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import { useReferenceData } from '../../../api';
-import { useAppForm } from '../../../components/forms';
+import { useLeaveOnSuccess } from '../../../components/forms';
 import { hasQueryContent, QueryFallbackScreen } from '../../../components/ui';
-import { useLeaveOnSuccess } from '../../members';
+import { useEditForm } from '../../members';
 import { updateProduct } from '../api';
 import { ProductFormScreen } from '../components/ProductFormScreen';
 import { buildProductSchema, toProductBody, toProductValues } from '../formSchemas';
@@ -22,7 +21,7 @@ export function EditProductScreen({ route }) {
 
 function EditProductForm({ product }) {
   const refreshProducts = useRefreshProducts();
-  const { form, deleteFormDraft } = useAppForm({
+  const { form } = useEditForm({
     schema: buildProductSchema(useReferenceData().marketplace),
     defaultValues: toProductValues(product),
     draftName: `product:${product.id}`,
@@ -31,11 +30,6 @@ function EditProductForm({ product }) {
     mutationFn: (values) => updateProduct(product.id, toProductBody(values)),
     onSuccess: refreshProducts,
   });
-
-  // Leaving either saves or discards the changes, so the draft serves only to survive process death.
-  const deleteDraftOnUnmount = useEffectEvent(deleteFormDraft);
-  useEffect(() => () => void deleteDraftOnUnmount(), []);
-
   useLeaveOnSuccess(mutation, 'Changes saved.');
 
   return (

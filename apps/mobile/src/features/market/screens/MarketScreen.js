@@ -22,7 +22,7 @@ export function MarketScreen({ navigation }) {
       <Row gap="md">
         <SearchInput
           label="Search the market"
-          placeholder="Phones, furniture, generators…"
+          placeholder="Phones, furniture…"
           value={searchText}
           onChangeText={setSearchText}
           style={{ flex: 1 }}

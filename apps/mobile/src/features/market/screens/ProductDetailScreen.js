@@ -1,7 +1,8 @@
 import { formatNaira } from '@ojaiki/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   AmountText,
@@ -23,16 +24,26 @@ import { formatLocation } from '../../locations';
 import { ContactBar, MemberCard } from '../../members';
 import { HiddenNotice, ScamWarning } from '../../safety';
 import { OwnProductBar } from '../components/OwnProductMenu';
-import { PhotoCarousel } from '../components/PhotoCarousel';
-import { ProductToolbar } from '../components/ProductToolbar';
+import { PHOTO_HEIGHT_RATIO, PhotoCarousel } from '../components/PhotoCarousel';
+import { ProductToolbar, useToolbarBottom } from '../components/ProductToolbar';
 import { CONDITION_LABELS } from '../productOptions';
 import { useProductQuery } from '../queries';
 
+const SCROLL_THROTTLE_MS = 16;
+
 export function ProductDetailScreen({ route }) {
-  const userId = useUserId();
-  const productQuery = useProductQuery(route.params.productId);
-  const refreshControl = useRefreshControl(productQuery);
+  const { productId } = route.params;
+  const productQuery = useProductQuery(productId);
   if (!hasQueryContent(productQuery)) return <QueryFallbackScreen title="Product" query={productQuery} />;
+  // A link to another product changes this screen's parameters without mounting it again.
+  return <ProductPage key={productId} productQuery={productQuery} />;
+}
+
+function ProductPage({ productQuery }) {
+  const userId = useUserId();
+  const refreshControl = useRefreshControl(productQuery);
+  const [isTextUnderToolbar, setIsTextUnderToolbar] = useState(false);
+  const maxPhotoOffset = useWindowDimensions().width * PHOTO_HEIGHT_RATIO - useToolbarBottom();
 
   // A cached list row has no seller, description or full-size photos.
   const product = productQuery.data;
@@ -40,19 +51,23 @@ export function ProductDetailScreen({ route }) {
   const photos = product.photos ?? [{ url: product.thumbnailUrl, thumbnailUrl: product.thumbnailUrl }];
   return (
     <Screen footer={<ProductFooter product={product} isOwn={isOwn} />}>
-      <ScrollView key={product.id} refreshControl={refreshControl}>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsTextUnderToolbar(nativeEvent.contentOffset.y > maxPhotoOffset)}
+      >
         <PhotoCarousel photos={photos} />
         <Stack gap="lg" style={styles.content}>
           <StaleDataBanner query={productQuery} />
           {product.hiddenAt && <HiddenNotice reason={product.hiddenReason} hiddenAt={product.hiddenAt} />}
+          {product.isScamFlagged && <ScamWarning isOwn={isOwn} />}
           <ProductHeading product={product} />
-          {product.isScamFlagged && <ScamWarning />}
           {product.description ? <Text selectable>{product.description}</Text> : null}
           {product.seller && <MemberCard member={product.seller} />}
           {!isOwn && <Banner icon={ShieldCheck} message="See the item before you pay." />}
         </Stack>
       </ScrollView>
-      <ProductToolbar product={product} isOwn={isOwn} />
+      <ProductToolbar product={product} isOwn={isOwn} isOpaque={isTextUnderToolbar} />
     </Screen>
   );
 }

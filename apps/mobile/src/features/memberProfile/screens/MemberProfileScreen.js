@@ -2,25 +2,21 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 
 import {
   Avatar,
-  Button,
   Card,
   hasQueryContent,
   MessageState,
-  QueryFailure,
   QueryFallbackScreen,
   QueryList,
   Screen,
   Section,
-  Skeleton,
   Stack,
   Text,
 } from '../../../components/ui';
 import { openTab } from '../../../utils/openTab';
-import { ProfileCard, useProfilesQuery } from '../../directory';
-import { JobCard, useJobsQuery } from '../../jobs';
 import { renderProductTile, useProductFeedQuery } from '../../market';
 import { describeMember, MemberName, useMemberQuery } from '../../members';
 import { SafetyMenu } from '../../safety';
+import { MemberJobs, MemberServices } from '../components/ListingSections';
 
 export function MemberProfileScreen({ navigation, route }) {
   const { userId } = route.params;
@@ -82,34 +78,5 @@ function MemberHeader({ member }) {
         </Text>
       </Stack>
     </Card>
-  );
-}
-
-function MemberServices({ userId }) {
-  return (
-    <ListingSection title="Services" query={useProfilesQuery({ ownerId: userId })}>
-      {(profile) => <ProfileCard key={profile.id} profile={profile} />}
-    </ListingSection>
-  );
-}
-
-function MemberJobs({ userId }) {
-  return (
-    <ListingSection title="Jobs and gigs" query={useJobsQuery({ ownerId: userId })}>
-      {(job) => <JobCard key={job.id} job={job} />}
-    </ListingSection>
-  );
-}
-
-/** A short list above the product grid. `children` renders one item of the paged `query`. */
-function ListingSection({ title, query, children }) {
-  const fallback = query.isError || query.isPaused ? <QueryFailure query={query} /> : <Skeleton layout="cards" />;
-  return (
-    <Section title={title}>
-      {query.data ? query.items.map(children) : fallback}
-      {query.hasNextPage && (
-        <Button label="Show more" variant="link" isBusy={query.isFetching} onPress={() => query.fetchNextPage()} />
-      )}
-    </Section>
   );
 }

@@ -34,7 +34,7 @@ export function RemainingBalanceCard({ balanceKobo }) {
 }
 
 // A ListRow would truncate these texts, which the user must be able to read in full.
-function ConsequenceRow({ icon, tint, title, children }) {
+function ConsequenceRow({ icon, tint, title, action, children }) {
   return (
     <Row gap="md" align="flex-start" style={{ padding: spacing.lg }}>
       <IconTile icon={icon} tint={tint} />
@@ -43,12 +43,14 @@ function ConsequenceRow({ icon, tint, title, children }) {
         <Text variant="small" color="muted">
           {children}
         </Text>
+        {action && <Button variant="link" style={{ alignSelf: 'flex-start' }} {...action} />}
       </Stack>
     </Row>
   );
 }
 
 export function DeletionConsequences({ summary: { liveCampaignCount, pendingProofCount } }) {
+  const navigation = useNavigation();
   const { email } = useAccount();
   const { supportEmail } = useReferenceData().accounts;
   return (
@@ -61,6 +63,7 @@ export function DeletionConsequences({ summary: { liveCampaignCount, pendingProo
           icon={Megaphone}
           tint="amber"
           title={`${formatCount(liveCampaignCount, 'live campaign')} will end`}
+          action={{ label: 'Open my campaigns', onPress: () => navigation.navigate('MyCampaigns') }}
         >
           People who already sent proof still get paid. Cancel first to withdraw the unused budget.
         </ConsequenceRow>

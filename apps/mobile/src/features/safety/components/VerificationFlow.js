@@ -22,6 +22,7 @@ import { UPLOAD_ERROR_MESSAGES } from '../../uploads';
 import { useVerificationMutation, useVerificationQuery } from '../queries';
 
 const FORM_STATUSES = ['none', 'rejected'];
+const ERROR_MESSAGES = { ...UPLOAD_ERROR_MESSAGES, verification_exists: 'We already have your request.' };
 
 /**
  * Every state of one verification: the form (`children` are its fields), the wait, the refusal and the badge.
@@ -72,7 +73,7 @@ function VerificationForm({ profileId, texts, rejectionReason, schema, defaultVa
       submitLabel={rejectionReason ? 'Send again' : 'Send for review'}
       onSubmit={mutation.mutate}
       mutation={mutation}
-      errorMessages={UPLOAD_ERROR_MESSAGES}
+      errorMessages={ERROR_MESSAGES}
       fieldNames={fieldNames}
     >
       {rejectionReason ? (

@@ -1,10 +1,15 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Banner, Button, Sheet, Text, Touchable } from '../../../components/ui';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { Banner, Button, Sheet, Touchable } from '../../../components/ui';
+import { sizes, useTheme } from '../../../theme';
+
+const ICON_SIZE = 18;
+// The touch target extends beyond the icon without taking space from the name beside it.
+const TARGET_PADDING = (sizes.touchTarget - ICON_SIZE) / 2;
+const TARGET_STYLE = { padding: TARGET_PADDING, margin: -TARGET_PADDING };
 
 const EXPLANATIONS = {
   identity: {
@@ -18,7 +23,7 @@ const EXPLANATIONS = {
 };
 
 /** The badge alone, for a row that is itself a button. */
-export function VerifiedIcon({ kind = 'identity', size = 18 }) {
+export function VerifiedIcon({ kind = 'identity', size = ICON_SIZE }) {
   const { colors } = useTheme();
   return (
     <View role="img" aria-label={EXPLANATIONS[kind].title}>
@@ -28,20 +33,13 @@ export function VerifiedIcon({ kind = 'identity', size = 18 }) {
 }
 
 /** A badge that says what was checked when it is pressed. `kind` is 'identity' or 'listing'. */
-export function VerifiedBadge({ kind = 'identity', size = 18, hasLabel }) {
+export function VerifiedBadge({ kind }) {
   const [isOpen, setIsOpen] = useState(false);
   const { title, message } = EXPLANATIONS[kind];
-  // The touch target extends beyond the icon without taking space from the name beside it.
-  const padding = (sizes.touchTarget - size) / 2;
   return (
     <>
-      <Touchable label={title} onPress={() => setIsOpen(true)} style={[styles.badge, { padding, margin: -padding }]}>
-        <VerifiedIcon kind={kind} size={size} />
-        {hasLabel && (
-          <Text variant="small" weight="semibold" tint="blue">
-            {title}
-          </Text>
-        )}
+      <Touchable label={title} onPress={() => setIsOpen(true)} style={TARGET_STYLE}>
+        <VerifiedIcon kind={kind} />
       </Touchable>
       <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={() => setIsOpen(false)}>
         <Banner icon={ShieldCheck} message="A badge isn’t a guarantee. See the item or the work before you pay." />
@@ -50,5 +48,3 @@ export function VerifiedBadge({ kind = 'identity', size = 18, hasLabel }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs } });

@@ -31,7 +31,8 @@ export function BlockedMembersScreen({ navigation }) {
     <Screen title="Blocked members">
       <QueryList
         query={query}
-        renderItem={(member) => <BlockedMemberRow member={member} />}
+        // The key stops a recycled row from showing another member's pending request.
+        renderItem={(member) => <BlockedMemberRow key={member.id} member={member} />}
         header={
           query.items.length > 0 && (
             <Text color="muted">You don’t see each other’s listings, profiles or applications. They aren’t told.</Text>

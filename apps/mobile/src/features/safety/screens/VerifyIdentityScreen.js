@@ -22,6 +22,7 @@ export function VerifyIdentityScreen() {
       texts={TEXTS}
       schema={identityVerificationSchema}
       defaultValues={{ documentType: '', documentPhotos: [], selfiePhotos: [] }}
+      fieldNames={{ documentUploadId: 'documentPhotos', selfieUploadId: 'selfiePhotos' }}
     >
       <ChipField name="documentType" label="Type of ID" options={documentOptions} />
       <PhotoField

@@ -11,7 +11,10 @@ import { IconButton, Row, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { ZoomableImage } from './ZoomableImage';
 
-/** Shows `photos`, each `{ url, thumbnailUrl? }`, full screen from `index`. It is closed while `index` is null. */
+/**
+ * Shows `photos` full screen from `index`, and is closed while `index` is null. Each is `{ url, thumbnailUrl? }`, with
+ * `isOriginal` if it is an uncompressed file on the phone.
+ */
 export function ImageViewer({ index, ...props }) {
   return index === null ? null : <OpenImageViewer initialIndex={index} {...props} />;
 }

@@ -12,12 +12,13 @@ import { getErrorMessage } from '../../../api';
 import { Field } from '../../../components/forms';
 import { ActionSheet, Banner, ErrorBanner } from '../../../components/ui';
 import { useServices } from '../../../services/ServicesContext';
-import { UPLOAD_ERROR_MESSAGES } from '../uploadFile';
+import { isFileRefused, UPLOAD_ERROR_MESSAGES } from '../uploadFile';
 import { usePhotoPicker } from '../usePhotoPicker';
 import { usePhotoUploads } from '../usePhotoUploads';
 import { ImageViewer } from './ImageViewer';
 import { AddPhotoTile, PHOTO_GRID_STYLE, PhotoTile } from './PhotoTiles';
 
+const COVER_HINT = 'Tap a photo to view it or make it the cover.';
 const PERMISSION_MESSAGES = {
   camera: 'Ojaiki can’t use your camera. Allow it in your phone’s settings to take a photo.',
   gallery: 'Ojaiki can’t open your photos. Allow it in your phone’s settings to choose one.',
@@ -60,7 +61,7 @@ export function PhotoField({ name, label, hint, isOptional, purpose, maxCount, h
     updatePhotos((current) => [current[index], ...current.filter((_, otherIndex) => otherIndex !== index)]);
 
   return (
-    <Field {...{ name, label, hint, isOptional }}>
+    <Field {...{ name, label, isOptional }} hint={hasCover && photos.length > 1 ? COVER_HINT : hint}>
       {({ hasError }) => (
         <>
           <View style={PHOTO_GRID_STYLE}>
@@ -71,7 +72,7 @@ export function PhotoField({ name, label, hint, isOptional, purpose, maxCount, h
                 label={`${label} ${index + 1}`}
                 isCover={hasCover && index === 0}
                 progress={progressByKey[photo.key]}
-                hasFailed={photo.key in errorByKey}
+                error={errorByKey[photo.key]}
                 onPress={() => setSelectedIndex(index)}
                 onRetry={retryUploads}
                 onRemove={() => removePhoto(index)}
@@ -90,7 +91,7 @@ export function PhotoField({ name, label, hint, isOptional, purpose, maxCount, h
           {uploadError && (
             <ErrorBanner
               message={getErrorMessage(uploadError.code, UPLOAD_ERROR_MESSAGES)}
-              action={{ label: 'Retry', onPress: retryUploads }}
+              action={!isFileRefused(uploadError) && { label: 'Retry', onPress: retryUploads }}
             />
           )}
           {deniedSource && (
@@ -123,7 +124,7 @@ export function PhotoField({ name, label, hint, isOptional, purpose, maxCount, h
             ].filter(Boolean)}
           />
           <ImageViewer
-            photos={photos.map((photo) => ({ url: photo.uri }))}
+            photos={photos.map((photo) => ({ url: photo.uri, isOriginal: true }))}
             index={viewedIndex}
             onClose={() => setViewedIndex(null)}
           />

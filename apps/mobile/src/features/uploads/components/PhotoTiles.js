@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
@@ -8,23 +9,37 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api';
 import { Badge, ProgressBar, Text, Touchable } from '../../../components/ui';
 import { createStyles, radii, sizes, spacing, useTheme } from '../../../theme';
+import { isFileRefused } from '../uploadFile';
 
 const SCRIM_COLOR = 'rgba(15, 23, 42, 0.72)';
+const STATUS_LABELS = {
+  uploading: 'uploading',
+  uploaded: 'uploaded',
+  failed: 'failed. Retry',
+  refused: 'can’t be used',
+};
+const ERROR_OVERLAYS = { failed: { icon: RotateCw, text: 'Retry' }, refused: { icon: ImageOff, text: 'Can’t use' } };
 
 export const PHOTO_GRID_STYLE = { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs };
 
-export function PhotoTile({ photo, label, isCover, progress = 0, hasFailed, onPress, onRetry, onRemove }) {
+function getUploadStatus(photo, error) {
+  if (error) return isFileRefused(error) ? 'refused' : 'failed';
+  return photo.uploadId ? 'uploaded' : 'uploading';
+}
+
+export function PhotoTile({ photo, label, isCover, progress = 0, error, onPress, onRetry, onRemove }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const pendingStatus = hasFailed ? 'failed. Retry' : 'uploading';
+  const status = getUploadStatus(photo, error);
 
   function renderOverlay() {
-    if (hasFailed) {
+    if (error) {
+      const { icon: Icon, text } = ERROR_OVERLAYS[status];
       return (
         <>
-          <RotateCw size={20} color={colors.onGradient} />
-          <OverlayText>Retry</OverlayText>
+          <Icon size={20} color={colors.onGradient} />
+          <OverlayText>{text}</OverlayText>
         </>
       );
     }
@@ -39,8 +54,8 @@ export function PhotoTile({ photo, label, isCover, progress = 0, hasFailed, onPr
   return (
     <View style={styles.cell}>
       <Touchable
-        label={`${label}, ${photo.uploadId ? 'uploaded' : pendingStatus}`}
-        onPress={hasFailed ? onRetry : onPress}
+        label={`${label}, ${STATUS_LABELS[status]}`}
+        onPress={status === 'failed' ? onRetry : onPress}
         style={styles.tile}
       >
         {/* Shows through when the phone has cleared the file of a restored draft from its cache. */}

@@ -59,7 +59,8 @@ export function ZoomableImage({ photo, label, onSwipe }) {
             placeholder={photo.thumbnailUrl}
             placeholderContentFit="contain"
             contentFit="contain"
-            allowDownscaling={false}
+            // Android crashes on drawing a bitmap above 100 MB, which a camera's original can exceed.
+            allowDownscaling={Boolean(photo.isOriginal)}
             accessible
             accessibilityLabel={label}
             onError={() => setHasFailed(true)}
