@@ -45,6 +45,21 @@ test('an approval changes the earner’s balance with the socket blocked', async
   await expect(getVisibleText(page, '₦50.00')).toBeVisible({ timeout: 45_000 });
 });
 
+test('an approval between Home’s response and the first connection changes the balance', async ({ openApp }) => {
+  const { earner, approveProof } = await createPendingProof();
+  const page = await openApp({ user: earner });
+  let allowConnection;
+  const connectionAllowed = new Promise((resolve) => (allowConnection = resolve));
+  await page.routeWebSocket(/socket\.io/, (socket) => connectionAllowed.then(() => socket.connectToServer()));
+  await Promise.all([page.waitForResponse('**/api/v1/home'), page.reload()]);
+  await expect(getVisibleText(page, '₦50 awaiting review')).toBeVisible();
+
+  await approveProof();
+  allowConnection();
+
+  await expect(getVisibleText(page, '₦50.00')).toBeVisible();
+});
+
 test('a session that is revoked elsewhere returns to Welcome at once', async ({ openApp }) => {
   const user = await signUpUser();
   const page = await openApp({ user });

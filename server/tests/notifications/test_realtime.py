@@ -10,12 +10,16 @@ from contextlib import AsyncExitStack
 
 import httpx
 import pytest
+import time_machine
 from websockets.asyncio.client import connect
 
 from dev.settings import SERVER_DIRECTORY
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.dispatcher import RedisDispatcher
 from ojaiki.core.side_effects import RealtimeEvent
+from ojaiki.notifications.socket_server import REPLAY_WINDOW
 from ojaiki.users.sessions import revoke_user_sessions
+from tests.factories.notifications import create_notification
 from tests.factories.users import create_user, sign_in
 from tests.settings import TEST_SECRET_KEY
 
@@ -149,3 +153,23 @@ async def test_socket_without_a_valid_token_is_refused(open_socket, server_addre
     websocket = await open_socket(server_addresses[0], auth)
 
     assert (await receive_packet(websocket)).startswith(CONNECT_ERROR)
+
+
+async def test_connection_replays_the_events_after_a_recent_notification(db_session, open_socket, server_addresses):
+    user = await create_user(db_session)
+    await create_notification(db_session, user)
+
+    websocket = await open_socket(server_addresses[0], build_auth(await sign_in(db_session, user)))
+
+    event_names = {await receive_event_name(websocket) for _ in range(3)}
+    assert event_names == {"notification", "submission:updated", "wallet:updated"}
+
+
+async def test_connection_replays_nothing_after_an_old_notification(db_session, open_socket, server_addresses):
+    user = await create_user(db_session)
+    with time_machine.travel(get_current_time() - REPLAY_WINDOW):
+        await create_notification(db_session, user)
+
+    websocket = await open_socket(server_addresses[0], build_auth(await sign_in(db_session, user)))
+
+    assert (await receive_packet(websocket)).startswith(CONNECT)

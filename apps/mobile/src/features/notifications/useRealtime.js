@@ -47,7 +47,7 @@ function connectRealtime({ apiUrl, token, queryClient, isResuming }) {
 
   const eventNames = Object.keys(QUERY_ROOTS_BY_EVENT);
   eventNames.forEach((eventName) => socket.on(eventName, () => queueEvent(eventName)));
-  // The server does not replay events. On the first connection of a launch, the screens have only just fetched.
+  // On the first connection of a launch, the screens have only just fetched, and the server replays recent events.
   socket.on('connect', () => hasMissedEvents && eventNames.forEach(queueEvent));
   socket.on('connect_error', () => (hasMissedEvents = true));
   socket.on('disconnect', (reason) => {
