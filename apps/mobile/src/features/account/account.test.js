@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, renderScreen, TEST_ACCOUNT } from '../../../test';
+import { buildErrorResponse, fillField, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import referenceData from '../../../test/referenceData.json';
 import { accountKey } from '../../api';
 import { usePreferencesStore } from '../../stores/preferences';
@@ -11,14 +11,11 @@ const { supportEmail } = referenceData.accounts;
 const PASSWORD_API = { 'GET /me/security': { hasPassword: true, isGoogleLinked: false, sessionCount: 2 } };
 const GOOGLE_API = { 'GET /me/security': { hasPassword: false, isGoogleLinked: true, sessionCount: 1 } };
 
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 describe('Account', () => {
   test('opens the screen of a row', async () => {
     const { user, getCurrentRoute } = renderScreen('Account');
 
-    await pressButton(user, 'My applications');
+    await pressButtons(user, 'My applications');
 
     expect(getCurrentRoute().name).toBe('MyApplications');
   });
@@ -27,7 +24,7 @@ describe('Account', () => {
     const account = { status: 'suspended', suspensionReason: 'Repeated fake proofs' };
     const { user, services } = renderScreen('Account', { account });
 
-    await pressButton(user, 'Contact support');
+    await pressButtons(user, 'Contact support');
 
     expect(screen.getByText('Repeated fake proofs')).toBeOnTheScreen();
     expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining(`mailto:${supportEmail}`));
@@ -37,10 +34,10 @@ describe('Account', () => {
     const api = { 'POST /me/email-confirmation/code': '', 'POST /me/email-confirmation': TEST_ACCOUNT };
     const { user } = renderScreen('Account', { account: { emailConfirmedAt: null }, api });
 
-    await pressButton(user, 'Confirm');
-    await pressButton(user, 'Email me a code');
-    await fillField('Code', '123456');
-    await pressButton(user, 'Confirm email');
+    await pressButtons(user, 'Confirm');
+    await pressButtons(user, 'Email me a code');
+    await fillField(user, 'Code', '123456');
+    await pressButtons(user, 'Confirm email');
 
     expect(await screen.findByRole('button', { name: 'My tasks' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
@@ -56,9 +53,9 @@ describe('EditProfile', () => {
     const api = { 'PUT /me/profile': ({ body }) => ({ ...TEST_ACCOUNT, ...body }) };
     const { user, queryClient, getCurrentRoute } = renderScreen('EditProfile', { api });
 
-    await fillField('Phone', '+234 (0) 803 000 0002');
-    await fillField('WhatsApp', '');
-    await pressButton(user, 'Save');
+    await fillField(user, 'Phone', '+234 (0) 803 000 0002');
+    await fillField(user, 'WhatsApp', '');
+    await pressButtons(user, 'Save');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(queryClient.getQueryData(accountKey)).toMatchObject({
@@ -69,9 +66,9 @@ describe('EditProfile', () => {
   });
 
   test('warns that a new name removes the badge', async () => {
-    renderScreen('EditProfile', { account: { isIdentityVerified: true } });
+    const { user } = renderScreen('EditProfile', { account: { isIdentityVerified: true } });
 
-    await fillField('Full name', 'Bola Example');
+    await fillField(user, 'Full name', 'Bola Example');
 
     expect(await screen.findByText(/a new name removes it/)).toBeOnTheScreen();
   });
@@ -79,8 +76,8 @@ describe('EditProfile', () => {
   test('asks before discarding changes', async () => {
     const { user } = renderScreen('EditProfile');
 
-    await fillField('Phone', '0803');
-    await pressButton(user, 'Back');
+    await fillField(user, 'Phone', '0803');
+    await pressButtons(user, 'Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -88,7 +85,7 @@ describe('EditProfile', () => {
   test('fills the location from the phone', async () => {
     const { user } = renderWithLocation(async () => ({ isGranted: true, address: { region: 'Oyo', city: 'Ibadan' } }));
 
-    await pressButton(user, 'Use my current location');
+    await pressButtons(user, 'Use my current location');
 
     expect(await screen.findByText('Ibadan, Oyo')).toBeOnTheScreen();
   });
@@ -99,7 +96,7 @@ describe('EditProfile', () => {
   ])('keeps the location when the lookup %s', async (_name, getCurrentAddress, expectedText) => {
     const { user } = renderWithLocation(getCurrentAddress);
 
-    await pressButton(user, 'Use my current location');
+    await pressButtons(user, 'Use my current location');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByText('Ikeja, Lagos')).toBeOnTheScreen();
@@ -122,7 +119,7 @@ describe('Settings', () => {
   test('stores the chosen appearance', async () => {
     const { user } = renderScreen('Settings');
 
-    await pressButton(user, /Appearance/);
+    await pressButtons(user, /Appearance/);
     await user.press(await screen.findByRole('radio', { name: 'Dark' }));
 
     expect(usePreferencesStore.getState().appearance).toBe('dark');
@@ -131,8 +128,8 @@ describe('Settings', () => {
   test('signs out even when the server cannot be reached', async () => {
     const { user } = renderScreen('Settings', { isOffline: true });
 
-    await pressButton(user, 'Sign out');
-    await pressButton(user, 'Yes, sign out');
+    await pressButtons(user, 'Sign out');
+    await pressButtons(user, 'Yes, sign out');
 
     await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
   });
@@ -142,7 +139,7 @@ describe('Settings', () => {
     const api = { 'GET /legal/privacy': { title: 'Privacy notice', version: '2027-01-11', summary: '', sections } };
     const { user } = renderScreen('Settings', { api });
 
-    await pressButton(user, 'Privacy notice');
+    await pressButtons(user, 'Privacy notice');
 
     expect(await screen.findByText('Your name.')).toBeOnTheScreen();
   });
@@ -152,8 +149,8 @@ describe('Security', () => {
   test('stays signed in when signing out everywhere fails', async () => {
     const { user } = renderScreen('Security', { api: PASSWORD_API });
 
-    await pressButton(user, /Signed in on 2 devices/);
-    await pressButton(user, 'Yes, sign out everywhere');
+    await pressButtons(user, /Signed in on 2 devices/);
+    await pressButtons(user, 'Yes, sign out everywhere');
 
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(useSessionStore.getState().session).not.toBeNull();
@@ -163,9 +160,9 @@ describe('Security', () => {
     const response = buildErrorResponse(422, 'wrong_password', { password: 'wrong_password' });
     const { user } = renderScreen('ChangePassword', { api: { ...PASSWORD_API, 'POST /me/password': response } });
 
-    await fillField('Current password', 'wrong');
-    await fillField('New password', 'a new password');
-    await pressButton(user, 'Save password');
+    await fillField(user, 'Current password', 'wrong');
+    await fillField(user, 'New password', 'a new password');
+    await pressButtons(user, 'Save password');
 
     expect(await screen.findByText(/That isn’t your password/)).toBeOnTheScreen();
   });
@@ -174,10 +171,10 @@ describe('Security', () => {
     const api = { ...GOOGLE_API, 'POST /me/password/code': '', 'POST /me/password': '' };
     const { user, getRequests } = renderScreen('ChangePassword', { api });
 
-    await pressButton(user, 'Email me a code');
-    await fillField('Code', '123456');
-    await fillField('New password', 'a new password');
-    await pressButton(user, 'Save password');
+    await pressButtons(user, 'Email me a code');
+    await fillField(user, 'Code', '123456');
+    await fillField(user, 'New password', 'a new password');
+    await pressButtons(user, 'Save password');
 
     expect(await screen.findByText(/Password saved/)).toBeOnTheScreen();
     expect(getRequests('POST /me/password')[0].body).toEqual({ code: '123456', newPassword: 'a new password' });
@@ -196,9 +193,9 @@ describe('Security', () => {
     const api = { ...PASSWORD_API, 'POST /me/email/codes': '' };
     const { user } = renderScreen('ChangeEmail', { account: { emailConfirmedAt }, api });
 
-    await fillField('New email', 'new@example.com');
-    await fillField('Password', 'correct horse 9');
-    await pressButton(user, 'Continue');
+    await fillField(user, 'New email', 'new@example.com');
+    await fillField(user, 'Password', 'correct horse 9');
+    await pressButtons(user, 'Continue');
 
     expect(await screen.findAllByLabelText(/^Code from/)).toHaveLength(expectedCount);
   });
@@ -208,7 +205,7 @@ describe('Help', () => {
   test('shows an answer when its question is pressed', async () => {
     const { user } = renderScreen('Help');
 
-    await pressButton(user, 'How do I avoid scams?');
+    await pressButtons(user, 'How do I avoid scams?');
 
     expect(screen.getByText(/Never pay to get a job/)).toBeOnTheScreen();
   });
@@ -217,7 +214,7 @@ describe('Help', () => {
     const links = { openUrl: () => Promise.reject(new Error('no handler')) };
     const { user } = renderScreen('Help', { services: { links } });
 
-    await pressButton(user, /Email support/);
+    await pressButtons(user, /Email support/);
 
     expect(await screen.findByText(`We copied ${supportEmail}. Paste it into your email.`)).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, NETWORK_ERROR, renderScreen, TEST_ACCOUNT } from '../../../test';
+import { buildErrorResponse, fillField, NETWORK_ERROR, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import referenceData from '../../../test/referenceData.json';
 import { expireSession, useSessionStore } from '../../stores/session';
 
@@ -8,22 +8,20 @@ const GRANT = { token: 'new-token', account: TEST_ACCOUNT };
 const GOOGLE_ACCOUNT = { idToken: 'id-token', name: 'Ada Example', email: 'ada@example.com' };
 
 const renderSignedOut = (name, options) => renderScreen(name, { account: null, ...options });
-const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const waitForSession = () => waitFor(() => expect(useSessionStore.getState().session?.token).toBe(GRANT.token));
 
 async function fillRegistration(user) {
-  await pressButton(user, 'Date of birth');
-  fillField('Date picker', '1995-05-17');
+  await pressButtons(user, 'Date of birth');
+  fireEvent.changeText(screen.getByLabelText('Date picker'), '1995-05-17');
   await user.press(screen.getByRole('checkbox'));
 }
 
 async function submitSignUp(user, { password = 'correct horse 9' } = {}) {
-  fillField('Full name', 'Ọlá Example-Sample');
-  fillField('Email', ' Ada.Example@Example.com ');
-  fillField('Password', password);
+  await fillField(user, 'Full name', 'Ọlá Example-Sample');
+  await fillField(user, 'Email', ' Ada.Example@Example.com ');
+  await fillField(user, 'Password', password);
   await fillRegistration(user);
-  await pressButton(user, 'Create account');
+  await pressButtons(user, 'Create account');
 }
 
 describe('Welcome', () => {
@@ -32,7 +30,7 @@ describe('Welcome', () => {
       services: { googleSignIn: { requestIdToken } },
       api: { 'POST /auth/google/sign-in': { name: 'Ada Example', email: 'ada@example.com', ...result } },
     });
-    await pressButton(view.user, 'Continue with Google');
+    await pressButtons(view.user, 'Continue with Google');
     return view;
   }
 
@@ -104,7 +102,7 @@ describe('SignUp', () => {
   test('names each missing field', async () => {
     const { user } = renderSignedOut('SignUp');
 
-    await pressButton(user, 'Create account');
+    await pressButtons(user, 'Create account');
 
     expect(await screen.findByText('Enter your full name.')).toBeOnTheScreen();
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
@@ -147,9 +145,9 @@ describe('SignUp', () => {
 describe('SignIn', () => {
   async function submitSignIn(response) {
     const { user } = renderSignedOut('SignIn', { api: { 'POST /auth/sign-in': response } });
-    fillField('Email', 'ada@example.com');
-    fillField('Password', 'correct horse 9');
-    await pressButton(user, 'Sign in');
+    await fillField(user, 'Email', 'ada@example.com');
+    await fillField(user, 'Password', 'correct horse 9');
+    await pressButtons(user, 'Sign in');
   }
 
   test('starts a session', async () => {
@@ -174,7 +172,7 @@ describe('password recovery', () => {
     const api = { 'POST /auth/password-reset/code': '' };
     const { user } = renderSignedOut('ForgotPassword', { params: { email: 'Ada@example.com' }, api });
 
-    await pressButton(user, 'Email me a code');
+    await pressButtons(user, 'Email me a code');
 
     expect(await screen.findByText(/If ada@example.com has an account/)).toBeOnTheScreen();
   });
@@ -183,9 +181,9 @@ describe('password recovery', () => {
     const api = { 'POST /auth/password-reset': GRANT };
     const { user, getRequests } = renderSignedOut('ResetPassword', { params: { email: 'ada@example.com' }, api });
 
-    fillField('Code', '123 456');
-    fillField('New password', 'a new password');
-    await pressButton(user, 'Save and sign in');
+    await fillField(user, 'Code', '123 456');
+    await fillField(user, 'New password', 'a new password');
+    await pressButtons(user, 'Save and sign in');
 
     await waitForSession();
     expect(getRequests('POST /auth/password-reset')[0].body).toMatchObject({
@@ -198,7 +196,7 @@ describe('password recovery', () => {
     const api = { 'POST /auth/password-reset/code': buildErrorResponse(429, 'rate_limited') };
     const { user } = renderSignedOut('ResetPassword', { params: { email: 'ada@example.com' }, api });
 
-    await pressButton(user, 'Send a new code');
+    await pressButtons(user, 'Send a new code');
 
     expect(await screen.findByText(/too many tries/)).toBeOnTheScreen();
   });
@@ -210,7 +208,7 @@ describe('first Google sign-in', () => {
     const { user, getRequests } = renderSignedOut('GoogleSignUp', { params: GOOGLE_ACCOUNT, api });
 
     await fillRegistration(user);
-    await pressButton(user, 'Create account');
+    await pressButtons(user, 'Create account');
 
     await waitForSession();
     expect(getRequests('POST /auth/google/sign-up')[0].body).toMatchObject({
@@ -224,8 +222,8 @@ describe('first Google sign-in', () => {
     const api = { 'POST /auth/google/link': buildErrorResponse(422, 'wrong_password', { password: 'wrong_password' }) };
     const { user } = renderSignedOut('GoogleLink', { params: GOOGLE_ACCOUNT, api });
 
-    fillField('Ojaiki password', 'wrong');
-    await pressButton(user, 'Connect Google');
+    await fillField(user, 'Ojaiki password', 'wrong');
+    await pressButtons(user, 'Connect Google');
 
     expect(await screen.findByText(/That isn’t your password/)).toBeOnTheScreen();
   });
@@ -233,11 +231,11 @@ describe('first Google sign-in', () => {
   test('links by code without the password typed earlier', async () => {
     const api = { 'POST /auth/google/link/code': '', 'POST /auth/google/link': GRANT };
     const { user, getRequests } = renderSignedOut('GoogleLink', { params: GOOGLE_ACCOUNT, api });
-    fillField('Ojaiki password', 'forgotten');
+    await fillField(user, 'Ojaiki password', 'forgotten');
 
-    await pressButton(user, 'Email me a code instead');
-    fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
-    await pressButton(user, 'Connect Google');
+    await pressButtons(user, 'Email me a code instead');
+    await fillField(user, 'Code', '123456');
+    await pressButtons(user, 'Connect Google');
 
     await waitForSession();
     expect(getRequests('POST /auth/google/link')[0].body).toEqual({

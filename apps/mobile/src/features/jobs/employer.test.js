@@ -1,17 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, renderScreen } from '../../../test';
-import { APPLICATION, CV, fillField, JOB, pressButton } from '../../../test/jobFixtures';
+import { buildPage, fillField, pressButtons, renderScreen } from '../../../test';
+import { APPLICATION, CV, JOB } from '../../../test/jobFixtures';
 
 const OWN_JOB = { ...JOB, posterId: 'user-1' };
 
 describe('PostJob', () => {
   async function fillCommonFields(user) {
     await fillField(user, 'Title', 'Menu design');
-    await pressButton(user, 'Category');
+    await pressButtons(user, 'Category');
     await user.press(await screen.findByRole('radio', { name: 'Design' }));
     await fillField(user, 'Description', 'Design a one-page menu with prices.');
-    await pressButton(user, 'Last day to apply');
+    await pressButtons(user, 'Last day to apply');
     fireEvent.changeText(screen.getByLabelText('Date picker'), '2099-01-31');
   }
 
@@ -26,7 +26,7 @@ describe('PostJob', () => {
     await fillField(user, 'Budget', '40k');
     await user.press(screen.getByRole('checkbox', { name: /^Remote/ }));
 
-    await pressButton(user, 'Publish');
+    await pressButtons(user, 'Publish');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('JobDetail'));
     expect(getRequests('POST /jobs')[0].body).toEqual({
@@ -45,11 +45,11 @@ describe('PostJob', () => {
 
   test('asks for the category again when a gig cannot have the chosen one', async () => {
     const { user } = renderScreen('PostJob');
-    await pressButton(user, 'Category');
+    await pressButtons(user, 'Category');
     await user.press(await screen.findByRole('radio', { name: 'Legal' }));
     await user.press(screen.getByLabelText('Freelance gig'));
 
-    await pressButton(user, 'Publish');
+    await pressButtons(user, 'Publish');
 
     expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('PostJob', () => {
     await fillField(user, 'Salary from', '300k');
     await fillField(user, 'Salary up to', '200k');
 
-    await pressButton(user, 'Publish');
+    await pressButtons(user, 'Publish');
 
     expect(await screen.findByText('This must be at least the lower amount.')).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('PostJob', () => {
   test('asks for a location when the job is not remote', async () => {
     const { user } = renderScreen('PostJob', { account: { state: null, city: null } });
 
-    await pressButton(user, 'Publish');
+    await pressButtons(user, 'Publish');
 
     expect(await screen.findByText('Choose where the work is, or make it remote.')).toBeOnTheScreen();
   });
@@ -79,16 +79,16 @@ describe('the poster’s menu', () => {
       params: { jobId: JOB.id },
       api: { 'GET /jobs/job-1': OWN_JOB, ...api },
     });
-    await pressButton(result.user, 'Manage post');
+    await pressButtons(result.user, 'Manage post');
     return result;
   }
 
   test('an edit keeps the fields that were not changed', async () => {
     const { user, getRequests } = await openMenu({ 'PUT /jobs/job-1': OWN_JOB });
-    await pressButton(user, 'Edit');
+    await pressButtons(user, 'Edit');
 
     await fillField(user, 'Title', 'Senior Designer');
-    await pressButton(user, 'Save changes');
+    await pressButtons(user, 'Save changes');
 
     await screen.findByText('Your changes are live.');
     const { body } = getRequests('PUT /jobs/job-1')[0];
@@ -99,8 +99,8 @@ describe('the poster’s menu', () => {
   test('closing asks first and then shows the job as closed', async () => {
     const { user } = await openMenu({ 'POST /jobs/job-1/close': { ...OWN_JOB, isOpen: false } });
 
-    await pressButton(user, 'Close this job');
-    await pressButton(user, 'Close job');
+    await pressButtons(user, 'Close this job');
+    await pressButtons(user, 'Close job');
 
     expect(await screen.findByText('Closed')).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('the poster’s menu', () => {
   test('a closed job starts a new post with no deadline', async () => {
     const { user } = await openMenu({ 'GET /jobs/job-1': { ...OWN_JOB, isOpen: false } });
 
-    await pressButton(user, /^Post again/);
+    await pressButtons(user, /^Post again/);
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(JOB.title);
     expect(screen.getByText('Choose a date')).toBeOnTheScreen();
@@ -160,7 +160,7 @@ describe('an applicant’s screen', () => {
     const url = 'https://api.example.com/files/cv-1?signature=a';
     const { user, services } = renderApplicant({ 'GET /applications/application-1/cv-link': { url } });
 
-    await pressButton(user, 'Open CV');
+    await pressButtons(user, 'Open CV');
 
     const expectedFile = { url, name: CV.fileName, mimeType: CV.contentType };
     await waitFor(() => expect(services.files.shareRemoteFile).toHaveBeenCalledWith(expectedFile));
@@ -169,7 +169,7 @@ describe('an applicant’s screen', () => {
   test('says when the CV cannot be opened', async () => {
     const { user } = renderApplicant();
 
-    await pressButton(user, 'Open CV');
+    await pressButtons(user, 'Open CV');
 
     expect(await screen.findByText(/We couldn’t open this CV/)).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('an applicant’s screen', () => {
   test('warns a poster with no contact details before accepting', async () => {
     const { user } = renderApplicant({}, { phoneNumber: null, whatsappNumber: null });
 
-    await pressButton(user, 'Accept');
+    await pressButtons(user, 'Accept');
 
     expect(await screen.findByText(/Your profile has no contact details/)).toBeOnTheScreen();
   });
@@ -188,8 +188,8 @@ describe('an applicant’s screen', () => {
   ])('%s shows the application as %s', async (action, expectedStatus) => {
     const { user } = renderApplicant();
 
-    await pressButton(user, action);
-    await pressButton(user, `${action} applicant`);
+    await pressButtons(user, action);
+    await pressButtons(user, `${action} applicant`);
 
     expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
   });

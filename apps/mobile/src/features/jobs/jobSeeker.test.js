@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildPage, NETWORK_ERROR, renderScreen } from '../../../test';
-import { APPLICATION, CV, fillField, JOB, pressButton } from '../../../test/jobFixtures';
+import { buildErrorResponse, buildPage, fillField, NETWORK_ERROR, pressButtons, renderScreen } from '../../../test';
+import { APPLICATION, CV, JOB } from '../../../test/jobFixtures';
 import { SavedCvSection } from '.';
 
 describe('Jobs', () => {
@@ -18,9 +18,9 @@ describe('Jobs', () => {
   test('sends a typed salary in kobo', async () => {
     const { user, getRequests } = renderScreen('Jobs', { api });
 
-    await pressButton(user, 'Salary');
+    await pressButtons(user, 'Salary');
     await fillField(user, 'From', '150k');
-    await pressButton(user, 'Done');
+    await pressButtons(user, 'Done');
 
     await waitFor(() => expect(getRequests('GET /jobs').at(-1).params.minSalaryKobo).toBe(15_000_000));
   });
@@ -29,12 +29,12 @@ describe('Jobs', () => {
     const { user } = renderScreen('Jobs', {
       api: { 'GET /jobs': ({ params }) => buildPage(params.category ? [] : [JOB]) },
     });
-    await pressButton(user, 'Filters');
-    await pressButton(user, /^Category/);
-    await pressButton(user, 'Legal');
+    await pressButtons(user, 'Filters');
+    await pressButtons(user, /^Category/);
+    await pressButtons(user, 'Legal');
     await screen.findByText('No matches');
 
-    await pressButton(user, 'Remove filter: Legal');
+    await pressButtons(user, 'Remove filter: Legal');
 
     expect(await screen.findByText(JOB.title)).toBeOnTheScreen();
   });
@@ -46,11 +46,11 @@ describe('Jobs', () => {
         'POST /job-alerts': {},
       },
     });
-    await pressButton(user, 'Remote');
+    await pressButtons(user, 'Remote');
     await fillField(user, 'Search', 'desiner');
     await screen.findByText('Showing results for “designer”');
 
-    await pressButton(user, 'Save alert');
+    await pressButtons(user, 'Save alert');
 
     await screen.findByText(/Alert saved/);
     expect(getRequests('POST /job-alerts')[0].body).toEqual({ query: 'designer', isRemote: true });
@@ -60,10 +60,10 @@ describe('Jobs', () => {
     const { user, getCurrentRoute } = renderScreen('Jobs', {
       api: { ...api, 'POST /job-alerts': buildErrorResponse(409, 'alert_limit_reached') },
     });
-    await pressButton(user, 'Remote');
-    await pressButton(user, 'Save alert');
+    await pressButtons(user, 'Remote');
+    await pressButtons(user, 'Save alert');
 
-    await pressButton(user, 'My alerts');
+    await pressButtons(user, 'My alerts');
 
     expect(getCurrentRoute().name).toBe('JobAlerts');
   });
@@ -73,7 +73,7 @@ describe('Jobs', () => {
     await screen.findByText(JOB.title);
     setOffline();
 
-    await pressButton(user, /Product Designer/);
+    await pressButtons(user, /Product Designer/);
 
     expect(await screen.findByRole('button', { name: 'Apply' })).toBeDisabled();
   });
@@ -94,7 +94,7 @@ describe('JobDetail', () => {
   test('leads to the application of someone who has applied', async () => {
     const { user, getCurrentRoute } = renderJob({ applicationId: APPLICATION.id, applicationStatus: 'pending' });
 
-    await pressButton(user, 'See your application');
+    await pressButtons(user, 'See your application');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'ApplicationDetail', params: { applicationId: APPLICATION.id } });
   });
@@ -112,7 +112,7 @@ describe('Apply', () => {
 
   async function sendLetter(user, coverLetter = 'I have designed three apps.') {
     await fillField(user, 'Cover letter', coverLetter);
-    await pressButton(user, 'Send application');
+    await pressButtons(user, 'Send application');
   }
 
   test('reuses the saved CV', async () => {
@@ -144,7 +144,7 @@ describe('Apply', () => {
 
   test('does not send the saved CV while another is uploading', async () => {
     const { user } = renderApply({ 'POST /uploads': () => new Promise(() => {}) });
-    await pressButton(user, /^Choose another file/);
+    await pressButtons(user, /^Choose another file/);
 
     await sendLetter(user);
 
@@ -156,7 +156,7 @@ describe('Apply', () => {
     await sendLetter(user);
     await screen.findByRole('alert');
 
-    await pressButton(user, /^Choose your CV/);
+    await pressButtons(user, /^Choose your CV/);
 
     await screen.findByText(CV.fileName);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -165,9 +165,9 @@ describe('Apply', () => {
   test('retries a failed upload', async () => {
     const responses = [NETWORK_ERROR, CV];
     const { user } = renderApply({ 'GET /saved-cv': { cv: null }, 'POST /uploads': () => responses.shift() });
-    await pressButton(user, /^Choose your CV/);
+    await pressButtons(user, /^Choose your CV/);
 
-    await pressButton(user, 'Retry');
+    await pressButtons(user, 'Retry');
 
     expect(await screen.findByText(CV.fileName)).toBeOnTheScreen();
   });
@@ -197,7 +197,7 @@ test('an accepted applicant can call the poster', async () => {
     api: { 'GET /applications/application-1': application },
   });
 
-  await pressButton(user, 'Call');
+  await pressButtons(user, 'Call');
 
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+2348030000002');
 });
@@ -212,10 +212,10 @@ describe('JobAlerts', () => {
 
   test('keeps the other filters when the keywords are edited', async () => {
     const { user, getRequests } = renderScreen('JobAlerts', { api });
-    await pressButton(user, /Jobs and gigs · Kano · From ₦100k/);
+    await pressButtons(user, /Jobs and gigs · Kano · From ₦100k/);
 
     await fillField(user, 'Keywords', 'cook');
-    await pressButton(user, 'Save alert');
+    await pressButtons(user, 'Save alert');
 
     await screen.findByText(/Alert saved/);
     expect(getRequests('PUT /job-alerts/alert-1')[0].body).toEqual({
@@ -227,10 +227,10 @@ describe('JobAlerts', () => {
 
   test('deletes an alert after confirmation', async () => {
     const { user, getCurrentRoute } = renderScreen('JobAlerts', { api });
-    await pressButton(user, /driver/);
+    await pressButtons(user, /driver/);
 
-    await pressButton(user, 'Delete alert');
-    await pressButton(user, 'Delete');
+    await pressButtons(user, 'Delete alert');
+    await pressButtons(user, 'Delete');
 
     expect(await screen.findByText('Alert deleted.')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('JobAlerts');
@@ -243,7 +243,7 @@ test('a CV chosen in the profile is saved to it', async () => {
     api: { 'GET /saved-cv': { cv: null }, 'POST /uploads': CV, 'PUT /saved-cv': '' },
   });
 
-  await pressButton(user, /^Add your CV/);
+  await pressButtons(user, /^Add your CV/);
 
   expect(await screen.findByText('PDF · 240 KB')).toBeOnTheScreen();
   expect(getRequests('PUT /saved-cv')[0].body).toEqual({ cvId: CV.id });

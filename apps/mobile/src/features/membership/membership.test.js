@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, NETWORK_ERROR, renderScreen, TEST_ACCOUNT } from '../../../test';
+import { buildErrorResponse, NETWORK_ERROR, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
 import { Button } from '../../components/ui';
 import { billing as productionBilling } from '../../services/billing';
 import { getDraft, saveDraft } from '../../stores/drafts';
@@ -32,10 +32,6 @@ function renderAsNonMember({ name = 'Membership', api, billing, ...options } = {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 function getStoredReceipt() {
   return getDraft(TEST_ACCOUNT.id, 'unverifiedReceipt');
 }
@@ -52,7 +48,7 @@ describe('Membership', () => {
   test('buys for this account and sends the receipt', async () => {
     const { user, services, getRequests } = renderAsNonMember();
 
-    await pressButton(user, BUY_LABEL);
+    await pressButtons(user, BUY_LABEL);
 
     expect(await screen.findByText('You’re a member')).toBeOnTheScreen();
     expect(services.billing.purchase).toHaveBeenCalledWith('ojaiki_membership', { accountId: TEST_ACCOUNT.id });
@@ -62,7 +58,7 @@ describe('Membership', () => {
   test('sends nothing and shows no error after a cancellation', async () => {
     const { user, getRequests } = renderAsNonMember({ billing: { purchase: async () => null } });
 
-    await pressButton(user, BUY_LABEL);
+    await pressButtons(user, BUY_LABEL);
 
     expect(await screen.findByRole('button', { name: BUY_LABEL, busy: false })).toBeOnTheScreen();
     expect(screen.queryByText(/couldn’t/)).toBeNull();
@@ -72,7 +68,7 @@ describe('Membership', () => {
   test('explains a failed payment', async () => {
     const { user } = renderAsNonMember({ billing: { purchase: () => Promise.reject(new Error('declined')) } });
 
-    await pressButton(user, BUY_LABEL);
+    await pressButtons(user, BUY_LABEL);
 
     expect(await screen.findByText(/couldn’t complete the payment/)).toBeOnTheScreen();
   });
@@ -80,10 +76,10 @@ describe('Membership', () => {
   test('resends the same receipt after a lost response, with no second purchase', async () => {
     const verify = jest.fn().mockReturnValueOnce(NETWORK_ERROR).mockReturnValue(TEST_ACCOUNT);
     const { user, services } = renderAsNonMember({ api: { [VERIFY_ROUTE]: verify } });
-    await pressButton(user, BUY_LABEL);
+    await pressButtons(user, BUY_LABEL);
     await screen.findByText(/you won’t pay twice/);
 
-    await pressButton(user, 'Confirm my purchase');
+    await pressButtons(user, 'Confirm my purchase');
 
     expect(await screen.findByText('You’re a member')).toBeOnTheScreen();
     expect(services.billing.purchase).toHaveBeenCalledTimes(1);
@@ -101,7 +97,7 @@ describe('Membership', () => {
   test('restores a purchase', async () => {
     const { user } = renderAsNonMember();
 
-    await pressButton(user, 'Restore purchase');
+    await pressButtons(user, 'Restore purchase');
 
     expect(await screen.findByText('You’re a member')).toBeOnTheScreen();
   });
@@ -109,7 +105,7 @@ describe('Membership', () => {
   test('says when there is nothing to restore', async () => {
     const { user } = renderAsNonMember({ billing: { restore: async () => null } });
 
-    await pressButton(user, 'Restore purchase');
+    await pressButtons(user, 'Restore purchase');
 
     expect(await screen.findByText(/We found no membership/)).toBeOnTheScreen();
   });
@@ -117,7 +113,7 @@ describe('Membership', () => {
   test('discards a receipt that belongs to another account', async () => {
     const { user } = renderAsNonMember({ api: { [VERIFY_ROUTE]: buildErrorResponse(409, 'purchase_in_use') } });
 
-    await pressButton(user, 'Restore purchase');
+    await pressButtons(user, 'Restore purchase');
 
     expect(await screen.findByText(/belongs to another Ojaiki account/)).toBeOnTheScreen();
     expect(getStoredReceipt()).toBeUndefined();
@@ -173,17 +169,17 @@ describe('useMembershipGate', () => {
   test('runs the action for a member', async () => {
     const { user, getCurrentRoute } = renderScreen('Gated', { component: GatedScreen });
 
-    await pressButton(user, 'Start');
+    await pressButtons(user, 'Start');
 
     expect(getCurrentRoute().name).toBe('Refer');
   });
 
   test('continues to the action after a purchase', async () => {
     const { user, getCurrentRoute } = renderAsNonMember({ name: 'Gated', component: GatedScreen });
-    await pressButton(user, 'Start');
-    await pressButton(user, BUY_LABEL);
+    await pressButtons(user, 'Start');
+    await pressButtons(user, BUY_LABEL);
 
-    await pressButton(user, 'Continue');
+    await pressButtons(user, 'Continue');
 
     expect(getCurrentRoute().name).toBe('Refer');
   });
