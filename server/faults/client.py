@@ -19,6 +19,7 @@ EXPECTED_REFUSALS = {
     "daily_limit_exceeded",
     "insufficient_balance",
     "no_slots_left",
+    "rate_limited",
     "submission_decided",
     "withdrawals_suspended",
 }

@@ -78,7 +78,10 @@ def create_provider_app(settings: DevSettings, paystack: FaultyPaystack, gate: C
 
 @asynccontextmanager
 async def serve_app(app: FastAPI, listener: socket.socket) -> AsyncIterator[None]:
-    server = EmbeddedServer(uvicorn.Config(app, log_level="critical", lifespan="off", timeout_graceful_shutdown=1))
+    # Idle connections outlast the clients' five seconds, so that only an injected fault fails a request.
+    server = EmbeddedServer(
+        uvicorn.Config(app, log_level="critical", lifespan="off", timeout_keep_alive=60, timeout_graceful_shutdown=1)
+    )
     server_task = asyncio.create_task(server.serve([listener]))
     try:
         yield

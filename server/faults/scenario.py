@@ -30,7 +30,7 @@ from ojaiki.ledger_audit.service import audit_ledger
 REQUEST_TIMEOUT_SECONDS = 60
 # Keeps each member far below the hourly limits on fundings, campaigns and proofs.
 OPERATIONS_PER_MEMBER = 30
-MIN_MEMBER_COUNT = 50
+MIN_MEMBER_COUNT = 100
 
 
 @dataclass(frozen=True)
@@ -42,13 +42,17 @@ class Options:
     recovery_timeout_seconds: int
 
 
+def create_http_client() -> httpx.AsyncClient:
+    return httpx.AsyncClient(timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False)
+
+
 class Scenario:
     def __init__(self, stack: Stack, options: Options) -> None:
         self.stack = stack
         self.options = options
         self.journal = Journal()
         self.context = CoreContext(stack.settings, RedisDispatcher(stack.settings))
-        self.http_client = httpx.AsyncClient(timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False)
+        self.http_client = create_http_client()
         self.client = RetryingClient(self.http_client, stack.api_urls, self.journal, self.create_random("client"))
         self.paystack = FaultyPaystack(
             base_url=f"{stack.settings.fakes_url}/paystack",
@@ -78,7 +82,9 @@ class Scenario:
             await self.run_load(workload)
             recovery_start_time = time.monotonic()
             self.paystack.end_faults()
-            await check_graceful_shutdown(self.stack, self.http_client, self.gate, self.journal, members[0])
+            # A pooled connection could expire under this request, which is not retried.
+            async with create_http_client() as http_client:
+                await check_graceful_shutdown(self.stack, http_client, self.gate, self.journal, members[0])
             await self.wait_for_settlement()
             recovery_seconds = time.monotonic() - recovery_start_time
             violations = await self.find_violations()
