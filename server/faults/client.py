@@ -53,7 +53,9 @@ class RetryingClient:
             self._journal.request_counts["duplicated"] += 1
             responses = await self._send_twice(kind, path, options)
 
-        results = [response.json() if response.content else {} for response in responses if response.is_success]
+        results: list[dict[str, Any]] = [
+            response.json() if response.content else {} for response in responses if response.is_success
+        ]
         for response in responses:
             if not response.is_success:
                 self._record_refusal(kind, response)

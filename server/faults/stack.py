@@ -5,6 +5,7 @@ import os
 import sys
 from functools import partial
 from pathlib import Path
+from typing import Any
 
 from redis.asyncio import Redis
 
@@ -36,7 +37,7 @@ class Stack:
         postgresql_port, redis_port = find_free_port(), find_free_port()
         self.api_ports = [find_free_port() for _ in range(API_COUNT)]
         self.api_urls = [f"http://127.0.0.1:{port}/api/v1" for port in self.api_ports]
-        overrides = {
+        overrides: dict[str, Any] = {
             "database_url": f"postgresql://{SUPERUSER_NAME}@127.0.0.1:{postgresql_port}/ojaiki_faults",
             "redis_url": f"redis://127.0.0.1:{redis_port}/0",
             "secret_key": TEST_SECRET_KEY,

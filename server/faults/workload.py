@@ -64,8 +64,15 @@ class Workload:
 
     async def withdraw_balance(self) -> None:
         member, amount_kobo = self.choose_spender(), self._random.randint(MIN_WITHDRAWAL_KOBO, 4 * MIN_WITHDRAWAL_KOBO)
-        body = {"amountKobo": amount_kobo, "bankCode": "058", "accountNumber": member.account_number, "pin": "2580"}
-        if receipt := await self._client.send_operation(OperationKind.WITHDRAW, member, "/withdrawals", **body):
+        if receipt := await self._client.send_operation(
+            OperationKind.WITHDRAW,
+            member,
+            "/withdrawals",
+            amountKobo=amount_kobo,
+            bankCode="058",
+            accountNumber=member.account_number,
+            pin="2580",
+        ):
             self._journal.payments[UUID(receipt["id"])] = Payment(member, amount_kobo)
             await self.poll_payment(member, receipt["id"])
 
