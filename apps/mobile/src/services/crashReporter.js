@@ -1,4 +1,3 @@
-/* global ErrorUtils */
 import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import { onlineManager } from '@tanstack/react-query';

@@ -1,4 +1,3 @@
-/* global ErrorUtils */
 import { recordError } from '@react-native-firebase/crashlytics';
 import { onlineManager } from '@tanstack/react-query';
 
