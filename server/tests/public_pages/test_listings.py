@@ -101,6 +101,30 @@ async def test_page_has_no_contact_details(client, create_listing_url):
     assert "@example.com" not in response.text
 
 
+@pytest.mark.parametrize(
+    ("title", "expected_title"),
+    [
+        ("Sofa, call 08030000001 today", "Sofa, call … today"),
+        ("Sofa 0803 000 0001", "Sofa …"),
+        ("Sofa +234 (0) 803-000-0001", "Sofa …"),
+        ("Sofa ada.shop@example.com", "Sofa …"),
+        ("Camry 2008 2009 2010, 85000 km, ₦7,500,000", "Camry 2008 2009 2010, 85000 km, ₦7,500,000"),
+    ],
+)
+async def test_contact_details_typed_in_a_title_are_redacted(client, db_session, title, expected_title):
+    product = await create_product(db_session, title=title)
+
+    response = await client.get(f"{ORIGIN}/products/{product.id}")
+
+    assert ParsedPage(response.text).open_graph["og:title"] == expected_title
+
+
+async def test_number_typed_in_a_company_name_is_redacted(client, db_session):
+    job = await create_job(db_session, company_name="Ada Stores 08030000001")
+
+    assert "8030000001" not in (await client.get(f"{ORIGIN}/jobs/{job.id}")).text
+
+
 async def test_hidden_listing_is_unavailable(client, create_listing_url):
     assert (await client.get(await create_listing_url(hidden_at=get_current_time()))).status_code == 404
 

@@ -59,7 +59,9 @@ async def add_report(
 
 async def release_snapshot_photos(db_session: DatabaseSession, reports: Iterable[Report]) -> None:
     snapshots = [ReportSnapshot.model_validate(report.snapshot) for report in reports]
-    await release_uploads(db_session, upload_ids=[photo_id for each in snapshots for photo_id in each.photo_ids])
+    await release_uploads(
+        db_session, upload_ids=[photo_id for snapshot in snapshots for photo_id in snapshot.photo_ids]
+    )
 
 
 async def set_hidden_reason(

@@ -7,7 +7,8 @@ from ojaiki.users.models import User
 
 
 def format_location(record: Product | Job | ServiceProfile | User) -> str:
-    return ", ".join(filter(None, [record.city, record.state]))
+    """Return the city and the state, or one name if they are equal."""
+    return ", ".join(dict.fromkeys(filter(None, [record.city, record.state])))
 
 
 def build_details(**values: str | None) -> dict[str, str]:

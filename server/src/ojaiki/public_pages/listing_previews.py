@@ -1,5 +1,6 @@
 """What a visitor who is not signed in may see of a listing. Descriptions are left out: they often hold a number."""
 
+import re
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from ojaiki.core.settings import Settings
 from ojaiki.jobs.models import Job
 from ojaiki.jobs.predicates import build_listed_filter
 from ojaiki.marketplace.models import IS_PRODUCT_READABLE, Product, ProductStatus
+from ojaiki.moderation.snapshots import format_location
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ServiceProfile
 from ojaiki.service_profiles.queries import PROFILE_NAME
 from ojaiki.uploads.urls import build_image_url
@@ -17,22 +19,24 @@ from ojaiki.users.models import User, UserStatus
 from ojaiki.wallet.formatting import format_naira
 
 IS_OWNER_ACTIVE = User.status == UserStatus.ACTIVE
+# A Nigerian mobile number with any separators, or an email address.
+CONTACT_PATTERN = re.compile(r"(?<!\d)(?:\+?234[ (0)-]*|0)?[789][01](?:[ .-]?\d){8}(?!\d)|[\w.+-]+@[\w-]+\.[\w.]+")
 
 
-@dataclass(frozen=True)
+@dataclass
 class ListingPreview:
     title: str
     summary: str
     is_scam_flagged: bool
     image_url: str | None = None
 
+    def __post_init__(self) -> None:
+        self.title = CONTACT_PATTERN.sub("…", self.title)
+        self.summary = CONTACT_PATTERN.sub("…", self.summary)
 
-def format_location(listing: Product | Job | ServiceProfile) -> str:
-    return ", ".join(dict.fromkeys(filter(None, [listing.city, listing.state])))
 
-
-def join_facts(*facts: str | None) -> str:
-    return " · ".join(filter(None, facts))
+def join_summary_parts(*parts: str | None) -> str:
+    return " · ".join(filter(None, parts))
 
 
 def format_job_pay(job: Job) -> str | None:
@@ -51,7 +55,7 @@ async def find_product_preview(
     if product is None:
         return None
     price = "Sold" if product.status == ProductStatus.SOLD else format_naira(product.price_kobo)
-    summary = join_facts(price, product.condition.capitalize(), format_location(product))
+    summary = join_summary_parts(price, product.condition.capitalize(), format_location(product))
     image_url = build_image_url(settings, product.photo_ids[0])
     return ListingPreview(product.title, summary, product.is_scam_flagged, image_url)
 
@@ -62,7 +66,9 @@ async def find_job_preview(db_session: DatabaseSession, job_id: UUID) -> Listing
     )
     if job is None:
         return None
-    summary = join_facts(job.company_name, "Remote" if job.is_remote else format_location(job), format_job_pay(job))
+    summary = join_summary_parts(
+        job.company_name, "Remote" if job.is_remote else format_location(job), format_job_pay(job)
+    )
     return ListingPreview(job.title, summary, job.is_scam_flagged)
 
 
@@ -78,6 +84,6 @@ async def find_profile_preview(
     if row is None:
         return None
     profile, name = row
-    summary = join_facts(profile.trade, format_location(profile))
+    summary = join_summary_parts(profile.trade, format_location(profile))
     image_url = build_image_url(settings, profile.photo_ids[0]) if profile.photo_ids else None
     return ListingPreview(name, summary, profile.is_scam_flagged, image_url)
