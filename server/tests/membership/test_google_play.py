@@ -13,6 +13,7 @@ from ojaiki.integrations.store_purchases import Store, StoreUnavailableError
 from ojaiki.integrations.stores import build_stores
 from ojaiki.membership.tasks import enqueue_pending_acknowledgements, void_google_play_refunds
 from tests.factories.notifications import list_notifications
+from tests.factories.service_profiles import create_service_profile
 from tests.factories.users import create_user
 
 
@@ -123,6 +124,17 @@ async def test_refund_is_notified_once(context, db_session, fake_google_play, pu
     await void_google_play_refunds(context)
 
     assert [notification.kind for notification in await list_notifications(db_session, user)] == ["membership"]
+
+
+async def test_refund_pauses_directory_listings(context, db_session, fake_google_play, purchase_membership):
+    user = await create_user(db_session)
+    fake_google_play.refund_purchase((await purchase_membership(user))["transactionId"])
+    profile = await create_service_profile(db_session, user)
+
+    await void_google_play_refunds(context)
+
+    await db_session.refresh(profile)
+    assert profile.is_paused
 
 
 async def test_refund_of_one_of_two_purchases_keeps_membership(

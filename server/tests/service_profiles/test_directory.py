@@ -85,11 +85,17 @@ async def test_detail_has_published_contact_details_only(client, db_session, hea
 
 
 @pytest.mark.parametrize("columns", [{"is_paused": True}, {"hidden_at": get_current_time()}])
-async def test_paused_or_hidden_profile_opens_only_for_its_owner(client, db_session, headers, list_names, columns):
+async def test_paused_or_hidden_profile_is_not_listed(db_session, list_names, columns):
+    await create_service_profile(db_session, **columns)
+
+    assert await list_names() == []
+
+
+@pytest.mark.parametrize("columns", [{"is_paused": True}, {"hidden_at": get_current_time()}])
+async def test_paused_or_hidden_profile_opens_only_for_its_owner(client, db_session, headers, columns):
     owner = await create_member(db_session)
     path = f"/service-profiles/{(await create_service_profile(db_session, owner, **columns)).id}"
 
-    assert await list_names() == []
     assert (await client.get(path, headers=headers)).status_code == 404
     assert (await client.get(path, headers=await sign_in(db_session, owner))).status_code == 200
 

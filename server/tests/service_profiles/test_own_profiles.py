@@ -118,6 +118,16 @@ async def test_pause_decides_whether_a_profile_is_listed(client, db_session, own
     assert len((await client.get("/service-profiles", headers=headers)).json()["items"]) == expected_count
 
 
+async def test_resuming_requires_membership(client, db_session):
+    user = await create_user(db_session)
+    await create_service_profile(db_session, user, is_paused=True)
+    headers = await sign_in(db_session, user)
+
+    response = await client.put("/service-profiles/mine/artisan/pause", json={"isPaused": False}, headers=headers)
+
+    assert response.json()["code"] == "membership_required"
+
+
 async def test_edit_releases_a_dropped_photo(db_session, owner, put_profile):
     photo = await create_upload(db_session, owner, "portfolio_photo")
     await create_service_profile(db_session, owner, photo_ids=[photo.id])

@@ -9,6 +9,7 @@ from ojaiki.membership.models import Purchase
 from ojaiki.notifications.models import NotificationKind, TargetType
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.referrals.bonuses import reverse_bonus
+from ojaiki.service_profiles.service import pause_user_profiles
 from ojaiki.users.service import lock_user
 
 
@@ -29,12 +30,14 @@ async def void_purchase(db_session: DatabaseSession, *, store: Store, transactio
     user = await lock_user(db_session, user_id=purchase.user_id)
     if not await db_session.scalar(select(Purchase.id).filter_by(user_id=user.id, voided_at=None).limit(1)):
         user.member_since = None
+        await pause_user_profiles(db_session, user_id=user.id)
         await create_notification(
             db_session,
             user_id=user.id,
             kind=NotificationKind.MEMBERSHIP,
             title="Your membership has ended",
-            body="The store refunded your membership fee. Your wallet and earnings are not affected.",
+            body="The store refunded your membership fee, so any skills or business listing is paused. "
+            "Your wallet and earnings are not affected.",
             target=NotificationTarget(TargetType.MEMBERSHIP),
         )
     if purchase.referral_id:

@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError, NotFoundError
@@ -12,6 +12,7 @@ from ojaiki.service_profiles.models import ProfileKind, ServiceProfile, Verifica
 from ojaiki.service_profiles.schemas import ServiceProfileFields
 from ojaiki.uploads.attachments import attach_uploads
 from ojaiki.uploads.models import UploadPurpose
+from ojaiki.users.errors import MembershipRequiredError
 from ojaiki.users.models import User
 from ojaiki.users.service import lock_live_user, require_contact_method
 
@@ -74,10 +75,17 @@ async def save_profile(
 
 
 async def set_profile_paused(db_session: DatabaseSession, *, user_id: UUID, kind: ProfileKind, is_paused: bool) -> None:
+    user = await lock_live_user(db_session, user_id=user_id)
     profile = await lock_own_profile(db_session, user_id=user_id, kind=kind)
     if profile is None:
         raise NotFoundError("service profile", kind)
+    if not is_paused and not user.is_member:
+        raise MembershipRequiredError(user_id)
     profile.is_paused = is_paused
+
+
+async def pause_user_profiles(db_session: DatabaseSession, *, user_id: UUID) -> None:
+    await db_session.execute(update(ServiceProfile).filter_by(user_id=user_id).values(is_paused=True))
 
 
 async def apply_owner_name_change(db_session: DatabaseSession, *, user: User) -> None:
