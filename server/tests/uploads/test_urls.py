@@ -22,6 +22,14 @@ async def test_public_photo_is_cached_as_immutable(client, db_session, context):
     assert "immutable" in response.headers["Cache-Control"]
 
 
+async def test_identity_document_is_not_cached(client, db_session, context):
+    upload = await store_upload(db_session, context, await create_user(db_session), "verification")
+
+    response = await client.get(build_signed_url(context.settings, upload.id))
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_private_image_has_no_public_url(client, settings, proof):
     photo = build_public_photo(settings, proof.id)
 

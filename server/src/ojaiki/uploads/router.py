@@ -18,6 +18,7 @@ from ojaiki.users.dependencies import ActiveUser
 
 UPLOAD_LIMIT = RateLimit("upload", max_count=300, window=timedelta(hours=1))
 PUBLIC_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
+PRIVATE_CACHE_CONTROL = f"private, max-age={SIGNED_URL_LIFETIME.seconds}"
 
 router = APIRouter(tags=["uploads"])
 
@@ -71,7 +72,8 @@ async def get_signed_file(
         raise NotFoundError("file", upload_id)
     await db_session.commit()
     headers = {
-        "Cache-Control": f"private, max-age={SIGNED_URL_LIFETIME.seconds}",
+        # An identity document must not stay in the disk cache of a reviewer's browser.
+        "Cache-Control": "no-store" if upload.purpose == UploadPurpose.VERIFICATION else PRIVATE_CACHE_CONTROL,
         "Content-Disposition": f"inline; filename*=UTF-8''{quote(upload.file_name)}",
     }
     key = build_storage_key(upload_id, is_public=upload.purpose.is_public, is_thumbnail=thumbnail)
