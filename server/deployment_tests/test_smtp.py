@@ -15,7 +15,7 @@ async def deliver_mail():
     smtp_settings = SmtpSettings(host="127.0.0.1", port=smtp_port, encryption="none", sender_email="hi@example.com")
 
     async def deliver_mail(**fields):
-        await SmtpMailer(smtp_settings).send(render_mail(DevSettings(), to="ada@example.com", **fields))
+        await SmtpMailer(smtp_settings).send_message(render_mail(DevSettings(), to="ada@example.com", **fields))
         async with httpx.AsyncClient() as client:
             return (await client.get(f"http://127.0.0.1:{http_port}/api/v1/message/latest")).json()
 

@@ -55,7 +55,7 @@ class InboxMailer:
     def __init__(self, inbox_url: str) -> None:
         self._client = httpx.AsyncClient(base_url=inbox_url, trust_env=False)
 
-    async def send(self, message: MailMessage) -> None:
+    async def send_message(self, message: MailMessage) -> None:
         (await self._client.post("/messages", json=asdict(message))).raise_for_status()
 
 

@@ -117,12 +117,14 @@ async def seed_advertiser_history(seeder: CampaignSeeder) -> None:
     paused = await seeder.start_campaign(catalog.PAUSED_CAMPAIGN, hours_ago=13 * 24)
     await lifecycle.pause_campaign(seeder.db_session, campaign_id=paused.id, advertiser_id=paused.advertiser_id)
 
-    busy = await seeder.start_campaign(catalog.BUSY_CAMPAIGN)
-    rejected = await seeder.submit_rejected_proof(busy, members[7], hours_ago=30, reason="I can’t find your account")
+    busy_campaign = await seeder.start_campaign(catalog.BUSY_CAMPAIGN)
+    rejected = await seeder.submit_rejected_proof(
+        busy_campaign, members[7], hours_ago=30, reason="I can’t find your account"
+    )
     await seeder.open_dispute(rejected, "I followed from my private account. Please check again.", hours_ago=27)
     for index, hours_ago in enumerate([22, 15, 9, 5, 2, 0.5]):
         note = "Followed and turned on notifications." if index == 1 else ""
-        await seeder.submit_proof(busy, members[index], hours_ago=hours_ago, note=note, is_copy=index == 2)
+        await seeder.submit_proof(busy_campaign, members[index], hours_ago=hours_ago, note=note, is_copy=index == 2)
 
 
 async def seed_earner_history(seeder: CampaignSeeder) -> None:

@@ -90,7 +90,9 @@ async def post_jobs(db_session: DatabaseSession, users: SeedUsers) -> list[Job]:
     return jobs
 
 
-async def apply(db_session: DatabaseSession, job: Job, applicant: User, cv: Upload, response: str | None) -> None:
+async def seed_application(
+    db_session: DatabaseSession, job: Job, applicant: User, cv: Upload, response: str | None
+) -> None:
     application_id = uuid4()
     letter_index = (len(applicant.name) + len(job.title)) % len(COVER_LETTERS)
     cover_letter = COVER_LETTERS[letter_index].format(skill=job.skills[0])
@@ -128,11 +130,15 @@ async def seed_jobs(context: AppContext, users: SeedUsers) -> None:
             cv = await upload_cv(db_session, context, applicant)
             for position, job_index in enumerate((*ADVERTISER_JOB_INDEXES, *EARNER_JOB_INDEXES)):
                 if applicant_index < 6 - position or applicant_index == 7:
-                    await apply(db_session, jobs[job_index], applicant, cv, responses[applicant_index % len(responses)])
+                    await seed_application(
+                        db_session, jobs[job_index], applicant, cv, responses[applicant_index % len(responses)]
+                    )
         earner_cv = await upload_cv(db_session, context, users.earner)
         for job_index, response in EARNER_APPLICATIONS.items():
-            await apply(db_session, jobs[job_index], users.earner, earner_cv, response)
-        await apply(db_session, jobs[1], users.advertiser, await upload_cv(db_session, context, users.advertiser), None)
+            await seed_application(db_session, jobs[job_index], users.earner, earner_cv, response)
+        await seed_application(
+            db_session, jobs[1], users.advertiser, await upload_cv(db_session, context, users.advertiser), None
+        )
 
         for job_index in CLOSED_JOB_INDEXES:
             await posting.close_job(db_session, poster_id=jobs[job_index].poster_id, job_id=jobs[job_index].id)

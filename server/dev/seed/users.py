@@ -6,6 +6,7 @@ from dev.settings import REPOSITORY_DIRECTORY
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.hashing import hash_secret
 from ojaiki.integrations.context import AppContext
+from ojaiki.reference_data.accounts import TERMS_VERSION
 from ojaiki.users.models import User
 from ojaiki.users.service import create_user
 
@@ -49,7 +50,7 @@ async def seed_users(context: AppContext) -> SeedUsers:
                 name=login["name"],
                 email=login["email"],
                 date_of_birth=date(1985 + index % 18, 1 + index % 12, 1 + index % 28),
-                terms_version="2027-01-11",
+                terms_version=TERMS_VERSION,
                 password_hash=await hash_secret(context.settings, login["password"]),
             )
             if login is not LOGINS["newcomer"]:

@@ -54,7 +54,7 @@ EXPECTED_TITLES = {
 }
 
 
-async def search(db_session, query, page=None):
+async def search_jobs(db_session, query, page=None):
     return await fetch_search_page(
         db_session,
         select(Job.title),
@@ -77,7 +77,7 @@ async def test_each_query_finds_only_its_listing(db_session, monkeypatch, sectio
     await create_listings(db_session, EXPECTED_TITLES[section])
     expected_results = {query: [title] for title, queries in EXPECTED_TITLES[section].items() for query in queries}
 
-    assert {query: (await search(db_session, query)).items for query in expected_results} == expected_results
+    assert {query: (await search_jobs(db_session, query)).items for query in expected_results} == expected_results
 
 
 @pytest.mark.parametrize("query", ["tokunbo", "fairly used", "uk used"])
@@ -86,26 +86,26 @@ async def test_terms_for_used_items_find_each_other(db_session, monkeypatch, que
     used_titles = ["Tokunbo Camry", "Fairly used sofa", "UK-used iPad", "Used desk"]
     await create_listings(db_session, [*used_titles, "Never used blender", "New fan"])
 
-    assert sorted((await search(db_session, query)).items) == sorted(used_titles)
+    assert sorted((await search_jobs(db_session, query)).items) == sorted(used_titles)
 
 
 @pytest.mark.parametrize("query", ["gen", "ac", "pop", "c#"])
 async def test_abbreviation_is_not_corrected_to_a_longer_word(db_session, query):
     await create_listings(db_session, ["General manager", "Accountant", "Popcorn seller", "C++ developer"])
 
-    assert (await search(db_session, query)).items == []
+    assert (await search_jobs(db_session, query)).items == []
 
 
 async def test_corrected_query_is_reported(db_session):
     await create_listings(db_session, ["Carpenter"])
 
-    assert (await search(db_session, "Capenter Ikeja")).corrected_query == "carpenter ikeja"
+    assert (await search_jobs(db_session, "Capenter Ikeja")).corrected_query == "carpenter ikeja"
 
 
 async def test_query_with_matches_is_not_corrected(db_session):
     await create_listings(db_session, ["Waiter", "Writer"])
 
-    page = await search(db_session, "waiter")
+    page = await search_jobs(db_session, "waiter")
 
     assert (page.items, page.corrected_query) == (["Waiter"], None)
 
@@ -114,7 +114,7 @@ async def test_title_match_ranks_above_newer_description_match(db_session):
     await create_job(db_session, title="Cashier")
     await create_job(db_session, title="Supervisor", description="You will train each new cashier.")
 
-    assert (await search(db_session, "cashier")).items == ["Cashier", "Supervisor"]
+    assert (await search_jobs(db_session, "cashier")).items == ["Cashier", "Supervisor"]
 
 
 @pytest.mark.parametrize("match_count", [7, 8, 9])
@@ -123,11 +123,11 @@ async def test_pages_return_each_match_once_across_ranking_windows(db_session, m
     expected_titles = [f"{'Cashier ' * (1 + index % 3)}{index}" for index in range(match_count)]
     await create_listings(db_session, expected_titles)
 
-    page = await search(db_session, "cashier", PageRequest(limit=3))
+    page = await search_jobs(db_session, "cashier", PageRequest(limit=3))
     titles = page.items
     await create_listings(db_session, ["Cashier posted between two pages"])
     while page.next_cursor:
-        page = await search(db_session, "cashier", PageRequest(page.next_cursor, limit=3))
+        page = await search_jobs(db_session, "cashier", PageRequest(page.next_cursor, limit=3))
         titles += page.items
 
     assert sorted(titles) == sorted(expected_titles)

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from dev.settings import DevSettings
 from ojaiki.core.clock import get_current_time
+from ojaiki.reference_data.accounts import TERMS_VERSION
 from ojaiki.users import service
 from ojaiki.users.models import Block
 from ojaiki.users.sessions import create_session
@@ -17,7 +18,7 @@ async def create_user(db_session, **columns):
         name="Ada Example",
         email=f"user-{uuid4().hex}@example.com",
         date_of_birth=date(1995, 5, 17),
-        terms_version="2027-01-11",
+        terms_version=TERMS_VERSION,
     )
     for column_name, value in columns.items():
         setattr(user, column_name, value)

@@ -42,7 +42,7 @@ def build_message(settings, subject="You earned â‚¦50", paragraph="Well done, á»
 
 
 async def test_smtp_message_has_text_and_html_alternatives(settings, smtp_server):
-    await build_smtp_mailer(smtp_server, encryption="none").send(build_message(settings))
+    await build_smtp_mailer(smtp_server, encryption="none").send_message(build_message(settings))
 
     [message] = smtp_server.messages
     assert [message["From"], message["To"], message["Subject"]] == [
@@ -58,7 +58,7 @@ async def test_smtp_message_has_text_and_html_alternatives(settings, smtp_server
 
 async def test_server_without_starttls_receives_nothing_by_default(settings, smtp_server):
     with pytest.raises(ConnectionErrors):
-        await build_smtp_mailer(smtp_server).send(build_message(settings))
+        await build_smtp_mailer(smtp_server).send_message(build_message(settings))
 
     assert smtp_server.messages == []
 

@@ -33,8 +33,8 @@ async def job(db_session, poster):
 def search_titles(client, seeker_headers):
     """An async function that returns the titles of the first page of a search."""
 
-    async def search(**params):
+    async def search_titles(**params):
         response = await client.get("/jobs", params=params, headers=seeker_headers)
         return [item["title"] for item in response.json()["items"]]
 
-    return search
+    return search_titles

@@ -17,23 +17,23 @@ async def body(db_session, seeker):
     return {"coverLetter": "I would like this job.", "cvId": str(cv.id)}
 
 
-async def apply(client, job, body, headers):
+async def post_application(client, job, body, headers):
     return await client.post(f"/jobs/{job.id}/applications", json=body, headers=add_idempotency_key(headers))
 
 
-async def decide(client, application, status, headers):
+async def put_decision(client, application, status, headers):
     return await client.put(f"/applications/{application.id}/status", json={"status": status}, headers=headers)
 
 
 async def test_application_is_listed_as_pending(client, job, body, seeker_headers):
-    await apply(client, job, body, seeker_headers)
+    await post_application(client, job, body, seeker_headers)
 
     [application] = (await client.get("/applications", headers=seeker_headers)).json()["items"]
     assert (application["jobTitle"], application["status"], application["viewedAt"]) == (job.title, "pending", None)
 
 
 async def test_concurrent_applications_by_one_user_create_one(client, job, body, seeker_headers):
-    responses = await asyncio.gather(*(apply(client, job, body, seeker_headers) for _ in range(3)))
+    responses = await asyncio.gather(*(post_application(client, job, body, seeker_headers) for _ in range(3)))
 
     assert sorted(response.json().get("code", "") for response in responses) == ["", *["already_applied"] * 2]
 
@@ -49,7 +49,7 @@ async def test_repeated_request_returns_application_after_job_closes(client, job
 
 
 async def test_poster_cannot_apply_to_own_job(client, job, body, poster_headers):
-    assert (await apply(client, job, body, poster_headers)).json()["code"] == "own_job"
+    assert (await post_application(client, job, body, poster_headers)).json()["code"] == "own_job"
 
 
 @pytest.mark.parametrize(("seconds_after_midnight", "expected_status_code"), [(-1, 201), (0, 409)])
@@ -60,14 +60,14 @@ async def test_deadline_ends_at_midnight_in_lagos(
     cv = await create_upload(db_session, seeker, "cv", is_attached=True)
 
     with time_machine.travel((midnight + timedelta(seconds=seconds_after_midnight)).timestamp(), tick=False):
-        response = await apply(client, job, body | {"cvId": str(cv.id)}, seeker_headers)
+        response = await post_application(client, job, body | {"cvId": str(cv.id)}, seeker_headers)
 
     assert response.status_code == expected_status_code
 
 
 async def test_cover_letter_is_limited_to_3000_characters(client, job, body, seeker_headers):
-    long_response = await apply(client, job, body | {"coverLetter": "ọ" * 3001}, seeker_headers)
-    full_response = await apply(client, job, body | {"coverLetter": "ọ" * 3000}, seeker_headers)
+    long_response = await post_application(client, job, body | {"coverLetter": "ọ" * 3001}, seeker_headers)
+    full_response = await post_application(client, job, body | {"coverLetter": "ọ" * 3000}, seeker_headers)
 
     assert long_response.json()["fieldErrors"] == {"coverLetter": "too_long"}
     assert full_response.status_code == 201
@@ -76,7 +76,7 @@ async def test_cover_letter_is_limited_to_3000_characters(client, job, body, see
 async def test_blocked_user_cannot_apply(client, db_session, job, body, poster, seeker, seeker_headers):
     await create_block(db_session, blocker=poster, blocked=seeker)
 
-    assert (await apply(client, job, body, seeker_headers)).status_code == 404
+    assert (await post_application(client, job, body, seeker_headers)).status_code == 404
 
 
 async def test_block_hides_application_from_both(
@@ -99,8 +99,8 @@ async def test_new_applicants_are_grouped_in_one_notification(db_session, job, p
 async def test_repeated_decision_notifies_applicant_once(client, db_session, job, poster_headers, seeker):
     application = await create_application(db_session, job, seeker)
 
-    await decide(client, application, "accepted", poster_headers)
-    await decide(client, application, "accepted", poster_headers)
+    await put_decision(client, application, "accepted", poster_headers)
+    await put_decision(client, application, "accepted", poster_headers)
 
     assert [notification.kind for notification in await list_notifications(db_session, seeker)] == [
         "application_update"
@@ -110,7 +110,7 @@ async def test_repeated_decision_notifies_applicant_once(client, db_session, job
 async def test_applicant_cannot_decide(client, db_session, job, seeker, seeker_headers):
     application = await create_application(db_session, job, seeker)
 
-    assert (await decide(client, application, "accepted", seeker_headers)).status_code == 404
+    assert (await put_decision(client, application, "accepted", seeker_headers)).status_code == 404
 
 
 async def test_applicant_sees_viewed_and_job_closed(client, db_session, job, poster_headers, seeker, seeker_headers):
@@ -126,7 +126,7 @@ async def test_applicant_sees_viewed_and_job_closed(client, db_session, job, pos
 async def test_applicants_are_filtered_by_status(client, db_session, job, poster_headers):
     accepted_application = await create_application(db_session, job)
     await create_application(db_session, job)
-    await decide(client, accepted_application, "accepted", poster_headers)
+    await put_decision(client, accepted_application, "accepted", poster_headers)
 
     response = await client.get(f"/jobs/{job.id}/applications?status=accepted", headers=poster_headers)
 
@@ -148,7 +148,7 @@ async def test_applicant_gets_posters_number_only_on_acceptance(
 ):
     application = await create_application(db_session, job, seeker)
     if status:
-        await decide(client, application, status, poster_headers)
+        await put_decision(client, application, status, poster_headers)
 
     response = await client.get(f"/applications/{application.id}", headers=seeker_headers)
 
@@ -162,6 +162,6 @@ async def test_hidden_job_gives_an_accepted_applicant_no_contact(
     job.hidden_at = get_current_time()
     await db_session.commit()
 
-    await decide(client, application, "accepted", poster_headers)
+    await put_decision(client, application, "accepted", poster_headers)
 
     assert (await client.get(f"/applications/{application.id}", headers=seeker_headers)).json()["contact"] is None

@@ -16,14 +16,14 @@ async def application(db_session, job, seeker, cv):
     return await create_application(db_session, job, seeker, cv)
 
 
-async def download(client, link_path, headers):
+async def download_cv(client, link_path, headers):
     link = (await client.get(link_path, headers=headers)).json()
     return (await client.get(link["url"])).content
 
 
 async def test_applicant_and_poster_read_the_cv(client, application, seeker_headers, poster_headers):
     for headers in (seeker_headers, poster_headers):
-        assert await download(client, f"/applications/{application.id}/cv-link", headers) == build_pdf_bytes()
+        assert await download_cv(client, f"/applications/{application.id}/cv-link", headers) == build_pdf_bytes()
 
 
 async def test_no_other_user_reads_the_cv(client, db_session, job, application, seeker, cv):
@@ -77,7 +77,7 @@ async def test_another_users_cv_cannot_be_attached(client, db_session, job, cv):
 async def test_applying_can_save_the_cv_to_the_profile(client, db_session, job, seeker, seeker_headers, cv):
     await create_application(db_session, job, seeker, cv, should_save_cv=True)
 
-    assert await download(client, "/saved-cv/link", seeker_headers) == build_pdf_bytes()
+    assert await download_cv(client, "/saved-cv/link", seeker_headers) == build_pdf_bytes()
 
 
 async def test_application_keeps_its_cv_when_saved_cv_is_replaced(
@@ -89,7 +89,7 @@ async def test_application_keeps_its_cv_when_saved_cv_is_replaced(
     await client.put("/saved-cv", json={"cvId": str(new_cv.id)}, headers=seeker_headers)
     await run_queued_tasks()
 
-    assert await download(client, f"/applications/{application.id}/cv-link", poster_headers) == build_pdf_bytes()
+    assert await download_cv(client, f"/applications/{application.id}/cv-link", poster_headers) == build_pdf_bytes()
 
 
 async def test_saving_the_same_cv_twice_keeps_it(client, seeker_headers, cv, run_queued_tasks):
@@ -97,7 +97,7 @@ async def test_saving_the_same_cv_twice_keeps_it(client, seeker_headers, cv, run
         await client.put("/saved-cv", json={"cvId": str(cv.id)}, headers=seeker_headers)
     await run_queued_tasks()
 
-    assert await download(client, "/saved-cv/link", seeker_headers) == build_pdf_bytes()
+    assert await download_cv(client, "/saved-cv/link", seeker_headers) == build_pdf_bytes()
 
 
 async def test_deleting_saved_cv_erases_its_file(client, seeker_headers, cv, run_queued_tasks, list_stored_files):

@@ -91,7 +91,7 @@ def list_sequentially_scanned_tables(node):
     return own_tables + [table for child in node.get("Plans", []) for table in list_sequentially_scanned_tables(child)]
 
 
-async def explain(db_session, statement, parameters):
+async def explain_statement(db_session, statement, parameters):
     connection = await db_session.connection()
     [plan] = (await connection.exec_driver_sql(f"EXPLAIN (FORMAT JSON) {statement}", parameters)).scalar_one()
     return plan["Plan"]
@@ -129,7 +129,9 @@ async def test_search_runs_few_statements_and_no_sequential_scan(
 
         assert len(page_executions) <= max_statement_count
         for statement, parameters in page_executions:
-            assert "jobs" not in list_sequentially_scanned_tables(await explain(db_session, statement, parameters))
+            assert "jobs" not in list_sequentially_scanned_tables(
+                await explain_statement(db_session, statement, parameters)
+            )
 
 
 async def test_post_matching_10000_alerts_fills_each_inbox_once(db_session, context, poster):

@@ -126,7 +126,9 @@ async def test_block_silences_job_alerts(db_session, viewer, owner, apply_block,
     unblocked_job = await create_job(db_session)
     await run_queued_tasks()
 
-    assert [each.target_id for each in await list_notifications(db_session, viewer)] == [unblocked_job.id]
+    assert [notification.target_id for notification in await list_notifications(db_session, viewer)] == [
+        unblocked_job.id
+    ]
 
 
 @DIRECTIONS

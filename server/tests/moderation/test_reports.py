@@ -46,7 +46,7 @@ async def report_concurrently(client, db_session, target, *, reporter_count):
     await db_session.refresh(target)
 
 
-async def resolve(db_session, target, decision):
+async def commit_decision(db_session, target, decision):
     target_type = TARGET_TYPE_BY_MODEL[type(target)]
     await resolve_reports(db_session, target_type=target_type, target_id=target.id, decision=decision, reason="A scam.")
     await db_session.commit()
@@ -78,7 +78,9 @@ async def test_owner_is_told_once_that_listing_is_hidden(client, db_session, own
 
     notifications = await list_notifications(db_session, owner)
 
-    assert [(each.title, each.event_count) for each in notifications] == [("“Leather sofa” is hidden", 1)]
+    assert [(notification.title, notification.event_count) for notification in notifications] == [
+        ("“Leather sofa” is hidden", 1)
+    ]
 
 
 async def test_reports_do_not_suspend_member(client, db_session, owner):
@@ -136,7 +138,7 @@ async def test_photo_of_deleted_product_is_kept_until_decision(client, db_sessio
     await run_queued_tasks()
     assert (await client.get(f"/images/{photo.id}.jpg")).status_code == 200
 
-    await resolve(db_session, product, ReportDecision.REMOVE)
+    await commit_decision(db_session, product, ReportDecision.REMOVE)
     await run_queued_tasks()
 
     assert (await client.get(f"/images/{photo.id}.jpg")).status_code == 404
@@ -145,7 +147,7 @@ async def test_photo_of_deleted_product_is_kept_until_decision(client, db_sessio
 async def test_dismissal_restores_listing(client, db_session, product):
     await report_concurrently(client, db_session, product, reporter_count=3)
 
-    await resolve(db_session, product, ReportDecision.DISMISS)
+    await commit_decision(db_session, product, ReportDecision.DISMISS)
 
     assert product.hidden_at is None
     assert {report.status for report in await list_reports(db_session)} == {ReportStatus.DISMISSED}
@@ -153,10 +155,10 @@ async def test_dismissal_restores_listing(client, db_session, product):
 
 async def test_dismissal_does_not_restore_removed_listing(db_session, product):
     await create_report(db_session, target=product)
-    await resolve(db_session, product, ReportDecision.REMOVE)
+    await commit_decision(db_session, product, ReportDecision.REMOVE)
     await create_report(db_session, target=product)
 
-    await resolve(db_session, product, ReportDecision.DISMISS)
+    await commit_decision(db_session, product, ReportDecision.DISMISS)
 
     assert product.hidden_reason == "Our team removed it: A scam."
 
@@ -166,17 +168,17 @@ async def test_removal_cancels_campaign(db_session, owner):
     campaign = await create_listing(db_session, "campaign", owner)
     await create_report(db_session, target=campaign)
 
-    await resolve(db_session, campaign, ReportDecision.REMOVE)
+    await commit_decision(db_session, campaign, ReportDecision.REMOVE)
 
     assert (campaign.status, campaign.refunded_count) == (CampaignStatus.CANCELLED, campaign.quantity)
 
 
 async def test_second_decision_is_refused(db_session, product):
     await create_report(db_session, target=product)
-    await resolve(db_session, product, ReportDecision.DISMISS)
+    await commit_decision(db_session, product, ReportDecision.DISMISS)
 
     with pytest.raises(AlreadyDecidedError):
-        await resolve(db_session, product, ReportDecision.REMOVE)
+        await commit_decision(db_session, product, ReportDecision.REMOVE)
 
 
 @pytest.mark.parametrize("target_type", LISTING_TYPES)
@@ -196,7 +198,7 @@ async def test_dismissed_flag_does_not_return_to_queue(db_session, context, owne
     product = await create_product(db_session, owner, description="Pay a ₦5,000 deposit to reserve it.")
     await queue_scam_flags(context)
 
-    await resolve(db_session, product, ReportDecision.DISMISS)
+    await commit_decision(db_session, product, ReportDecision.DISMISS)
     await queue_scam_flags(context)
 
     assert [report.status for report in await list_reports(db_session)] == [ReportStatus.DISMISSED]

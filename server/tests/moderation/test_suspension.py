@@ -14,7 +14,7 @@ async def user(db_session):
     return await create_member(db_session)
 
 
-async def suspend(db_session, user):
+async def commit_suspension(db_session, user):
     await suspend_user(db_session, user_id=user.id, reason="You asked buyers for deposits.")
     await db_session.commit()
 
@@ -25,7 +25,7 @@ async def count_visible_products(client, db_session):
 
 
 async def test_suspended_user_sees_reason(client, db_session, user):
-    await suspend(db_session, user)
+    await commit_suspension(db_session, user)
 
     response = await client.get("/me", headers=await sign_in(db_session, user))
 
@@ -33,7 +33,7 @@ async def test_suspended_user_sees_reason(client, db_session, user):
 
 
 async def test_suspension_is_mailed(db_session, user, mailer, run_queued_tasks):
-    await suspend(db_session, user)
+    await commit_suspension(db_session, user)
 
     await run_queued_tasks()
 
@@ -43,7 +43,7 @@ async def test_suspension_is_mailed(db_session, user, mailer, run_queued_tasks):
 async def test_suspension_pauses_campaigns(db_session, user):
     campaign = await create_campaign(db_session, user)
 
-    await suspend(db_session, user)
+    await commit_suspension(db_session, user)
 
     await db_session.refresh(campaign)
     assert campaign.status == CampaignStatus.PAUSED
@@ -51,7 +51,7 @@ async def test_suspension_pauses_campaigns(db_session, user):
 
 async def test_listings_are_hidden_until_restoration(client, db_session, user):
     await create_product(db_session, user)
-    await suspend(db_session, user)
+    await commit_suspension(db_session, user)
     assert await count_visible_products(client, db_session) == 0
 
     await restore_user(db_session, user_id=user.id)

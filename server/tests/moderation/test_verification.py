@@ -33,7 +33,7 @@ async def build_identity_body(db_session, owner):
     return {"documentType": "passport", "documentUploadId": str(document.id), "selfieUploadId": str(selfie.id)}
 
 
-async def decide(db_session, request, *, is_approved):
+async def commit_decision(db_session, request, *, is_approved):
     await decide_verification(
         db_session, request_id=request.id, is_approved=is_approved, reason="The photo is blurred."
     )
@@ -63,14 +63,16 @@ async def test_request_refuses_another_users_document(client, db_session, header
 
 
 async def test_approval_grants_identity_badge(client, db_session, user, headers):
-    await decide(db_session, await create_verification_request(db_session, user=user), is_approved=True)
+    await commit_decision(db_session, await create_verification_request(db_session, user=user), is_approved=True)
 
     assert (await client.get("/me", headers=headers)).json()["isIdentityVerified"]
-    assert [each.title for each in await list_notifications(db_session, user)] == ["Your identity is verified"]
+    assert [notification.title for notification in await list_notifications(db_session, user)] == [
+        "Your identity is verified"
+    ]
 
 
 async def test_rejection_shows_reason(client, db_session, user, headers):
-    await decide(db_session, await create_verification_request(db_session, user=user), is_approved=False)
+    await commit_decision(db_session, await create_verification_request(db_session, user=user), is_approved=False)
 
     state = (await client.get(IDENTITY_PATH, headers=headers)).json()
 
@@ -78,7 +80,7 @@ async def test_rejection_shows_reason(client, db_session, user, headers):
 
 
 async def test_rejected_user_can_retry(client, db_session, user, headers):
-    await decide(db_session, await create_verification_request(db_session, user=user), is_approved=False)
+    await commit_decision(db_session, await create_verification_request(db_session, user=user), is_approved=False)
 
     response = await client.post(IDENTITY_PATH, json=await build_identity_body(db_session, user), headers=headers)
 
@@ -86,7 +88,7 @@ async def test_rejected_user_can_retry(client, db_session, user, headers):
 
 
 async def test_removed_badge_allows_new_request(client, db_session, user, headers):
-    await decide(db_session, await create_verification_request(db_session, user=user), is_approved=True)
+    await commit_decision(db_session, await create_verification_request(db_session, user=user), is_approved=True)
 
     user.is_identity_verified = False
     await db_session.commit()
@@ -96,16 +98,16 @@ async def test_removed_badge_allows_new_request(client, db_session, user, header
 
 async def test_second_decision_is_refused(db_session, user):
     request = await create_verification_request(db_session, user=user)
-    await decide(db_session, request, is_approved=True)
+    await commit_decision(db_session, request, is_approved=True)
 
     with pytest.raises(AlreadyDecidedError):
-        await decide(db_session, request, is_approved=False)
+        await commit_decision(db_session, request, is_approved=False)
 
 
 async def test_listing_approval_verifies_only_the_listing(client, db_session, user, headers):
     profile = await create_service_profile(db_session, user)
 
-    await decide(
+    await commit_decision(
         db_session, await create_verification_request(db_session, user=user, profile=profile), is_approved=True
     )
 
@@ -128,7 +130,7 @@ async def test_documents_are_erased_30_days_after_decision(
     db_session, context, user, run_queued_tasks, elapsed_days, is_erased
 ):
     request = await create_verification_request(db_session, user=user)
-    await decide(db_session, request, is_approved=True)
+    await commit_decision(db_session, request, is_approved=True)
 
     with time_machine.travel(get_current_time() + timedelta(days=elapsed_days)):
         await erase_verification_documents(context)

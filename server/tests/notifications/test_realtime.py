@@ -3,16 +3,15 @@
 import asyncio
 import json
 import os
-import socket
-import subprocess
 import sys
-from contextlib import AsyncExitStack
+from contextlib import AsyncExitStack, ExitStack
 
 import httpx
 import pytest
 import time_machine
 from websockets.asyncio.client import connect
 
+from dev.processes import find_free_port, run_server
 from dev.settings import SERVER_DIRECTORY
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.dispatcher import RedisDispatcher
@@ -27,6 +26,8 @@ TIMEOUT_SECONDS = 60
 # Engine.IO's message type, followed by Socket.IO's packet type.
 CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
 
+pytestmark = pytest.mark.usefixtures("system_time")
+
 
 @pytest.fixture(scope="module")
 def server_addresses(base_settings):
@@ -35,22 +36,14 @@ def server_addresses(base_settings):
         "REDIS_KEY_PREFIX": base_settings.redis_key_prefix,
         "SECRET_KEY": TEST_SECRET_KEY,
     }
-    # The sockets listen before the processes start, so the first connection waits in the backlog.
-    listeners = [socket.create_server(("127.0.0.1", 0)) for _ in range(2)]
-    processes = [
-        subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", "dev.main:app", "--fd", str(listener.fileno())],
-            cwd=SERVER_DIRECTORY,
-            env=environment,
-            pass_fds=[listener.fileno()],
-        )
-        for listener in listeners
-    ]
-    yield [f"127.0.0.1:{listener.getsockname()[1]}" for listener in listeners]
-    for process, listener in zip(processes, listeners, strict=True):
-        process.kill()
-        process.wait()
-        listener.close()
+    with ExitStack() as exit_stack:
+        addresses = []
+        for _ in range(2):
+            port = find_free_port()
+            command = [sys.executable, "-m", "uvicorn", "dev.main:app", "--port", port]
+            exit_stack.enter_context(run_server(command, port=port, cwd=SERVER_DIRECTORY, env=environment))
+            addresses.append(f"127.0.0.1:{port}")
+        yield addresses
 
 
 @pytest.fixture

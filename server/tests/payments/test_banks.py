@@ -60,16 +60,23 @@ async def test_saved_accounts_start_with_last_used(funded_wallet):
     assert [account["accountNumber"] for account in accounts] == ["0000000017", "0000000024"]
 
 
-async def test_only_owner_removes_saved_account(client, db_session, funded_wallet):
+async def test_owner_removes_saved_account(client, funded_wallet):
+    await funded_wallet.start_withdrawal()
+    [account] = await list_saved_accounts(funded_wallet)
+
+    await client.delete(f"/bank-accounts/{account['id']}", headers=funded_wallet.headers)
+
+    assert await list_saved_accounts(funded_wallet) == []
+
+
+async def test_another_user_cannot_remove_saved_account(client, db_session, funded_wallet):
     await funded_wallet.start_withdrawal()
     [account] = await list_saved_accounts(funded_wallet)
     other_wallet = await create_wallet_client(client, db_session)
 
     await client.delete(f"/bank-accounts/{account['id']}", headers=other_wallet.headers)
-    assert await list_saved_accounts(funded_wallet) == [account]
 
-    await client.delete(f"/bank-accounts/{account['id']}", headers=funded_wallet.headers)
-    assert await list_saved_accounts(funded_wallet) == []
+    assert await list_saved_accounts(funded_wallet) == [account]
 
 
 @pytest.mark.parametrize(

@@ -44,12 +44,19 @@ async def test_transfer_status_decides_withdrawal(
     assert (receipt["status"], await funded_wallet.get_balances()) == (expected_status, expected_balances)
 
 
-async def test_failed_transfer_lists_reversal_and_notifies(db_session, funded_wallet, fake_paystack):
+async def test_failed_transfer_lists_a_reversal(funded_wallet, fake_paystack):
     fake_paystack.set_outcome("transfer", "failure")
 
     await funded_wallet.poll_receipt(await funded_wallet.start_withdrawal())
 
     assert await funded_wallet.list_transaction_types() == ["withdrawal_reversal", "withdrawal", "fund"]
+
+
+async def test_failed_transfer_notifies_the_user(db_session, funded_wallet, fake_paystack):
+    fake_paystack.set_outcome("transfer", "failure")
+
+    await funded_wallet.poll_receipt(await funded_wallet.start_withdrawal())
+
     notifications = await list_notifications(db_session, funded_wallet.user)
     assert "withdrawal_failed" in [notification.kind for notification in notifications]
 

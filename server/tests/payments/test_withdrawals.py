@@ -1,5 +1,5 @@
 import asyncio
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
@@ -71,11 +71,11 @@ async def test_daily_limit_counts_earlier_withdrawals(client, db_session, is_ide
 
 
 async def test_daily_limit_restarts_at_midnight_in_lagos(client, db_session):
-    with time_machine.travel(datetime(2027, 3, 1, 22, 59, tzinfo=UTC)) as traveller:
+    with time_machine.travel(datetime(2027, 3, 1, 22, 30, tzinfo=UTC)) as clock:
         wallet = await create_wallet_client(client, db_session, balance_kobo=10_000_000)
         await wallet.start_withdrawal(amountKobo=5_000_000)
 
-        traveller.shift(60)
+        clock.shift(timedelta(minutes=30))
 
         assert (await wallet.get_json("/withdrawal-options"))["remainingDailyLimitKobo"] == 5_000_000
 

@@ -97,11 +97,11 @@ async def test_staff_cannot_decide_a_case_that_they_reported(staff, db_session, 
 
 
 async def test_concurrent_decisions_apply_once(staff, client, db_session, product):
-    colleague = await create_staff_client(client, db_session)
+    other_staff = await create_staff_client(client, db_session)
     path = f"/reports/{product.id}/decision"
 
     responses = await asyncio.gather(
-        staff.send_action(path, outcome="remove"), colleague.send_action(path, outcome="dismiss")
+        staff.send_action(path, outcome="remove"), other_staff.send_action(path, outcome="dismiss")
     )
 
     assert [response.is_success for response in responses].count(True) == 1

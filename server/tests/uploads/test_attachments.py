@@ -24,7 +24,7 @@ async def cv(db_session, context, owner):
 
 @pytest.fixture
 def attach_cvs(db_session, owner):
-    async def attach(*uploads, previous_ids=()):
+    async def attach_cvs(*uploads, previous_ids=()):
         await attach_uploads(
             db_session,
             owner_id=owner.id,
@@ -35,11 +35,11 @@ def attach_cvs(db_session, owner):
         )
         await db_session.commit()
 
-    return attach
+    return attach_cvs
 
 
-async def run_clean_up(context, *, after):
-    with time_machine.travel(get_current_time() + after):
+async def run_expiry_task(context, *, elapsed_time):
+    with time_machine.travel(get_current_time() + elapsed_time):
         await delete_expired_uploads(context)
 
 
@@ -72,7 +72,7 @@ async def test_attach_refuses_repeated_upload(cv, attach_cvs):
 @pytest.mark.usefixtures("cv")
 @pytest.mark.parametrize(("age_days", "expected_file_count"), [(6, 1), (7, 0)])
 async def test_unattached_upload_lasts_seven_days(context, list_stored_files, age_days, expected_file_count):
-    await run_clean_up(context, after=timedelta(days=age_days))
+    await run_expiry_task(context, elapsed_time=timedelta(days=age_days))
 
     assert len(list_stored_files()) == expected_file_count
 
@@ -80,7 +80,7 @@ async def test_unattached_upload_lasts_seven_days(context, list_stored_files, ag
 async def test_attached_upload_does_not_expire(context, cv, attach_cvs, list_stored_files):
     await attach_cvs(cv)
 
-    await run_clean_up(context, after=timedelta(days=365))
+    await run_expiry_task(context, elapsed_time=timedelta(days=365))
 
     assert len(list_stored_files()) == 1
 

@@ -40,7 +40,7 @@ class MailMessage:
 
 
 class Mailer(Protocol):
-    async def send(self, message: MailMessage) -> None: ...
+    async def send_message(self, message: MailMessage) -> None: ...
 
 
 def render_mail(
@@ -74,7 +74,7 @@ class SmtpMailer:
             )
         )
 
-    async def send(self, message: MailMessage) -> None:
+    async def send_message(self, message: MailMessage) -> None:
         # Mail clients prefer the last alternative, so the HTML follows the text.
         await self._client.send_message(
             MessageSchema(

@@ -9,7 +9,7 @@ from ojaiki.integrations.mail import render_mail
 @register_task()
 async def send_mail(context: AppContext, *, to: str, subject: str, paragraphs: list[str], code: str | None) -> None:
     message = render_mail(context.settings, to=to, subject=subject, paragraphs=paragraphs, code=code)
-    await context.integrations.mailer.send(message)
+    await context.integrations.mailer.send_message(message)
 
 
 def enqueue_mail(
