@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, true
 
 from ojaiki.core import search_ranking
 from ojaiki.core.pagination import PageRequest
-from ojaiki.core.search import fetch_search_page
+from ojaiki.core.search import SearchStatement
 from ojaiki.core.search_models import SearchSection
 from ojaiki.core.search_text import split_words
 from ojaiki.jobs.models import Job
@@ -55,13 +55,8 @@ EXPECTED_TITLES = {
 
 
 async def search_jobs(db_session, query, page=None):
-    return await fetch_search_page(
-        db_session,
-        select(Job.title),
-        model=Job,
-        query=query,
-        page=page or PageRequest(),
-        build_item=lambda row: row.title,
+    return await SearchStatement(select(Job.title), model=Job, condition=true()).fetch_page(
+        db_session, {}, query=query, page=page or PageRequest(), build_item=lambda row: row["title"]
     )
 
 

@@ -3,7 +3,18 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, and_, any_, bindparam, exists, func, select
+from sqlalchemy import (
+    ARRAY,
+    DateTime,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns import notices
@@ -26,7 +37,7 @@ from ojaiki.reference_data.campaigns import (
 from ojaiki.uploads.attachments import attach_uploads
 from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.service import lock_active_user
-from ojaiki.users.visibility import build_visibility_filter
+from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 SLOT_STATUS_REFUSALS = {
     SlotStatus.APPROVED: ClaimRefusal.ALREADY_PAID,
@@ -35,8 +46,8 @@ SLOT_STATUS_REFUSALS = {
 }
 OtherSlot = aliased(Slot)
 
-# Built once, because building this expression takes longer than running it. Statements supply `viewer_id`.
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+CAMPAIGN_ID = bindparam("campaign_id", type_=Uuid)
+CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time)
 ENABLED_PLATFORMS = bindparam(
     "platforms", type_=ARRAY(Text), callable_=lambda: list(campaign_settings.enabled_platforms)
 )
@@ -45,6 +56,22 @@ IS_VISIBLE = and_(
     Campaign.platform == any_(ENABLED_PLATFORMS),
     build_visibility_filter(VIEWER_ID, Campaign.advertiser_id),
 )
+IS_TARGET_TAKEN = exists().where(
+    OtherSlot.earner_id == VIEWER_ID,
+    OtherSlot.target_key == Campaign.target_key,
+    OtherSlot.campaign_id != Campaign.id,
+    OtherSlot.status != SlotStatus.RELEASED,
+)
+CLAIM_STATEMENT = (
+    select(Campaign, Slot, IS_VISIBLE, IS_TARGET_TAKEN)
+    .outerjoin(Slot, and_(Slot.campaign_id == Campaign.id, Slot.earner_id == VIEWER_ID))
+    .where(Campaign.id == CAMPAIGN_ID)
+    .execution_options(populate_existing=True)
+)
+IS_RESERVED_BY_VIEWER = and_(
+    Slot.earner_id == VIEWER_ID, Slot.status == SlotStatus.RESERVED, Slot.expires_at > CURRENT_TIME
+)
+RESERVATION_COUNT = select(func.count()).where(IS_RESERVED_BY_VIEWER)
 
 
 @dataclass(frozen=True)
@@ -84,19 +111,7 @@ class Claim:
 
 async def load_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> Claim:
     """Read the claim. A hidden or blocked campaign is found only by its owner and by earners who started it."""
-    is_target_taken = exists().where(
-        OtherSlot.earner_id == earner_id,
-        OtherSlot.target_key == Campaign.target_key,
-        OtherSlot.campaign_id != Campaign.id,
-        OtherSlot.status != SlotStatus.RELEASED,
-    )
-    statement = (
-        select(Campaign, Slot, IS_VISIBLE, is_target_taken)
-        .outerjoin(Slot, and_(Slot.campaign_id == Campaign.id, Slot.earner_id == earner_id))
-        .where(Campaign.id == campaign_id)
-        .execution_options(populate_existing=True)
-    )
-    if row := (await db_session.execute(statement, {"viewer_id": earner_id})).first():
+    if row := (await db_session.execute(CLAIM_STATEMENT, {"viewer_id": earner_id, "campaign_id": campaign_id})).first():
         campaign, saved_slot, is_visible, is_taken = row
         slot = saved_slot or Slot(
             id=uuid4(),
@@ -122,16 +137,12 @@ async def lock_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_i
     return claim
 
 
-def build_reservation_filter(earner_id: UUID) -> ColumnElement[bool]:
-    return and_(Slot.earner_id == earner_id, Slot.status == SlotStatus.RESERVED, Slot.expires_at > get_current_time())
-
-
 async def reserve_slot(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> None:
     """Keep a slot for `RESERVATION_DURATION`. A slot that is already kept is not extended."""
     claim = await lock_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
     if claim.is_slot_kept:
         return
-    count_result = await db_session.execute(select(func.count()).where(build_reservation_filter(earner_id)))
+    count_result = await db_session.execute(RESERVATION_COUNT, {"viewer_id": earner_id})
     if count_result.scalar_one() >= MAX_RESERVATION_COUNT:
         raise ReservationLimitError(f"earner_id={earner_id} has MAX_RESERVATION_COUNT={MAX_RESERVATION_COUNT}")
     set_slot_status(db_session, claim.campaign, claim.slot, SlotStatus.RESERVED, RESERVATION_DURATION)

@@ -1,23 +1,30 @@
 """The tasks that are open to an earner."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, case, exists, func, select
+from sqlalchemy import and_, bindparam, case, exists, func, select
 
-from ojaiki.campaigns.claims import IS_VISIBLE, VIEWER_ID
+from ojaiki.campaigns.claims import IS_VISIBLE
 from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, Slot, SlotStatus
 from ojaiki.campaigns.task_schemas import OpenTaskTotals, TaskOrder, TaskSummary, TaskTerms
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, SortColumn, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest, SortColumn
+from ojaiki.core.statements import (
+    AnySelect,
+    build_equality_filter,
+    fetch_row,
+    fetch_rows,
+    list_schema_columns,
+)
 from ojaiki.reference_data.campaigns import MIN_RATED_DECISION_COUNT, Platform, TaskAction
+from ojaiki.users.visibility import VIEWER_ID
 
-TERMS_COLUMNS = [getattr(Campaign, field_name) for field_name in TaskTerms.model_fields]
+TERMS_COLUMNS = list_schema_columns(Campaign, TaskTerms)
 # Null for a new advertiser, which makes both averages null.
 RATED_DECISION_COUNT = case(
     (AdvertiserTotals.decision_count >= MIN_RATED_DECISION_COUNT, AdvertiserTotals.decision_count)
 )
-TASK_SUMMARIES: Select[*tuple[Any, ...]] = select(
+TASK_SUMMARIES: AnySelect = select(
     Campaign.id,
     *TERMS_COLUMNS,
     Campaign.quantity,
@@ -44,11 +51,23 @@ IS_OPEN_TO_VIEWER = and_(
     ~exists().where(Slot.earner_id == VIEWER_ID, RULES_OUT_CAMPAIGN),
 )
 OPEN_TASKS = TASK_SUMMARIES.where(IS_OPEN_TO_VIEWER)
+FILTERED_TASKS = OPEN_TASKS.where(build_equality_filter(Campaign.platform), build_equality_filter(Campaign.action))
+FEEDS_BY_ORDER = {order: PagedStatement(FILTERED_TASKS, order_by=columns) for order, columns in SORT_COLUMNS.items()}
 # A task that looks like a scam is listed in the feed, but never recommended.
 TOP_TASKS = (
     OPEN_TASKS.where(~Campaign.is_scam_flagged)
     .order_by(*(column.desc() for column in SORT_COLUMNS[TaskOrder.HIGHEST_REWARD]))
     .limit(bindparam("limit"))
+)
+# Campaigns for one target pay once, so they count once, at the best reward.
+OPEN_TARGETS = (
+    select(func.max(Campaign.reward_kobo).label("reward_kobo"))
+    .where(IS_OPEN_TO_VIEWER)
+    .group_by(Campaign.target_key)
+    .subquery()
+)
+OPEN_TASK_TOTALS = select(
+    func.count().label("task_count"), func.coalesce(func.sum(OPEN_TARGETS.c.reward_kobo), 0).label("total_reward_kobo")
 )
 
 
@@ -61,30 +80,16 @@ async def list_tasks(
     platform: Platform | None = None,
     action: TaskAction | None = None,
 ) -> Page[TaskSummary]:
-    statement = OPEN_TASKS.params(viewer_id=viewer_id)
-    if platform:
-        statement = statement.where(Campaign.platform == platform)
-    if action:
-        statement = statement.where(Campaign.action == action)
-    return await fetch_page(
-        db_session, statement, page=page, order_by=SORT_COLUMNS[order], build_item=TaskSummary.model_validate
+    parameters = {"viewer_id": viewer_id, "platform": platform, "action": action}
+    return await FEEDS_BY_ORDER[order].fetch_page(
+        db_session, parameters, page=page, build_item=TaskSummary.model_validate
     )
 
 
 async def list_top_tasks(db_session: DatabaseSession, *, viewer_id: UUID, limit: int = 3) -> list[TaskSummary]:
-    rows = await db_session.execute(TOP_TASKS, {"viewer_id": viewer_id, "limit": limit})
+    rows = await fetch_rows(db_session, TOP_TASKS, {"viewer_id": viewer_id, "limit": limit})
     return [TaskSummary.model_validate(row) for row in rows]
 
 
 async def get_open_task_totals(db_session: DatabaseSession, *, viewer_id: UUID) -> OpenTaskTotals:
-    """Count what the viewer can earn. Campaigns for one target pay once, so they count once, at the best reward."""
-    targets = (
-        select(func.max(Campaign.reward_kobo).label("reward_kobo"))
-        .where(IS_OPEN_TO_VIEWER)
-        .group_by(Campaign.target_key)
-        .subquery()
-    )
-    statement = select(
-        func.count().label("task_count"), func.coalesce(func.sum(targets.c.reward_kobo), 0).label("total_reward_kobo")
-    )
-    return OpenTaskTotals.model_validate((await db_session.execute(statement, {"viewer_id": viewer_id})).one())
+    return OpenTaskTotals.model_validate(await fetch_row(db_session, OPEN_TASK_TOTALS, {"viewer_id": viewer_id}))

@@ -3,27 +3,39 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import (
+    Boolean,
+    Date,
+    and_,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 
 from ojaiki.campaigns.campaign_schemas import (
     CampaignBudget,
     CampaignDetail,
     CampaignSummary,
     DailyApprovals,
-    FlaggedAttempt,
     ProofForReview,
 )
-from ojaiki.campaigns.earnings import build_attempt
+from ojaiki.campaigns.claims import CAMPAIGN_ID
+from ojaiki.campaigns.earnings import ATTEMPTS, build_attempt
 from ojaiki.campaigns.escrow import compute_cost_kobo
 from ojaiki.campaigns.models import LIVE_CAMPAIGN_STATUSES, Campaign, Dispute, Submission, SubmissionStatus
 from ojaiki.campaigns.records import get_earner_records
-from ojaiki.campaigns.task_schemas import DisputeDetail
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_lagos_date
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    build_optional_filter,
+    list_schema_columns,
+)
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY
+from ojaiki.users.visibility import VIEWER_ID
 
 CHART_DAY_COUNT = 12
 
@@ -32,43 +44,58 @@ PENDING_COUNT = (
     .where(Submission.campaign_id == Campaign.id, Submission.status == SubmissionStatus.PENDING)
     .label("pending_count")
 )
-CAMPAIGN_SUMMARIES = select(
-    *(getattr(Campaign, name) for name in CampaignSummary.model_fields if name != "pending_count"), PENDING_COUNT
+CAMPAIGN_SUMMARIES = select(*list_schema_columns(Campaign, CampaignSummary), PENDING_COUNT)
+IS_LIVE = bindparam("is_live", type_=Boolean)
+OWN_CAMPAIGNS = PagedStatement(
+    CAMPAIGN_SUMMARIES.where(
+        Campaign.advertiser_id == VIEWER_ID,
+        build_optional_filter(IS_LIVE, Campaign.status.in_(LIVE_CAMPAIGN_STATUSES) == IS_LIVE),
+    ),
+    order_by=[Campaign.created_at, Campaign.id],
 )
+IS_OWN_CAMPAIGN = and_(Campaign.id == CAMPAIGN_ID, Campaign.advertiser_id == VIEWER_ID)
+OWN_CAMPAIGN = select(Campaign, PENDING_COUNT).where(IS_OWN_CAMPAIGN)
+
+IS_APPROVED = and_(Submission.campaign_id == CAMPAIGN_ID, Submission.status == SubmissionStatus.APPROVED)
+APPROVAL_DAY = cast(func.timezone(LAGOS_TIMEZONE.key, Submission.approved_at), Date).label("approval_day")
+LAST_APPROVAL_DAY = select(func.max(APPROVAL_DAY)).where(IS_APPROVED)
+APPROVAL_COUNTS = (
+    select(APPROVAL_DAY, func.count())
+    .where(IS_APPROVED, Submission.approved_at >= bindparam("start_time"))
+    .group_by("approval_day")
+)
+
+PROOFS = (
+    ATTEMPTS.add_columns(Submission.earner_id, Dispute)
+    .join_from(Submission, Campaign)
+    .outerjoin(Dispute, (Dispute.slot_id == Submission.slot_id) & (Dispute.submission_id == Submission.id))
+    .where(IS_OWN_CAMPAIGN, Submission.status == bindparam("status"))
+)
+PROOF_KEY = (Submission.created_at, Submission.id)
+OLDEST_PROOFS = PagedStatement(PROOFS, order_by=PROOF_KEY, descending=False)
+NEWEST_PROOFS = PagedStatement(PROOFS, order_by=PROOF_KEY)
 
 
 async def list_campaigns(
     db_session: DatabaseSession, *, advertiser_id: UUID, page: PageRequest, is_live: bool | None = None
 ) -> Page[CampaignSummary]:
-    statement = CAMPAIGN_SUMMARIES.where(Campaign.advertiser_id == advertiser_id)
-    if is_live is not None:
-        statement = statement.where(Campaign.status.in_(LIVE_CAMPAIGN_STATUSES) == is_live)
-    order_by = (Campaign.created_at, Campaign.id)
-    return await fetch_page(
-        db_session, statement, page=page, order_by=order_by, build_item=CampaignSummary.model_validate
-    )
+    parameters = {"viewer_id": advertiser_id, "is_live": is_live}
+    return await OWN_CAMPAIGNS.fetch_page(db_session, parameters, page=page, build_item=CampaignSummary.model_validate)
 
 
 async def list_daily_approvals(db_session: DatabaseSession, campaign: Campaign) -> list[DailyApprovals]:
     """Count approvals per Lagos day, up to today or, for a campaign that is settled, up to its last approval."""
-    is_approved = (Submission.campaign_id == campaign.id) & (Submission.status == SubmissionStatus.APPROVED)
-    approval_day = cast(func.timezone(LAGOS_TIMEZONE.key, Submission.approved_at), Date).label("approval_day")
     last_day = get_lagos_date()
     if campaign.slots_left == campaign.held_count == 0:
-        last_day = await db_session.scalar(select(func.max(approval_day)).where(is_approved)) or last_day
+        last_day = await db_session.scalar(LAST_APPROVAL_DAY, {"campaign_id": campaign.id}) or last_day
     days = [last_day - timedelta(days=offset) for offset in reversed(range(CHART_DAY_COUNT))]
-    statement = (
-        select(approval_day, func.count())
-        .where(is_approved, Submission.approved_at >= datetime.combine(days[0], time.min, LAGOS_TIMEZONE))
-        .group_by("approval_day")
-    )
-    count_by_day = dict((await db_session.execute(statement)).all())
+    parameters = {"campaign_id": campaign.id, "start_time": datetime.combine(days[0], time.min, LAGOS_TIMEZONE)}
+    count_by_day = dict((await db_session.execute(APPROVAL_COUNTS, parameters)).all())
     return [DailyApprovals(day=day, approved_count=count_by_day.get(day, 0)) for day in days]
 
 
 async def get_campaign(db_session: DatabaseSession, *, campaign_id: UUID, advertiser_id: UUID) -> CampaignDetail:
-    statement = select(Campaign, PENDING_COUNT).filter_by(id=campaign_id, advertiser_id=advertiser_id)
-    row = (await db_session.execute(statement)).first()
+    row = (await db_session.execute(OWN_CAMPAIGN, {"viewer_id": advertiser_id, "campaign_id": campaign_id})).first()
     if row is None:
         raise NotFoundError("campaign", campaign_id)
     campaign, pending_count = row
@@ -98,26 +125,17 @@ async def list_proofs(
     page: PageRequest,
 ) -> Page[ProofForReview]:
     """List pending proofs oldest first, because they approve soonest, and decided proofs newest first."""
-    if not await db_session.scalar(select(Campaign.id).filter_by(id=campaign_id, advertiser_id=advertiser_id)):
+    parameters = {"viewer_id": advertiser_id, "campaign_id": campaign_id, "status": status}
+    statement = OLDEST_PROOFS if status == SubmissionStatus.PENDING else NEWEST_PROOFS
+    rows = await statement.fetch_page(db_session, parameters, page=page, build_item=lambda row: row)
+    if not rows.items and not await db_session.scalar(OWN_CAMPAIGN, parameters):
         raise NotFoundError("campaign", campaign_id)
-    rows = await fetch_page(
-        db_session,
-        select(Submission, Dispute)
-        .outerjoin(Dispute, (Dispute.slot_id == Submission.slot_id) & (Dispute.submission_id == Submission.id))
-        .where(Submission.campaign_id == campaign_id, Submission.status == status),
-        page=page,
-        order_by=(Submission.created_at, Submission.id),
-        build_item=lambda row: (row.Submission, row.Dispute),
-        descending=status != SubmissionStatus.PENDING,
-    )
-    earners = await get_earner_records(db_session, earner_ids=[submission.earner_id for submission, _ in rows.items])
-    proofs = [
-        ProofForReview(
-            **dict(build_attempt(FlaggedAttempt, settings, submission)),
-            earner=earners[submission.earner_id],
-            auto_approves_at=submission.created_at + AUTO_APPROVAL_DELAY,
-            dispute=DisputeDetail.model_validate(dispute) if dispute else None,
+    earners = await get_earner_records(db_session, earner_ids=[row["earner_id"] for row in rows.items])
+    for row in rows.items:
+        row.update(
+            earner=earners[row["earner_id"]],
+            auto_approves_at=row["created_at"] + AUTO_APPROVAL_DELAY,
+            dispute=row["Dispute"],
         )
-        for submission, dispute in rows.items
-    ]
+    proofs = [build_attempt(ProofForReview, settings, row) for row in rows.items]
     return Page(items=proofs, next_cursor=rows.next_cursor)

@@ -8,12 +8,24 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    bindparam,
+    tuple_,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.schemas import ApiModel, CleanText
+from ojaiki.core.statements import (
+    AnySelect,
+    Parameters,
+    RowFields,
+    build_optional_filter,
+    fetch_rows,
+)
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
@@ -68,26 +80,59 @@ def decode_cursor(cursor: str, python_types: tuple[type, ...]) -> tuple[Any, ...
         raise InvalidFieldError("cursor", "invalid_cursor", "cursor was not issued for this list and order") from error
 
 
+def build_cursor_filter(order_by: Sequence[SortColumn], *, descending: bool) -> ColumnElement[bool]:
+    """Match the rows after the values of `build_cursor_parameters`, or all rows if those are null."""
+    values = [bindparam(f"cursor_{index}", type_=column.type) for index, column in enumerate(order_by)]
+    sort_key, cursor_key = tuple_(*order_by), tuple_(*values)
+    return build_optional_filter(values[0], sort_key < cursor_key if descending else sort_key > cursor_key)
+
+
+def build_cursor_parameters(values: Sequence[Any]) -> Parameters:
+    return {f"cursor_{index}": value for index, value in enumerate(values)}
+
+
+class PagedStatement:
+    """A statement that is read in keyset pages. `order_by` holds non-null columns, the last of which is unique."""
+
+    def __init__(self, statement: AnySelect, *, order_by: Sequence[SortColumn], descending: bool = True) -> None:
+        sort_keys = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+        self._sort_key_names = [sort_key.name for sort_key in sort_keys]
+        self._cursor_types = tuple(column.type.python_type for column in order_by)
+        self._statement = (
+            statement.add_columns(*sort_keys)
+            .where(build_cursor_filter(order_by, descending=descending))
+            .order_by(*(column.desc() if descending else column.asc() for column in order_by))
+            .limit(bindparam("row_limit", type_=Integer))
+        )
+
+    async def fetch_page(
+        self,
+        db_session: DatabaseSession,
+        parameters: Parameters,
+        *,
+        page: PageRequest,
+        build_item: Callable[[RowFields], ItemT],
+    ) -> Page[ItemT]:
+        values = decode_cursor(page.cursor, self._cursor_types) if page.cursor else (None,) * len(self._cursor_types)
+        rows = await fetch_rows(
+            db_session, self._statement, {**parameters, **build_cursor_parameters(values), "row_limit": page.limit + 1}
+        )
+        page_rows = rows[: page.limit]
+        next_cursor = None
+        if len(rows) > page.limit:
+            next_cursor = encode_cursor([page_rows[-1][name] for name in self._sort_key_names])
+        return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
 async def fetch_page(
     db_session: DatabaseSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     *,
     page: PageRequest,
     order_by: Sequence[SortColumn],
-    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
+    build_item: Callable[[RowFields], ItemT],
     descending: bool = True,
 ) -> Page[ItemT]:
-    """Run `statement` as one keyset page. `order_by` holds non-null columns, the last of which is unique."""
-    if page.cursor:
-        cursor_values = decode_cursor(page.cursor, tuple(column.type.python_type for column in order_by))
-        sort_key = tuple_(*order_by)
-        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
-    statement = (
-        statement.add_columns(*(column.label(f"sort_key_{index}") for index, column in enumerate(order_by)))
-        .order_by(*(column.desc() if descending else column.asc() for column in order_by))
-        .limit(page.limit + 1)
-    )
-    rows = (await db_session.execute(statement)).all()
-    page_rows = rows[: page.limit]
-    next_cursor = encode_cursor(page_rows[-1][-len(order_by) :]) if len(rows) > page.limit else None
-    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+    """Read one page of a statement that was built for this request. The app's lists keep a `PagedStatement`."""
+    paged_statement = PagedStatement(statement, order_by=order_by, descending=descending)
+    return await paged_statement.fetch_page(db_session, {}, page=page, build_item=build_item)

@@ -4,16 +4,29 @@ from collections.abc import Callable, Iterable, Sequence
 from typing import Annotated, Any, Generic
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    func,
+    literal_column,
+)
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import ItemT, Page, PageRequest, SortColumn, fetch_page
+from ojaiki.core.pagination import ItemT, Page, PagedStatement, PageRequest, SortColumn
 from ojaiki.core.schemas import CleanText
 from ojaiki.core.search_models import SearchableRecord, SearchSection
-from ojaiki.core.search_ranking import fetch_ranked_page
+from ojaiki.core.search_ranking import RankedStatement
 from ojaiki.core.search_synonyms import expand_synonyms
 from ojaiki.core.search_text import join_lexemes, split_prose_words, split_words
 from ojaiki.core.search_typos import correct_typos, record_words
+from ojaiki.core.statements import (
+    AnySelect,
+    Parameters,
+    RowFields,
+    build_optional_filter,
+)
 
 TEXT_SEARCH_CONFIGURATION = "english"
 MAX_QUERY_LENGTH = 200
@@ -51,55 +64,73 @@ def split_query(query: str) -> list[str]:
     return split_words(query)[:MAX_QUERY_WORDS]
 
 
-def build_text_query(section: SearchSection, words: list[str]) -> ColumnElement[Any]:
-    """Return the tsquery that requires each term of `words`, or one of its synonyms."""
+def format_text_query(section: SearchSection, words: list[str]) -> str:
+    """Return the source of the tsquery that requires each term of `words`, or one of its synonyms."""
     clauses = [" | ".join(join_lexemes(term, " <-> ") for term in terms) for terms in expand_synonyms(section, words)]
-    return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, " & ".join(f"({clause})" for clause in clauses))
+    return " & ".join(f"({clause})" for clause in clauses)
+
+
+def build_text_query(source: str | SQLColumnExpression[str]) -> ColumnElement[Any]:
+    return func.to_tsquery(TEXT_SEARCH_CONFIGURATION, source)
 
 
 def build_text_match(model: type[SearchableRecord], text_query: SQLColumnExpression[Any]) -> ColumnElement[bool]:
     return model.search_vector.bool_op("@@")(text_query)
 
 
-async def fetch_search_page(
-    db_session: DatabaseSession,
-    statement: Select[*tuple[Any, ...]],
-    *,
-    model: type[SearchableRecord],
-    query: str | None,
-    page: PageRequest,
-    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
-    order_by: Sequence[SortColumn] | None = None,
-    descending: bool = True,
-) -> SearchPage[ItemT]:
-    """Return a page of the rows of `statement` that match `query`: one statement, or three with typo correction.
+class SearchStatement:
+    """The rows of `statement` that meet `condition`, which names only columns of `model`, and match a query.
 
-    `statement` selects uniquely named columns and has no ORDER BY. Without `order_by`, matches are ordered by
-    relevance, or newest first when `query` is empty.
+    `statement` selects uniquely named columns, and has no WHERE or ORDER BY. Without `order_by`, matches are ordered
+    by relevance, or newest first when the query is empty.
     """
 
-    async def fetch_matches(words: list[str]) -> Page[ItemT]:
-        matches = statement
-        if words:
-            text_query = build_text_query(model.search_section, words)
-            matches = statement.where(build_text_match(model, text_query))
-            if order_by is None:
-                return await fetch_ranked_page(
-                    db_session, matches, model=model, text_query=text_query, page=page, build_item=build_item
-                )
-        sort_columns = order_by or (model.created_at, model.id)
-        return await fetch_page(
-            db_session, matches, page=page, order_by=sort_columns, descending=descending, build_item=build_item
+    def __init__(
+        self,
+        statement: AnySelect,
+        *,
+        model: type[SearchableRecord],
+        condition: ColumnElement[bool],
+        order_by: Sequence[SortColumn] | None = None,
+        descending: bool = True,
+    ) -> None:
+        source = bindparam("text_query", type_=Text)
+        text_query = build_text_query(source)
+        condition &= build_optional_filter(source, build_text_match(model, text_query))
+        self._section = model.search_section
+        self._without_query = PagedStatement(
+            statement.where(condition), order_by=order_by or (model.created_at, model.id), descending=descending
+        )
+        self._with_query = (
+            self._without_query
+            if order_by
+            else RankedStatement(statement, model=model, condition=condition, text_query=text_query)
         )
 
-    typed_words = split_query(query) if query else []
-    if query and not typed_words:
-        return SearchPage(items=[], next_cursor=None)
-    result = await fetch_matches(typed_words)
-    corrected_query = None
-    if typed_words and not result.items:
-        corrected_words = await correct_typos(db_session, section=model.search_section, words=typed_words)
-        if corrected_words != typed_words:
-            result = await fetch_matches(corrected_words)
-            corrected_query = " ".join(corrected_words) if result.items else None
-    return SearchPage(items=result.items, next_cursor=result.next_cursor, corrected_query=corrected_query)
+    async def fetch_page(
+        self,
+        db_session: DatabaseSession,
+        parameters: Parameters,
+        *,
+        query: str | None,
+        page: PageRequest,
+        build_item: Callable[[RowFields], ItemT],
+    ) -> SearchPage[ItemT]:
+        """Run one statement, or three with typo correction."""
+
+        async def fetch_matches(words: list[str]) -> Page[ItemT]:
+            statement = self._with_query if words else self._without_query
+            search_parameters = {**parameters, "text_query": format_text_query(self._section, words) or None}
+            return await statement.fetch_page(db_session, search_parameters, page=page, build_item=build_item)
+
+        typed_words = split_query(query) if query else []
+        if query and not typed_words:
+            return SearchPage(items=[], next_cursor=None)
+        result = await fetch_matches(typed_words)
+        corrected_query = None
+        if typed_words and not result.items:
+            corrected_words = await correct_typos(db_session, section=self._section, words=typed_words)
+            if corrected_words != typed_words:
+                result = await fetch_matches(corrected_words)
+                corrected_query = " ".join(corrected_words) if result.items else None
+        return SearchPage(items=result.items, next_cursor=result.next_cursor, corrected_query=corrected_query)

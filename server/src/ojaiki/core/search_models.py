@@ -17,7 +17,7 @@ class SearchSection(StrEnum):
 
 
 class SearchableRecord(Record):
-    """A table that `fetch_search_page` can search. `index_record` writes its `search_vector`."""
+    """A table that `SearchStatement` can search. `index_record` writes its `search_vector`."""
 
     __abstract__ = True
 

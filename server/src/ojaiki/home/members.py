@@ -1,11 +1,20 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import func, select
+from sqlalchemy import (
+    Uuid,
+    bindparam,
+    func,
+    select,
+)
 
 from ojaiki.core.context import DbSession
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
+from ojaiki.core.statements import (
+    fetch_row,
+    list_schema_columns,
+)
 from ojaiki.jobs.models import Job
 from ojaiki.jobs.predicates import build_listed_filter
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, Product
@@ -13,7 +22,7 @@ from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ServiceProfile
 from ojaiki.users.dependencies import CurrentUser
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
-from ojaiki.users.visibility import build_visibility_filter
+from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 router = APIRouter()
 
@@ -26,18 +35,18 @@ class MemberProfile(MemberSummary):
     service_profile_count: int
 
 
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+ROW_COUNT = select(func.count())
+PROFILE_STATEMENT = select(
+    *list_schema_columns(User, MemberSummary),
+    ROW_COUNT.where(Product.seller_id == MEMBER_ID, IS_PRODUCT_LISTED).label("product_count"),
+    ROW_COUNT.where(Job.poster_id == MEMBER_ID, build_listed_filter()).label("job_count"),
+    ROW_COUNT.where(ServiceProfile.user_id == MEMBER_ID, IS_PROFILE_LISTED).label("service_profile_count"),
+).where(User.id == MEMBER_ID, build_visibility_filter(VIEWER_ID, User.id))
+
+
 async def fetch_member_profile(db_session: DatabaseSession, *, viewer_id: UUID, user_id: UUID) -> MemberProfile:
-    row_count = select(func.count())
-    statement = select(
-        User.id,
-        User.name,
-        User.is_identity_verified,
-        User.created_at,
-        row_count.where(Product.seller_id == user_id, IS_PRODUCT_LISTED).label("product_count"),
-        row_count.where(Job.poster_id == user_id, build_listed_filter()).label("job_count"),
-        row_count.where(ServiceProfile.user_id == user_id, IS_PROFILE_LISTED).label("service_profile_count"),
-    ).where(User.id == user_id, build_visibility_filter(viewer_id, User.id))
-    row = (await db_session.execute(statement)).one_or_none()
+    row = await fetch_row(db_session, PROFILE_STATEMENT, {"viewer_id": viewer_id, "member_id": user_id})
     if row is None:
         raise NotFoundError("member", user_id)
     return MemberProfile.model_validate(row)

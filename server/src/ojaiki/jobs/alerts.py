@@ -4,13 +4,22 @@ from sqlalchemy import delete, func, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError, NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
-from ojaiki.core.search import build_text_query, split_query
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.search import build_text_query, format_text_query, split_query
+from ojaiki.core.statements import (
+    list_schema_columns,
+)
 from ojaiki.jobs.errors import AlertLimitError
 from ojaiki.jobs.models import Job, JobAlert
 from ojaiki.jobs.schemas import JobAlertItem, JobFilters
 from ojaiki.reference_data.jobs import MAX_ALERT_COUNT
 from ojaiki.users.service import lock_live_user
+from ojaiki.users.visibility import VIEWER_ID
+
+OWN_ALERTS = PagedStatement(
+    select(*list_schema_columns(JobAlert, JobAlertItem)).where(JobAlert.user_id == VIEWER_ID),
+    order_by=[JobAlert.created_at, JobAlert.id],
+)
 
 
 def normalize_filters(filters: JobFilters) -> JobFilters:
@@ -25,7 +34,8 @@ def normalize_filters(filters: JobFilters) -> JobFilters:
 def apply_filters(alert: JobAlert, filters: JobFilters) -> None:
     for name, value in filters:
         setattr(alert, name, value)
-    alert.text_query = build_text_query(Job.search_section, split_query(filters.query)) if filters.query else None
+    words = split_query(filters.query or "")
+    alert.text_query = build_text_query(format_text_query(Job.search_section, words)) if words else None
 
 
 async def create_alert(db_session: DatabaseSession, *, user_id: UUID, filters: JobFilters) -> JobAlert:
@@ -58,10 +68,5 @@ async def delete_alert(db_session: DatabaseSession, *, user_id: UUID, alert_id: 
 
 
 async def list_alerts(db_session: DatabaseSession, *, user_id: UUID, page: PageRequest) -> Page[JobAlertItem]:
-    return await fetch_page(
-        db_session,
-        select(JobAlert).filter_by(user_id=user_id),
-        page=page,
-        order_by=[JobAlert.created_at, JobAlert.id],
-        build_item=lambda row: JobAlertItem.model_validate(row.JobAlert),
-    )
+    parameters = {"viewer_id": user_id}
+    return await OWN_ALERTS.fetch_page(db_session, parameters, page=page, build_item=JobAlertItem.model_validate)

@@ -73,6 +73,8 @@ class JobSummary(ApiModel):
     company_name: str | None
     poster_id: UUID
     poster_name: str
+    # The start of the description, which the app shows for a job that it has not loaded.
+    description_excerpt: str
     skills: list[str]
     is_remote: bool
     state: str | None

@@ -1,27 +1,37 @@
 """The read side of the marketplace. Each list is one statement, thumbnails and saved marks included."""
 
 from functools import partial
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Uuid, bindparam, exists, or_, select
+from sqlalchemy import (
+    BigInteger,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
-from ojaiki.core.search import SearchPage, fetch_search_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    RowFields,
+    build_equality_filter,
+    build_optional_filter,
+    fetch_row,
+)
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, IS_PRODUCT_READABLE, Product, ProductStatus, SavedProduct
 from ojaiki.marketplace.schemas import OwnProduct, ProductDetail, ProductFilters, ProductOrder, ProductSummary
 from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
 from ojaiki.users.models import User
-from ojaiki.users.schemas import ContactDetails
-from ojaiki.users.visibility import build_visibility_filter
+from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 SummaryT = TypeVar("SummaryT", bound=ProductSummary)
 
-# These statements are built once, because building them for each request costs more than running them.
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_SELLER_VISIBLE = build_visibility_filter(VIEWER_ID, Product.seller_id)
 IS_OWN_PRODUCT = (Product.seller_id == VIEWER_ID) & (Product.status != ProductStatus.REMOVED)
 IS_PRODUCT_VISIBLE = or_(IS_OWN_PRODUCT, IS_PRODUCT_READABLE & IS_SELLER_VISIBLE)
@@ -39,49 +49,55 @@ SUMMARY_STATEMENT = select(
     Product.photo_ids[1].label("cover_id"),
     IS_SAVED.label("is_saved"),
 )
-FEED_STATEMENT = SUMMARY_STATEMENT.where(IS_PRODUCT_LISTED, IS_SELLER_VISIBLE)
 OWNER_STATEMENT = SUMMARY_STATEMENT.add_columns(Product.hidden_at, Product.hidden_reason)
 
+MIN_PRICE_KOBO = bindparam("min_price_kobo", type_=BigInteger)
+MAX_PRICE_KOBO = bindparam("max_price_kobo", type_=BigInteger)
+# Its parameters are `viewer_id` and the fields of `ProductFilters`.
+IS_IN_FEED = and_(
+    IS_PRODUCT_LISTED,
+    IS_SELLER_VISIBLE,
+    *map(build_equality_filter, [Product.category, Product.condition, Product.state, Product.city]),
+    build_equality_filter(Product.seller_id, "owner_id"),
+    build_optional_filter(MIN_PRICE_KOBO, Product.price_kobo >= MIN_PRICE_KOBO),
+    build_optional_filter(MAX_PRICE_KOBO, Product.price_kobo <= MAX_PRICE_KOBO),
+)
 NEWEST_KEY = (Product.created_at, Product.id)
 PRICE_KEY = (Product.price_kobo, Product.id)
-SORT_KEYS = {
-    ProductOrder.NEWEST: NEWEST_KEY,
-    ProductOrder.LOWEST_PRICE: PRICE_KEY,
-    ProductOrder.HIGHEST_PRICE: PRICE_KEY,
+build_feed = partial(SearchStatement, SUMMARY_STATEMENT, model=Product, condition=IS_IN_FEED)
+FEEDS_BY_ORDER = {
+    None: build_feed(),
+    ProductOrder.NEWEST: build_feed(order_by=NEWEST_KEY),
+    ProductOrder.LOWEST_PRICE: build_feed(order_by=PRICE_KEY, descending=False),
+    ProductOrder.HIGHEST_PRICE: build_feed(order_by=PRICE_KEY),
 }
+OWN_PRODUCTS = PagedStatement(OWNER_STATEMENT.where(IS_OWN_PRODUCT), order_by=NEWEST_KEY)
+SAVED_PRODUCTS = PagedStatement(
+    SUMMARY_STATEMENT.join(SavedProduct, SavedProduct.product_id == Product.id).where(
+        SavedProduct.user_id == VIEWER_ID, IS_PRODUCT_VISIBLE
+    ),
+    order_by=[SavedProduct.created_at, SavedProduct.product_id],
+)
+DETAIL_STATEMENT = (
+    OWNER_STATEMENT.add_columns(Product.description, Product.category, Product.photo_ids, User)
+    .join(User, User.id == Product.seller_id)
+    .where(Product.id == bindparam("product_id"), IS_PRODUCT_VISIBLE)
+)
 
 
-def build_product(schema: type[SummaryT], settings: Settings, row: Row[*tuple[Any, ...]], **fields: Any) -> SummaryT:
-    return schema(**row._asdict(), thumbnail_url=build_thumbnail_url(settings, row.cover_id), **fields)
-
-
-def build_filter_conditions(filters: ProductFilters) -> list[ColumnElement[bool]]:
-    equalities = [
-        (Product.category, filters.category),
-        (Product.condition, filters.condition),
-        (Product.state, filters.state),
-        (Product.city, filters.city),
-        (Product.seller_id, filters.owner_id),
-    ]
-    conditions = [column == value for column, value in equalities if value is not None]
-    if filters.min_price_kobo is not None:
-        conditions.append(Product.price_kobo >= filters.min_price_kobo)
-    if filters.max_price_kobo is not None:
-        conditions.append(Product.price_kobo <= filters.max_price_kobo)
-    return conditions
+def build_product(schema: type[SummaryT], settings: Settings, row: RowFields) -> SummaryT:
+    row["thumbnail_url"] = build_thumbnail_url(settings, row["cover_id"])
+    return schema.model_validate(row)
 
 
 async def list_products(
     db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, filters: ProductFilters, page: PageRequest
 ) -> SearchPage[ProductSummary]:
-    return await fetch_search_page(
+    return await FEEDS_BY_ORDER[filters.order].fetch_page(
         db_session,
-        FEED_STATEMENT.where(*build_filter_conditions(filters)).params(viewer_id=viewer_id),
-        model=Product,
+        dict(filters, viewer_id=viewer_id),
         query=filters.query,
         page=page,
-        order_by=SORT_KEYS[filters.order] if filters.order else None,
-        descending=filters.order != ProductOrder.LOWEST_PRICE,
         build_item=partial(build_product, ProductSummary, settings),
     )
 
@@ -89,44 +105,26 @@ async def list_products(
 async def list_own_products(
     db_session: DatabaseSession, settings: Settings, *, seller_id: UUID, page: PageRequest
 ) -> Page[OwnProduct]:
-    statement = OWNER_STATEMENT.where(IS_OWN_PRODUCT).params(viewer_id=seller_id)
     build_item = partial(build_product, OwnProduct, settings)
-    return await fetch_page(db_session, statement, page=page, order_by=NEWEST_KEY, build_item=build_item)
+    return await OWN_PRODUCTS.fetch_page(db_session, {"viewer_id": seller_id}, page=page, build_item=build_item)
 
 
 async def list_saved_products(
     db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, page: PageRequest
 ) -> Page[ProductSummary]:
-    statement = (
-        SUMMARY_STATEMENT.join(SavedProduct, SavedProduct.product_id == Product.id)
-        .where(SavedProduct.user_id == VIEWER_ID, IS_PRODUCT_VISIBLE)
-        .params(viewer_id=viewer_id)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[SavedProduct.created_at, SavedProduct.product_id],
-        build_item=partial(build_product, ProductSummary, settings),
-    )
+    build_item = partial(build_product, ProductSummary, settings)
+    return await SAVED_PRODUCTS.fetch_page(db_session, {"viewer_id": viewer_id}, page=page, build_item=build_item)
 
 
 async def get_product(
     db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, product_id: UUID
 ) -> ProductDetail:
-    statement = (
-        OWNER_STATEMENT.add_columns(Product.description, Product.category, Product.photo_ids, User)
-        .join(User, User.id == Product.seller_id)
-        .where(Product.id == product_id, IS_PRODUCT_VISIBLE)
-    )
-    row = (await db_session.execute(statement, {"viewer_id": viewer_id})).one_or_none()
+    row = await fetch_row(db_session, DETAIL_STATEMENT, {"viewer_id": viewer_id, "product_id": product_id})
     if row is None:
         raise NotFoundError("product", product_id)
-    return build_product(
-        ProductDetail,
-        settings,
-        row,
-        photos=[build_public_photo(settings, photo_id) for photo_id in row.photo_ids],
-        seller=row.User,
-        contact=ContactDetails.model_validate(row.User) if row.status == ProductStatus.ACTIVE else None,
+    row.update(
+        photos=[build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]],
+        seller=row["User"],
+        contact=row["User"] if row["status"] == ProductStatus.ACTIVE else None,
     )
+    return build_product(ProductDetail, settings, row)

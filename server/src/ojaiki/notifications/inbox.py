@@ -1,35 +1,33 @@
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select, update
+from sqlalchemy import func, select, update
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import (
+    list_schema_columns,
+)
 from ojaiki.notifications.models import Notification
 from ojaiki.notifications.schemas import InboxItem
+from ojaiki.users.visibility import VIEWER_ID
 
 # The app's badge stops at this number, so counting further would only cost time.
 MAX_UNREAD_COUNT = 99
-INBOX_COLUMNS = [getattr(Notification, field_name) for field_name in InboxItem.model_fields]
+INBOX_COLUMNS = list_schema_columns(Notification, InboxItem)
+INBOX = PagedStatement(
+    select(*INBOX_COLUMNS).where(Notification.user_id == VIEWER_ID), order_by=[Notification.created_at, Notification.id]
+)
+UNREAD_ROWS = select(Notification.user_id).where(Notification.user_id == VIEWER_ID, Notification.read_at.is_(None))
+UNREAD_COUNT = select(func.count()).select_from(UNREAD_ROWS.limit(MAX_UNREAD_COUNT).subquery())
 
 
 async def list_notifications(db_session: DatabaseSession, *, user_id: UUID, page: PageRequest) -> Page[InboxItem]:
-    return await fetch_page(
-        db_session,
-        select(*INBOX_COLUMNS).where(Notification.user_id == user_id),
-        page=page,
-        order_by=[Notification.created_at, Notification.id],
-        build_item=InboxItem.model_validate,
-    )
-
-
-def build_unread_count(user_id: UUID | SQLColumnExpression[UUID]) -> ScalarSelect[int]:
-    unread_rows = select(Notification.user_id).where(Notification.user_id == user_id, Notification.read_at.is_(None))
-    return select(func.count()).select_from(unread_rows.limit(MAX_UNREAD_COUNT).subquery()).scalar_subquery()
+    return await INBOX.fetch_page(db_session, {"viewer_id": user_id}, page=page, build_item=InboxItem.model_validate)
 
 
 async def count_unread_notifications(db_session: DatabaseSession, *, user_id: UUID) -> int:
-    return (await db_session.execute(select(build_unread_count(user_id)))).scalar_one()
+    return (await db_session.execute(UNREAD_COUNT, {"viewer_id": user_id})).scalar_one()
 
 
 async def mark_notifications_read(

@@ -1,18 +1,25 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import (
+    SQLColumnExpression,
+    func,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    AnySelect,
+)
 from ojaiki.reference_data.membership import REFERRAL_BONUS_KOBO
 from ojaiki.referrals.models import Referral, ReferralState
 from ojaiki.referrals.schemas import ReferralItem, ReferralSummary
 from ojaiki.users.models import User
+from ojaiki.users.visibility import VIEWER_ID
 
 
-def select_referrals(referrer_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_referrals(referrer_id: UUID | SQLColumnExpression[UUID]) -> AnySelect:
     return (
         select(Referral.id, User.name.label("invitee_name"), Referral.state, Referral.bonus_kobo, Referral.created_at)
         .join(User, User.id == Referral.invitee_id)
@@ -20,14 +27,12 @@ def select_referrals(referrer_id: UUID) -> Select[*tuple[Any, ...]]:
     )
 
 
+OWN_REFERRALS = PagedStatement(select_referrals(VIEWER_ID), order_by=[Referral.created_at, Referral.id])
+
+
 async def list_referrals(db_session: DatabaseSession, *, referrer_id: UUID, page: PageRequest) -> Page[ReferralItem]:
-    return await fetch_page(
-        db_session,
-        select_referrals(referrer_id),
-        page=page,
-        order_by=[Referral.created_at, Referral.id],
-        build_item=ReferralItem.model_validate,
-    )
+    parameters = {"viewer_id": referrer_id}
+    return await OWN_REFERRALS.fetch_page(db_session, parameters, page=page, build_item=ReferralItem.model_validate)
 
 
 async def get_referral_summary(db_session: DatabaseSession, settings: Settings, *, referrer: User) -> ReferralSummary:

@@ -1,16 +1,29 @@
 """The read side of the Hire and Artisans directories."""
 
 from functools import partial
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Uuid, bindparam, case, or_, select
+from sqlalchemy import (
+    Boolean,
+    and_,
+    bindparam,
+    case,
+    or_,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import PageRequest
-from ojaiki.core.search import SearchPage, fetch_search_page
+from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    RowFields,
+    build_equality_filter,
+    fetch_row,
+    fetch_rows,
+)
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ProfileKind, ServiceProfile, VerificationStatus
 from ojaiki.service_profiles.schemas import (
     OwnServiceProfile,
@@ -20,12 +33,11 @@ from ojaiki.service_profiles.schemas import (
 )
 from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
 from ojaiki.users.models import User
-from ojaiki.users.visibility import build_visibility_filter
+from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 SummaryT = TypeVar("SummaryT", bound=ServiceProfileSummary)
 DetailT = TypeVar("DetailT", bound=ServiceProfileDetail)
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_LISTED_FOR_VIEWER = IS_PROFILE_LISTED & build_visibility_filter(VIEWER_ID, ServiceProfile.user_id)
 IS_VERIFIED = ServiceProfile.verification_status == VerificationStatus.VERIFIED
 PROFILE_NAME = case((ServiceProfile.kind == ProfileKind.ARTISAN, ServiceProfile.title), else_=User.name).label("name")
@@ -44,7 +56,14 @@ SUMMARY_STATEMENT = select(
     ServiceProfile.is_scam_flagged,
     ServiceProfile.photo_ids[1].label("cover_id"),
 ).join_from(ServiceProfile, User, User.id == ServiceProfile.user_id)
-FEED_STATEMENT = SUMMARY_STATEMENT.where(IS_LISTED_FOR_VIEWER)
+# Its parameters are `viewer_id` and the fields of `ServiceProfileFilters`.
+IS_IN_FEED = and_(
+    IS_LISTED_FOR_VIEWER,
+    *map(build_equality_filter, [ServiceProfile.kind, ServiceProfile.trade, ServiceProfile.state, ServiceProfile.city]),
+    build_equality_filter(ServiceProfile.user_id, "owner_id"),
+    or_(~bindparam("is_verified_only", type_=Boolean), IS_VERIFIED),
+)
+FEED = SearchStatement(SUMMARY_STATEMENT, model=ServiceProfile, condition=IS_IN_FEED)
 DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
     ServiceProfile.bio,
     ServiceProfile.photo_ids,
@@ -54,28 +73,20 @@ DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
     ServiceProfile.verification_status,
     User,
 )
+READABLE_PROFILE = DETAIL_STATEMENT.where(
+    ServiceProfile.id == bindparam("profile_id"), or_(ServiceProfile.user_id == VIEWER_ID, IS_LISTED_FOR_VIEWER)
+)
+OWN_PROFILES = DETAIL_STATEMENT.where(ServiceProfile.user_id == VIEWER_ID)
 
 
-def build_summary(schema: type[SummaryT], settings: Settings, row: Row[*tuple[Any, ...]], **fields: Any) -> SummaryT:
-    thumbnail_url = build_thumbnail_url(settings, row.cover_id) if row.cover_id else None
-    return schema(**row._asdict(), thumbnail_url=thumbnail_url, **fields)
+def build_summary(schema: type[SummaryT], settings: Settings, row: RowFields) -> SummaryT:
+    row["thumbnail_url"] = build_thumbnail_url(settings, row["cover_id"]) if row["cover_id"] else None
+    return schema.model_validate(row)
 
 
-def build_detail(schema: type[DetailT], settings: Settings, row: Row[*tuple[Any, ...]]) -> DetailT:
-    photos = [build_public_photo(settings, photo_id) for photo_id in row.photo_ids]
-    return build_summary(schema, settings, row, photos=photos, owner=row.User, contact=row.User)
-
-
-def build_filter_conditions(filters: ServiceProfileFilters) -> list[ColumnElement[bool]]:
-    equalities = [
-        (ServiceProfile.kind, filters.kind),
-        (ServiceProfile.trade, filters.trade),
-        (ServiceProfile.state, filters.state),
-        (ServiceProfile.city, filters.city),
-        (ServiceProfile.user_id, filters.owner_id),
-        (ServiceProfile.verification_status, VerificationStatus.VERIFIED if filters.is_verified_only else None),
-    ]
-    return [column == value for column, value in equalities if value is not None]
+def build_detail(schema: type[DetailT], settings: Settings, row: RowFields) -> DetailT:
+    photos = [build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]]
+    return build_summary(schema, settings, {**row, "photos": photos, "owner": row["User"], "contact": row["User"]})
 
 
 async def list_profiles(
@@ -86,10 +97,9 @@ async def list_profiles(
     filters: ServiceProfileFilters,
     page: PageRequest,
 ) -> SearchPage[ServiceProfileSummary]:
-    return await fetch_search_page(
+    return await FEED.fetch_page(
         db_session,
-        FEED_STATEMENT.where(*build_filter_conditions(filters)).params(viewer_id=viewer_id),
-        model=ServiceProfile,
+        dict(filters, viewer_id=viewer_id),
         query=filters.query,
         page=page,
         build_item=partial(build_summary, ServiceProfileSummary, settings),
@@ -99,10 +109,7 @@ async def list_profiles(
 async def get_profile(
     db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, profile_id: UUID
 ) -> ServiceProfileDetail:
-    statement = DETAIL_STATEMENT.where(
-        ServiceProfile.id == profile_id, or_(ServiceProfile.user_id == VIEWER_ID, IS_LISTED_FOR_VIEWER)
-    )
-    row = (await db_session.execute(statement, {"viewer_id": viewer_id})).one_or_none()
+    row = await fetch_row(db_session, READABLE_PROFILE, {"viewer_id": viewer_id, "profile_id": profile_id})
     if row is None:
         raise NotFoundError("service profile", profile_id)
     return build_detail(ServiceProfileDetail, settings, row)
@@ -111,5 +118,5 @@ async def get_profile(
 async def list_own_profiles(
     db_session: DatabaseSession, settings: Settings, *, user_id: UUID
 ) -> list[OwnServiceProfile]:
-    rows = await db_session.execute(DETAIL_STATEMENT.where(ServiceProfile.user_id == user_id))
+    rows = await fetch_rows(db_session, OWN_PROFILES, {"viewer_id": user_id})
     return [build_detail(OwnServiceProfile, settings, row) for row in rows]

@@ -1,12 +1,14 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, distinct, func, select
+from sqlalchemy import distinct, func, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PageRequest, fetch_page
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    RowFields,
+)
 from ojaiki.moderation.models import Report, ReportStatus
 from ojaiki.moderation.reports import ReportDecision, resolve_reports
 from ojaiki.moderation.schemas import ReportSnapshot
@@ -48,8 +50,8 @@ SOURCE_FILTERS = {
 }
 
 
-def build_case_summary(row: Row[*tuple[Any, ...]]) -> ReportCaseSummary:
-    return ReportCaseSummary(**row._mapping, reason_labels=[REPORT_REASON_LABELS[reason] for reason in row.reasons])
+def build_case_summary(row: RowFields) -> ReportCaseSummary:
+    return ReportCaseSummary(**row, reason_labels=[REPORT_REASON_LABELS[reason] for reason in row["reasons"]])
 
 
 async def list_report_cases(

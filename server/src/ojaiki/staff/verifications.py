@@ -1,15 +1,17 @@
 from hashlib import sha256
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Row, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PageRequest, fetch_page
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    RowFields,
+)
 from ojaiki.moderation import verification
 from ojaiki.moderation.models import VerificationKind, VerificationRequest
 from ojaiki.reference_data.moderation import IDENTITY_DOCUMENT_LABELS, ReportTargetType
@@ -39,11 +41,11 @@ PREVIOUS_REJECTION_REASONS = func.array(
 ).label("previous_rejection_reasons")
 
 
-def build_case_summary(row: Row[*tuple[Any, ...]]) -> VerificationCaseSummary:
+def build_case_summary(row: RowFields) -> VerificationCaseSummary:
     return VerificationCaseSummary(
-        **row._mapping,
-        subject=IDENTITY_DOCUMENT_LABELS.get(row.document_type) or row.title or "Deleted listing",
-        previous_attempt_count=len(row.previous_rejection_reasons),
+        **row,
+        subject=IDENTITY_DOCUMENT_LABELS.get(row["document_type"]) or row["title"] or "Deleted listing",
+        previous_attempt_count=len(row["previous_rejection_reasons"]),
     )
 
 

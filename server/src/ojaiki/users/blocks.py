@@ -5,10 +5,21 @@ from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import (
+    list_schema_columns,
+)
 from ojaiki.users.errors import SelfBlockError
 from ojaiki.users.models import Block, User
 from ojaiki.users.schemas import MemberSummary
+from ojaiki.users.visibility import VIEWER_ID
+
+BLOCKED_USERS = PagedStatement(
+    select(*list_schema_columns(User, MemberSummary))
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == VIEWER_ID),
+    order_by=[Block.created_at, Block.blocked_id],
+)
 
 
 async def block_user(db_session: DatabaseSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -28,15 +39,5 @@ async def unblock_user(db_session: DatabaseSession, *, blocker_id: UUID, blocked
 async def list_blocked_users(
     db_session: DatabaseSession, *, blocker_id: UUID, page: PageRequest
 ) -> Page[MemberSummary]:
-    statement = (
-        select(User.id, User.name, User.is_identity_verified, User.created_at)
-        .join(Block, Block.blocked_id == User.id)
-        .where(Block.blocker_id == blocker_id)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[Block.created_at, Block.blocked_id],
-        build_item=MemberSummary.model_validate,
-    )
+    parameters = {"viewer_id": blocker_id}
+    return await BLOCKED_USERS.fetch_page(db_session, parameters, page=page, build_item=MemberSummary.model_validate)

@@ -1,9 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    exists,
+)
 
 from ojaiki.users.models import Block, User, UserStatus
 
+# The signed-in user, in a statement that is built once.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 # Aliases keep these subqueries from correlating with a `users` or `blocks` table that the outer query joins.
 inactive_users = User.__table__.alias("inactive_users")
 blocks = Block.__table__.alias("visibility_blocks")

@@ -1,10 +1,23 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import (
+    ARRAY,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import (
+    AnySelect,
+    build_optional_filter,
+    fetch_row,
+    list_schema_columns,
+)
+from ojaiki.users.visibility import VIEWER_ID
 from ojaiki.wallet.models import TransactionType, Wallet, WalletTransaction
 from ojaiki.wallet.schemas import StatementFilter, TransactionSummary, WalletBalances
 
@@ -14,30 +27,31 @@ TYPES_BY_FILTER = {
     StatementFilter.WITHDRAWALS: [TransactionType.WITHDRAWAL, TransactionType.WITHDRAWAL_REVERSAL],
     StatementFilter.CAMPAIGNS: [TransactionType.CAMPAIGN_DEBIT, TransactionType.FEE, TransactionType.CAMPAIGN_REFUND],
 }
-SUMMARY_COLUMNS = [getattr(WalletTransaction, field_name) for field_name in TransactionSummary.model_fields]
+SUMMARY_COLUMNS = list_schema_columns(WalletTransaction, TransactionSummary)
+OWN_BALANCES = select(Wallet.balance_kobo, Wallet.held_kobo).where(Wallet.user_id == VIEWER_ID)
+
+
+def select_transactions(user_id: UUID | SQLColumnExpression[UUID]) -> AnySelect:
+    return select(*SUMMARY_COLUMNS).where(WalletTransaction.user_id == user_id)
+
+
+TYPES = bindparam("types", type_=ARRAY(Text))
+OWN_TRANSACTIONS = PagedStatement(
+    select_transactions(VIEWER_ID).where(build_optional_filter(TYPES, WalletTransaction.type == any_(TYPES))),
+    order_by=[WalletTransaction.created_at, WalletTransaction.id],
+)
 
 
 async def get_balances(db_session: DatabaseSession, *, user_id: UUID) -> WalletBalances:
     """Read the balances without a lock. A user who has no wallet row yet has nothing."""
-    statement = select(Wallet.balance_kobo, Wallet.held_kobo).filter_by(user_id=user_id)
-    row = (await db_session.execute(statement)).first()
+    row = await fetch_row(db_session, OWN_BALANCES, {"viewer_id": user_id})
     return WalletBalances.model_validate(row) if row else WalletBalances(balance_kobo=0, held_kobo=0)
-
-
-def select_transactions(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    return select(*SUMMARY_COLUMNS).where(WalletTransaction.user_id == user_id)
 
 
 async def list_transactions(
     db_session: DatabaseSession, *, user_id: UUID, page: PageRequest, statement_filter: StatementFilter | None = None
 ) -> Page[TransactionSummary]:
-    statement = select_transactions(user_id)
-    if statement_filter:
-        statement = statement.where(WalletTransaction.type.in_(TYPES_BY_FILTER[statement_filter]))
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[WalletTransaction.created_at, WalletTransaction.id],
-        build_item=TransactionSummary.model_validate,
+    parameters = {"viewer_id": user_id, "types": TYPES_BY_FILTER[statement_filter] if statement_filter else None}
+    return await OWN_TRANSACTIONS.fetch_page(
+        db_session, parameters, page=page, build_item=TransactionSummary.model_validate
     )

@@ -1,0 +1,57 @@
+"""Helpers for statements that are built once, at import, and take their values as named parameters.
+
+Building a statement and its cache key costs SQLAlchemy more time than running it.
+"""
+
+from collections.abc import Callable, Mapping, Sequence
+from typing import Any
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, Executable, Row, Select, bindparam, or_
+from sqlalchemy.orm import Bundle, InstrumentedAttribute
+
+from ojaiki.core.database import DatabaseSession
+
+AnySelect = Select[*tuple[Any, ...]]
+Parameters = Mapping[str, Any]
+# A result row by column name. Pydantic validates a dict several times faster than a `Row`.
+RowFields = dict[str, Any]
+
+
+def build_optional_filter(parameter: ColumnElement[Any], condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Apply `condition` unless `parameter` is null.
+
+    PostgreSQL plans each execution with its values (`force_custom_plan`), so the OR is gone before it picks an index.
+    """
+    return or_(parameter.is_(None), condition)
+
+
+def build_equality_filter(column: InstrumentedAttribute[Any], name: str | None = None) -> ColumnElement[bool]:
+    """Compare `column` with the parameter `name`, by default the column's own name, unless the parameter is null."""
+    parameter = bindparam(name or column.key, type_=column.type)
+    return build_optional_filter(parameter, column == parameter)
+
+
+def list_schema_columns(model: Any, schema: type[BaseModel]) -> list[InstrumentedAttribute[Any]]:
+    """Return the columns of `model` that `schema` has a field for."""
+    return [getattr(model, name) for name in schema.model_fields if hasattr(model, name)]
+
+
+class FieldsBundle(Bundle[RowFields]):
+    """Selects a group of columns as one nested dict, which is cheaper than loading their entity."""
+
+    def create_row_processor(
+        self, query: AnySelect, procs: Sequence[Callable[[Row[*tuple[Any, ...]]], Any]], labels: Sequence[str]
+    ) -> Callable[[Row[*tuple[Any, ...]]], RowFields]:
+        return lambda row: {label: read_value(row) for label, read_value in zip(labels, procs, strict=True)}
+
+
+async def fetch_rows(db_session: DatabaseSession, statement: Executable, parameters: Parameters) -> list[RowFields]:
+    result = await db_session.execute(statement, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+async def fetch_row(db_session: DatabaseSession, statement: Executable, parameters: Parameters) -> RowFields | None:
+    rows = await fetch_rows(db_session, statement, parameters)
+    return rows[0] if rows else None
