@@ -7,7 +7,7 @@ from collections.abc import Callable, Mapping, Sequence
 from typing import Any
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable, Row, Select, bindparam, or_
+from sqlalchemy import ColumnElement, Executable, Row, Select, bindparam, cast, or_
 from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
 from ojaiki.core.database import DatabaseSession
@@ -23,7 +23,8 @@ def build_optional_filter(parameter: ColumnElement[Any], condition: ColumnElemen
 
     PostgreSQL plans each execution with its values (`force_custom_plan`), so the OR is gone before it picks an index.
     """
-    return or_(parameter.is_(None), condition)
+    # SQLAlchemy renders an enum parameter without a type, and PostgreSQL cannot infer one from IS NULL.
+    return or_(cast(parameter, parameter.type).is_(None), condition)
 
 
 def build_equality_filter(column: InstrumentedAttribute[Any], name: str | None = None) -> ColumnElement[bool]:
