@@ -1,17 +1,22 @@
 """Each test holds the first lock of a money operation, starts a deletion, and finishes once the deletion waits."""
 
 import asyncio
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, text
 
 from ojaiki.account_lifecycle.deletion import delete_account
+from ojaiki.core.idempotency import claim_idempotency_key
 from ojaiki.payments.funding import credit_funding
 from ojaiki.payments.records import lock_payment
+from ojaiki.payments.schemas import FundingCreate
 from ojaiki.referrals.bonuses import settle_referral
 from ojaiki.referrals.models import Referral
+from ojaiki.users.models import UserStatus
+from ojaiki.users.service import lock_user
 from tests.factories.payments import create_wallet_client
 from tests.factories.referrals import register_user
+from tests.factories.users import create_user
 from tests.factories.wallet import fund_wallet, get_balance_kobo
 
 IS_ANY_SESSION_BLOCKED = text(
@@ -59,3 +64,15 @@ async def test_deletion_does_not_deadlock_with_referral_bonus(db_session, contex
     await deletion_task
 
     assert await get_balance_kobo(db_session, referrer) == 10_000 + referral.bonus_kobo
+
+
+async def test_deletion_does_not_deadlock_with_idempotent_request(db_session, context):
+    user = await create_user(db_session)
+    body = FundingCreate(amount_kobo=10_000)
+    await claim_idempotency_key(db_session, user_id=user.id, key=uuid4(), operation="create_withdrawal", body=body)
+    deletion_task = await start_deletion(context, user)
+
+    locked_user = await lock_user(db_session, user_id=user.id)
+    await deletion_task
+
+    assert locked_user.status == UserStatus.DELETED

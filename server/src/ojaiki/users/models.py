@@ -24,7 +24,15 @@ class User(Record):
     """An account. Deletion keeps the row for the ledger and erases its personal columns."""
 
     __tablename__ = "users"
-    __table_args__ = (Index("ix_users_inactive", "id", postgresql_where=text("status <> 'active'")),)
+    __table_args__ = (
+        Index("ix_users_inactive", "id", postgresql_where=text("status <> 'active'")),
+        # Partial, because updating a column of a full unique index waits for every transaction that has inserted a row
+        # referring to the user, and deadlocks with one that then locks the user.
+        *(
+            Index(None, column_name, unique=True, postgresql_where=text(f"{column_name} IS NOT NULL"))
+            for column_name in ("email", "google_subject", "referral_code")
+        ),
+    )
 
     name: Mapped[str]
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
@@ -32,16 +40,16 @@ class User(Record):
     is_staff: Mapped[bool] = mapped_column(default=False)
     member_since: Mapped[datetime | None]
     is_identity_verified: Mapped[bool] = mapped_column(default=False)
-    referral_code: Mapped[str | None] = mapped_column(unique=True)
+    referral_code: Mapped[str | None]
 
     # Private: never shown to another user.
-    email: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None]
     email_confirmed_at: Mapped[datetime | None]
     email_changed_at: Mapped[datetime | None]
     date_of_birth: Mapped[date | None]
     auth_provider: Mapped[AuthProvider] = mapped_column(default=AuthProvider.EMAIL)
     password_hash: Mapped[str | None]
-    google_subject: Mapped[str | None] = mapped_column(unique=True)
+    google_subject: Mapped[str | None]
     terms_version: Mapped[str]
 
     # Published by the user, on the detail screens of their listings.

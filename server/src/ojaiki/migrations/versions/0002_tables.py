@@ -73,12 +73,26 @@ def upgrade() -> None:
         sa.Column("state", sa.Text(), nullable=True),
         sa.Column("city", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
-        sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
-        sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
     op.create_index("ix_users_created_at_id", "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_email"), "users", ["email"], unique=True, postgresql_where=sa.text("email IS NOT NULL")
+    )
+    op.create_index(
+        op.f("ix_users_google_subject"),
+        "users",
+        ["google_subject"],
+        unique=True,
+        postgresql_where=sa.text("google_subject IS NOT NULL"),
+    )
     op.create_index("ix_users_inactive", "users", ["id"], unique=False, postgresql_where=sa.text("status <> 'active'"))
+    op.create_index(
+        op.f("ix_users_referral_code"),
+        "users",
+        ["referral_code"],
+        unique=True,
+        postgresql_where=sa.text("referral_code IS NOT NULL"),
+    )
     op.create_index(
         "ix_users_search",
         "users",
