@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,3 +12,6 @@ jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() 
 
 // The first render in a test file loads its modules, which exceeds the default of one second.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own clean-up first yields to the event loop, where a due timer would update the tree outside `act`.
+afterEach(() => cleanup());

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '../components/ui';
 import { ServicesContext } from '../services/ServicesContext';
+import { ThemeProvider } from '../theme';
 
 export function DeviceProviders({ services, children }) {
   return (
@@ -11,8 +12,10 @@ export function DeviceProviders({ services, children }) {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            {children}
-            <ToastHost />
+            <ThemeProvider>
+              {children}
+              <ToastHost />
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -6,7 +6,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 
-const TIME_FORMAT = getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm aaa';
+const TIME_FORMAT = getCalendars()[0].uses24hourClock ? 'H:mm' : 'h:mm\u00A0aaa';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;

@@ -1,4 +1,6 @@
 import { darkColors, lightColors } from '@ojaiki/shared';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { usePreferencesStore } from '../stores/preferences';
@@ -6,11 +8,23 @@ import { usePreferencesStore } from '../stores/preferences';
 const LIGHT_THEME = { isDark: false, colors: lightColors };
 const DARK_THEME = { isDark: true, colors: darkColors };
 
-export function useTheme() {
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Follows the system's colour scheme, unless the user has chosen one. */
+export function ThemeProvider({ children }) {
   const systemScheme = useColorScheme();
   const appearance = usePreferencesStore((state) => state.appearance);
-  const scheme = appearance === 'system' ? systemScheme : appearance;
-  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return (
+    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useTheme() {
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet once per theme, and returns the hook that selects the current one. */
