@@ -7,7 +7,7 @@ from sqlalchemy import select
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import DisputeDecidedError, DisputeUsedError, RejectionFinalError
 from ojaiki.campaigns.locks import Proof, lock_proof
-from ojaiki.campaigns.models import Dispute, DisputeStatus, SlotStatus, Submission
+from ojaiki.campaigns.models import Dispute, DisputeStatus, SlotStatus
 from ojaiki.campaigns.slots import pay_slot, release_slot, set_slot_status
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -21,7 +21,7 @@ def is_rejection_open(proof: Proof) -> bool:
 
 async def accept_rejection(db_session: DatabaseSession, *, submission_id: UUID, earner_id: UUID) -> None:
     """Give up the slot of a rejected proof. A slot that is already released is left as it is."""
-    proof = await lock_proof(db_session, submission_id, Submission.earner_id == earner_id)
+    proof = await lock_proof(db_session, submission_id, earner_id=earner_id)
     if is_rejection_open(proof):
         await release_slot(db_session, proof.campaign, proof.slot)
     elif proof.slot.status != SlotStatus.RELEASED:
@@ -30,7 +30,7 @@ async def accept_rejection(db_session: DatabaseSession, *, submission_id: UUID, 
 
 async def open_dispute(db_session: DatabaseSession, *, submission_id: UUID, earner_id: UUID, note: str) -> Dispute:
     """Hold the slot until staff decide. Repeating the request returns the open dispute."""
-    proof = await lock_proof(db_session, submission_id, Submission.earner_id == earner_id)
+    proof = await lock_proof(db_session, submission_id, earner_id=earner_id)
     if dispute := await db_session.scalar(select(Dispute).filter_by(slot_id=proof.slot.id)):
         if proof.slot.status == SlotStatus.DISPUTED:
             return dispute

@@ -53,7 +53,7 @@ async def create_campaign(
 
 
 async def lock_live_campaign(db_session: DatabaseSession, *, campaign_id: UUID, advertiser_id: UUID) -> Campaign:
-    campaign = await lock_campaign(db_session, campaign_id, Campaign.advertiser_id == advertiser_id)
+    campaign = await lock_campaign(db_session, campaign_id, advertiser_id=advertiser_id)
     if campaign.status not in LIVE_CAMPAIGN_STATUSES:
         raise CampaignFinishedError(campaign_id, campaign.status)
     return campaign
@@ -87,7 +87,7 @@ async def cancel_campaign(
     db_session: DatabaseSession, *, campaign_id: UUID, advertiser_id: UUID, expected_refund_kobo: int = 0
 ) -> None:
     """Cancel, unless the refund is now less than the one that the advertiser was shown. A repeat changes nothing."""
-    campaign = await lock_campaign(db_session, campaign_id, Campaign.advertiser_id == advertiser_id)
+    campaign = await lock_campaign(db_session, campaign_id, advertiser_id=advertiser_id)
     if campaign.status == CampaignStatus.COMPLETED:
         raise CampaignFinishedError(campaign_id, campaign.status)
     refund_kobo = escrow.compute_cost_kobo(campaign, campaign.slots_left)

@@ -3,11 +3,19 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import (
+    ColumnElement,
+    bindparam,
+    select,
+)
 
 from ojaiki.campaigns.models import Campaign, Slot, Submission
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
+from ojaiki.core.statements import (
+    build_equality_filter,
+    lock_rows,
+)
 
 
 class Proof(NamedTuple):
@@ -18,16 +26,34 @@ class Proof(NamedTuple):
     submission: Submission
 
 
+CAMPAIGN_LOCKS = lock_rows(select(Campaign).order_by(Campaign.id), of=Campaign)
+HAS_ADVERTISER = build_equality_filter(Campaign.advertiser_id)
+IS_SUBMISSION = Submission.id == bindparam("submission_id")
+CAMPAIGN_LOCK = CAMPAIGN_LOCKS.where(Campaign.id == bindparam("campaign_id"), HAS_ADVERTISER)
+SUBMISSION_CAMPAIGN_LOCK = CAMPAIGN_LOCKS.where(
+    IS_SUBMISSION, Submission.campaign_id == Campaign.id, HAS_ADVERTISER, build_equality_filter(Submission.earner_id)
+)
+PROOFS = (
+    select(Slot, Submission)
+    .join(Submission, Submission.slot_id == Slot.id)
+    .order_by(Slot.earner_id)
+    .execution_options(populate_existing=True)
+)
+SUBMISSION_PROOF = PROOFS.where(IS_SUBMISSION)
+
+
 async def lock_campaigns(db_session: DatabaseSession, *conditions: ColumnElement[bool]) -> list[Campaign]:
-    statement = select(Campaign).where(*conditions).order_by(Campaign.id).with_for_update(key_share=True, of=Campaign)
-    return list(await db_session.scalars(statement.execution_options(populate_existing=True)))
+    return list(await db_session.scalars(CAMPAIGN_LOCKS.where(*conditions)))
 
 
-async def lock_campaign(db_session: DatabaseSession, campaign_id: UUID, *conditions: ColumnElement[bool]) -> Campaign:
-    campaigns = await lock_campaigns(db_session, Campaign.id == campaign_id, *conditions)
-    if not campaigns:
+async def lock_campaign(
+    db_session: DatabaseSession, campaign_id: UUID, *, advertiser_id: UUID | None = None
+) -> Campaign:
+    """With `advertiser_id`, find only that user's campaign."""
+    campaign = await db_session.scalar(CAMPAIGN_LOCK, {"campaign_id": campaign_id, "advertiser_id": advertiser_id})
+    if campaign is None:
         raise NotFoundError("campaign", campaign_id)
-    return campaigns[0]
+    return campaign
 
 
 async def load_slots(db_session: DatabaseSession, *conditions: ColumnElement[bool]) -> list[Slot]:
@@ -37,22 +63,21 @@ async def load_slots(db_session: DatabaseSession, *conditions: ColumnElement[boo
 
 async def load_proofs(db_session: DatabaseSession, campaign: Campaign, *conditions: ColumnElement[bool]) -> list[Proof]:
     """Read submissions of a locked campaign, in the order in which their earners' wallets must be locked."""
-    statement = (
-        select(Slot, Submission)
-        .join(Submission, Submission.slot_id == Slot.id)
-        .where(Submission.campaign_id == campaign.id, *conditions)
-        .order_by(Slot.earner_id)
-        .execution_options(populate_existing=True)
-    )
+    statement = PROOFS.where(Submission.campaign_id == campaign.id, *conditions)
     return [Proof(campaign, slot, submission) for slot, submission in await db_session.execute(statement)]
 
 
-async def lock_proof(db_session: DatabaseSession, submission_id: UUID, *conditions: ColumnElement[bool]) -> Proof:
-    """Lock the submission's campaign. `conditions` on the submission or the campaign decide who can find it."""
-    campaigns = await lock_campaigns(
-        db_session, Submission.id == submission_id, Submission.campaign_id == Campaign.id, *conditions
-    )
-    if not campaigns:
+async def lock_proof(
+    db_session: DatabaseSession,
+    submission_id: UUID,
+    *,
+    advertiser_id: UUID | None = None,
+    earner_id: UUID | None = None,
+) -> Proof:
+    """Lock the submission's campaign. With `advertiser_id` or `earner_id`, find only that party's submission."""
+    parameters = {"submission_id": submission_id, "advertiser_id": advertiser_id, "earner_id": earner_id}
+    campaign = await db_session.scalar(SUBMISSION_CAMPAIGN_LOCK, parameters)
+    if campaign is None:
         raise NotFoundError("submission", submission_id)
-    (proof,) = await load_proofs(db_session, campaigns[0], Submission.id == submission_id)
-    return proof
+    slot, submission = (await db_session.execute(SUBMISSION_PROOF, parameters)).one()
+    return Proof(campaign, slot, submission)

@@ -3,7 +3,7 @@
 import re
 from contextlib import suppress
 
-from sqlalchemy import exists, false, select
+from sqlalchemy import bindparam, exists, func, select
 
 from ojaiki.campaigns.errors import InvalidTargetError
 from ojaiki.campaigns.models import Submission
@@ -13,6 +13,11 @@ from ojaiki.core.text import normalize_text
 from ojaiki.reference_data.campaigns import Platform
 
 NIGERIAN_PHONE_NUMBER = re.compile(r"(?:\+?234|0)?0?([789]\d{9})")
+# With EXISTS the planner expects an early match and scans the table, but most images are new. A count uses the index.
+REUSE_STATEMENT = select(
+    select(func.count() > 0).where(Submission.image_hashes.overlap(bindparam("image_hashes"))).scalar_subquery(),
+    exists().where(Submission.handle_key == bindparam("handle_key"), Submission.earner_id != bindparam("earner_id")),
+)
 
 
 def build_handle_key(platform: Platform, handle: str) -> str | None:
@@ -28,9 +33,10 @@ def build_handle_key(platform: Platform, handle: str) -> str | None:
 
 async def flag_reuse(db_session: DatabaseSession, submission: Submission) -> None:
     """Compare the unsaved `submission` with every earlier one."""
-    is_image_reused = exists().where(Submission.image_hashes.overlap(submission.image_hashes))
-    is_handle_reused = exists().where(
-        Submission.handle_key == submission.handle_key, Submission.earner_id != submission.earner_id
-    )
-    statement = select(is_image_reused, is_handle_reused if submission.handle_key else false())
-    submission.is_image_reused, submission.is_handle_reused = (await db_session.execute(statement)).one()
+    parameters = {
+        "image_hashes": submission.image_hashes,
+        "handle_key": submission.handle_key,
+        "earner_id": submission.earner_id,
+    }
+    flags = (await db_session.execute(REUSE_STATEMENT, parameters)).one()
+    submission.is_image_reused, submission.is_handle_reused = flags

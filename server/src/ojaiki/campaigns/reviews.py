@@ -4,29 +4,40 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import (
+    bindparam,
+    update,
+)
 
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import ReviewExpiredError, SubmissionDecidedError
 from ojaiki.campaigns.locks import Proof, load_proofs, lock_campaign, lock_proof
-from ojaiki.campaigns.models import AdvertiserTotals, Campaign, SlotStatus, Submission, SubmissionStatus
+from ojaiki.campaigns.models import AdvertiserTotals, SlotStatus, Submission, SubmissionStatus
 from ojaiki.campaigns.slots import pay_slot, release_slot, set_slot_status
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY, REJECTION_HOLD_DURATION
 
+TOTALS_UPDATE = (
+    update(AdvertiserTotals)
+    .where(AdvertiserTotals.advertiser_id == bindparam("reviewer_id"))
+    .values(
+        decision_count=AdvertiserTotals.decision_count + 1,
+        approval_count=AdvertiserTotals.approval_count + bindparam("added_approvals"),
+        review_seconds=AdvertiserTotals.review_seconds + bindparam("added_seconds"),
+    )
+    .execution_options(dml_strategy="core_only")
+)
+
 
 async def record_decision(db_session: DatabaseSession, proof: Proof, *, is_approval: bool) -> None:
     review_duration = min(get_current_time() - proof.submission.created_at, AUTO_APPROVAL_DELAY)
-    await db_session.execute(
-        update(AdvertiserTotals)
-        .filter_by(advertiser_id=proof.campaign.advertiser_id)
-        .values(
-            decision_count=AdvertiserTotals.decision_count + 1,
-            approval_count=AdvertiserTotals.approval_count + int(is_approval),
-            review_seconds=AdvertiserTotals.review_seconds + review_duration // timedelta(seconds=1),
-        )
-    )
+    parameters = {
+        "reviewer_id": proof.campaign.advertiser_id,
+        "added_approvals": int(is_approval),
+        "added_seconds": review_duration // timedelta(seconds=1),
+    }
+    await db_session.execute(TOTALS_UPDATE, parameters)
 
 
 async def approve_pending_proof(db_session: DatabaseSession, proof: Proof, *, is_automatic: bool = False) -> None:
@@ -38,7 +49,7 @@ async def approve_pending_proof(db_session: DatabaseSession, proof: Proof, *, is
 
 async def approve_submission(db_session: DatabaseSession, *, submission_id: UUID, advertiser_id: UUID) -> None:
     """Approve a pending proof. Approving it again changes nothing, so a client can repeat a lost request."""
-    proof = await lock_proof(db_session, submission_id, Campaign.advertiser_id == advertiser_id)
+    proof = await lock_proof(db_session, submission_id, advertiser_id=advertiser_id)
     if proof.submission.status == SubmissionStatus.REJECTED:
         raise SubmissionDecidedError(submission_id, proof.submission.status)
     if proof.submission.status == SubmissionStatus.PENDING:
@@ -49,7 +60,7 @@ async def approve_submissions(
     db_session: DatabaseSession, *, campaign_id: UUID, advertiser_id: UUID, submission_ids: Collection[UUID]
 ) -> int:
     """Approve those of the campaign's `submission_ids` that are still pending, and return their count."""
-    campaign = await lock_campaign(db_session, campaign_id, Campaign.advertiser_id == advertiser_id)
+    campaign = await lock_campaign(db_session, campaign_id, advertiser_id=advertiser_id)
     is_pending = Submission.status == SubmissionStatus.PENDING
     proofs = await load_proofs(db_session, campaign, Submission.id.in_(submission_ids), is_pending)
     for proof in proofs:
@@ -61,7 +72,7 @@ async def reject_submission(
     db_session: DatabaseSession, *, submission_id: UUID, advertiser_id: UUID, reason: str
 ) -> None:
     """Reject a pending proof, whose slot stays held for the earner's response. A repeat changes nothing."""
-    proof = await lock_proof(db_session, submission_id, Campaign.advertiser_id == advertiser_id)
+    proof = await lock_proof(db_session, submission_id, advertiser_id=advertiser_id)
     campaign, slot, submission = proof
     if submission.status == SubmissionStatus.APPROVED:
         raise SubmissionDecidedError(submission_id, submission.status)

@@ -45,9 +45,11 @@ class CoreContext:
 async def get_db_session(request: Request) -> AsyncIterator[DatabaseSession]:
     """Yield the request's session and commit it unless the route raises. A GET route must not write."""
     context: CoreContext = request.app.state.context
-    async with context.open_read_session() if request.method == "GET" else context.open_session() as db_session:
+    is_read = request.method == "GET"
+    async with context.open_read_session() if is_read else context.open_session() as db_session:
         yield db_session
-        await db_session.commit()
+        if not is_read:
+            await db_session.commit()
 
 
 # scope="function" commits before the response is sent, so a failed commit cannot return 200.

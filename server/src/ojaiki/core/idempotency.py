@@ -29,6 +29,15 @@ class IdempotencyRecord(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+CLAIM_STATEMENT = (
+    insert(IdempotencyRecord)
+    # The update changes nothing; it makes RETURNING yield the existing row.
+    .on_conflict_do_update(index_elements=["user_id", "key"], set_={"key": IdempotencyRecord.key})
+    .returning(IdempotencyRecord.request_hash, IdempotencyRecord.resource_id)
+    .execution_options(dml_strategy="raw")
+)
+
+
 class IdempotencyKeyReusedError(AppError):
     code = "idempotency_key_reused"
 
@@ -56,14 +65,8 @@ async def claim_idempotency_key(
     """
     request_hash = sha256(f"{operation}:{body.model_dump_json(exclude=set(excluded_fields))}".encode()).hexdigest()
     new_resource_id = uuid4()
-    statement = (
-        insert(IdempotencyRecord)
-        .values(user_id=user_id, key=key, request_hash=request_hash, resource_id=new_resource_id)
-        # The update changes nothing; it makes RETURNING yield the existing row.
-        .on_conflict_do_update(index_elements=["user_id", "key"], set_={"key": key})
-        .returning(IdempotencyRecord.request_hash, IdempotencyRecord.resource_id)
-    )
-    record = (await db_session.execute(statement)).one()
+    values = {"user_id": user_id, "key": key, "request_hash": request_hash, "resource_id": new_resource_id}
+    record = (await db_session.execute(CLAIM_STATEMENT, values)).one()
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError(f"Idempotency-Key={key} was used with a different request")
     return IdempotencyClaim(record.resource_id, is_new=record.resource_id == new_resource_id)

@@ -4,7 +4,7 @@ Building a statement and its cache key costs SQLAlchemy more time than running i
 """
 
 from collections.abc import Callable, Mapping, Sequence
-from typing import Any
+from typing import Any, TypeVar
 
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Executable, Row, Select, bindparam, cast, or_
@@ -13,6 +13,7 @@ from sqlalchemy.orm import Bundle, InstrumentedAttribute
 from ojaiki.core.database import DatabaseSession
 
 AnySelect = Select[*tuple[Any, ...]]
+SelectT = TypeVar("SelectT", bound=AnySelect)
 Parameters = Mapping[str, Any]
 # A result row by column name. Pydantic validates a dict several times faster than a `Row`.
 RowFields = dict[str, Any]
@@ -36,6 +37,11 @@ def build_equality_filter(column: InstrumentedAttribute[Any], name: str | None =
 def list_schema_columns(model: Any, schema: type[BaseModel]) -> list[InstrumentedAttribute[Any]]:
     """Return the columns of `model` that `schema` has a field for."""
     return [getattr(model, name) for name in schema.model_fields if hasattr(model, name)]
+
+
+def lock_rows(statement: SelectT, *, of: Any = None) -> SelectT:
+    """Make `statement` lock its rows FOR NO KEY UPDATE, and reload those that the session already holds."""
+    return statement.with_for_update(key_share=True, of=of).execution_options(populate_existing=True)
 
 
 class FieldsBundle(Bundle[RowFields]):

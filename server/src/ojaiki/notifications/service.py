@@ -2,10 +2,21 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, cast, func, literal, select
+from sqlalchemy import (
+    ARRAY,
+    Executable,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.clock import get_current_time
@@ -25,6 +36,48 @@ class NotificationTarget:
 
     type: TargetType
     id: UUID | None = None
+
+
+def build_upsert_statement() -> Executable:
+    """Its parameters are `user_ids`, `grouped_title`, and `new_<column>` for each of `columns`."""
+    columns = [
+        Notification.created_at,
+        Notification.kind,
+        Notification.title,
+        Notification.body,
+        Notification.target_type,
+        Notification.target_id,
+    ]
+    values = [bindparam(f"new_{column.key}", type_=column.type) for column in columns]
+    recipients = (
+        select(func.gen_random_uuid(), User.id, literal(1), *values)
+        .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), User.status != UserStatus.DELETED)
+        .order_by(User.id)
+    )
+    statement = insert(Notification).from_select(
+        [Notification.id, Notification.user_id, Notification.event_count, *columns], recipients
+    )
+    event_count = Notification.event_count + 1
+    grouped_title = bindparam("grouped_title", type_=Text)
+    counted_title = func.replace(grouped_title, "{count}", cast(event_count, Text))
+    return (
+        statement.on_conflict_do_update(
+            index_elements=[Notification.user_id, Notification.kind, Notification.target_id],
+            index_where=OPEN_GROUP_PREDICATE,
+            set_={
+                "created_at": statement.excluded.created_at,
+                "body": statement.excluded.body,
+                "event_count": event_count,
+                "title": func.coalesce(counted_title, statement.excluded.title),
+                "pushed_at": case((grouped_title.is_not(None), Notification.pushed_at)),
+            },
+        )
+        .returning(Notification.user_id, Notification.id)
+        .execution_options(dml_strategy="raw")
+    )
+
+
+UPSERT_STATEMENT = build_upsert_statement()
 
 
 async def create_notification(
@@ -66,39 +119,17 @@ async def create_notifications(
     A repeat of an unread notification (same `kind` and `target.id`) replaces it. With `grouped_title`, such as
     "{count} new applicants", the repeat is counted in the title and pushed at most once per `GROUP_PUSH_INTERVAL`.
     """
-    values = {
-        Notification.created_at: get_current_time(),
-        Notification.kind: kind,
-        Notification.title: title,
-        Notification.body: body,
-        Notification.target_type: target.type,
-        Notification.target_id: target.id,
-        Notification.event_count: 1,
+    parameters = {
+        "user_ids": list(user_ids),
+        "grouped_title": grouped_title,
+        "new_created_at": get_current_time(),
+        "new_kind": kind,
+        "new_title": title,
+        "new_body": body,
+        "new_target_type": target.type,
+        "new_target_id": target.id,
     }
-    recipients = (
-        select(func.gen_random_uuid(), User.id, *(literal(value, column.type) for column, value in values.items()))
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))), User.status != UserStatus.DELETED)
-        .order_by(User.id)
-    )
-    statement = insert(Notification).from_select([Notification.id, Notification.user_id, *values], recipients)
-
-    event_count = Notification.event_count + 1
-    repeat_values: dict[str, Any] = {
-        "created_at": statement.excluded.created_at,
-        "body": body,
-        "event_count": event_count,
-    }
-    if grouped_title:
-        repeat_values["title"] = func.replace(grouped_title, "{count}", cast(event_count, Text))
-    else:
-        repeat_values.update(title=title, pushed_at=None)
-    rows = await db_session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Notification.user_id, Notification.kind, Notification.target_id],
-            index_where=OPEN_GROUP_PREDICATE,
-            set_=repeat_values,
-        ).returning(Notification.user_id, Notification.id)
-    )
+    rows = await db_session.execute(UPSERT_STATEMENT, parameters)
     notification_ids = {row.user_id: row.id for row in rows}
 
     push_ids = [notification_ids[user_id] for user_id in notification_ids.keys() & push_user_ids]

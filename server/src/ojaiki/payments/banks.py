@@ -4,7 +4,11 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, select
+from sqlalchemy import (
+    bindparam,
+    delete,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import compute_keyed_hash
@@ -22,6 +26,9 @@ ACCOUNT_NAME_LIFETIME = timedelta(minutes=15)
 # A lookup reveals a stranger's name, and spends a quota that all users share.
 ACCOUNT_LOOKUP_LIMIT = RateLimit("account_lookup", max_count=40, window=timedelta(hours=1))
 MAX_LISTED_ACCOUNTS = 5
+OWN_ACCOUNTS = select(BankAccount).where(BankAccount.user_id == bindparam("user_id"))
+OWN_ACCOUNT = OWN_ACCOUNTS.filter_by(bank_code=bindparam("bank_code"), account_number=bindparam("account_number"))
+RECENT_ACCOUNTS = OWN_ACCOUNTS.order_by(BankAccount.last_used_at.desc()).limit(MAX_LISTED_ACCOUNTS)
 
 bank_list_adapter = TypeAdapter(list[Bank])
 
@@ -87,17 +94,12 @@ async def resolve_account(context: AppContext, *, user: User, lookup: AccountLoo
 async def find_saved_account(
     db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str
 ) -> BankAccount | None:
-    statement = select(BankAccount).filter_by(user_id=user_id, bank_code=bank_code, account_number=account_number)
-    return await db_session.scalar(statement)
+    parameters = {"user_id": user_id, "bank_code": bank_code, "account_number": account_number}
+    return await db_session.scalar(OWN_ACCOUNT, parameters)
 
 
 async def list_saved_accounts(db_session: DatabaseSession, *, user: User) -> list[SavedBankAccount]:
-    accounts = await db_session.scalars(
-        select(BankAccount)
-        .filter_by(user_id=user.id)
-        .order_by(BankAccount.last_used_at.desc())
-        .limit(MAX_LISTED_ACCOUNTS)
-    )
+    accounts = await db_session.scalars(RECENT_ACCOUNTS, {"user_id": user.id})
     return [
         SavedBankAccount(
             id=account.id,

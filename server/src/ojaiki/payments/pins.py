@@ -3,7 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -20,11 +23,14 @@ from ojaiki.verification_codes.service import verify_code
 
 # Gives the owner time to notice a stolen account whose email was replaced.
 PIN_RESET_DELAY = timedelta(hours=24)
+STORED_PIN = (
+    select(WithdrawalPin).where(WithdrawalPin.user_id == bindparam("user_id")).execution_options(populate_existing=True)
+)
 
 
 async def get_remaining_pin_attempts(db_session: DatabaseSession, *, user_id: UUID) -> int | None:
-    statement = select(MAX_PIN_ATTEMPTS - WithdrawalPin.failed_attempt_count).where(WithdrawalPin.user_id == user_id)
-    return await db_session.scalar(statement)
+    stored_pin = await db_session.scalar(STORED_PIN, {"user_id": user_id})
+    return MAX_PIN_ATTEMPTS - stored_pin.failed_attempt_count if stored_pin else None
 
 
 async def store_pin(db_session: DatabaseSession, context: AppContext, *, user_id: UUID, pin: str) -> None:
@@ -34,7 +40,7 @@ async def store_pin(db_session: DatabaseSession, context: AppContext, *, user_id
 
 async def confirm_pin(db_session: DatabaseSession, context: AppContext, *, user: User, pin: str) -> None:
     """Check `pin` for the locked `user`, or store it if they have none. On PinError the caller must commit."""
-    stored_pin = await db_session.get(WithdrawalPin, user.id, populate_existing=True)
+    stored_pin = await db_session.scalar(STORED_PIN, {"user_id": user.id})
     if stored_pin is None:
         await store_pin(db_session, context, user_id=user.id, pin=pin)
         return

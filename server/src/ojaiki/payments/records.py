@@ -4,13 +4,20 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
+from ojaiki.core.statements import (
+    fetch_row,
+)
 from ojaiki.payments.models import AttentionReason, Payment
 from ojaiki.payments.schemas import Receipt
+from ojaiki.users.visibility import VIEWER_ID
 from ojaiki.wallet.ledger import notify_wallet_updated
 from ojaiki.wallet.models import TransactionStatus, WalletTransaction
 from ojaiki.wallet.statement import select_transactions
@@ -18,6 +25,14 @@ from ojaiki.wallet.statement import select_transactions
 MAX_PENDING_DURATION = timedelta(hours=24)
 MIN_CHECK_INTERVAL = timedelta(seconds=15)
 MAX_CHECK_INTERVAL = timedelta(minutes=30)
+RECEIPT_STATEMENT = (
+    select_transactions(VIEWER_ID)
+    .add_columns(
+        Payment.checkout_url, Payment.account_name, Payment.attention_reason.is_not(None).label("is_under_review")
+    )
+    .outerjoin(Payment, Payment.id == WalletTransaction.id)
+    .where(WalletTransaction.id == bindparam("transaction_id"))
+)
 
 logger = structlog.get_logger()
 
@@ -36,15 +51,7 @@ async def lock_payment(db_session: DatabaseSession, *, payment_id: UUID) -> Paym
 
 
 async def get_receipt(db_session: DatabaseSession, *, user_id: UUID, transaction_id: UUID) -> Receipt:
-    statement = (
-        select_transactions(user_id)
-        .add_columns(
-            Payment.checkout_url, Payment.account_name, Payment.attention_reason.is_not(None).label("is_under_review")
-        )
-        .outerjoin(Payment, Payment.id == WalletTransaction.id)
-        .where(WalletTransaction.id == transaction_id)
-    )
-    row = (await db_session.execute(statement)).first()
+    row = await fetch_row(db_session, RECEIPT_STATEMENT, {"viewer_id": user_id, "transaction_id": transaction_id})
     if row is None:
         raise NotFoundError("transaction", transaction_id)
     return Receipt.model_validate(row)

@@ -4,7 +4,11 @@ from dataclasses import asdict, dataclass
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import (
+    bindparam,
+    func,
+    select,
+)
 
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_current_time, get_lagos_date
 from ojaiki.core.database import DatabaseSession
@@ -30,6 +34,12 @@ from ojaiki.wallet.statement import get_balances
 
 # A refused withdrawal to a new account still spends a Paystack quota that all users share.
 NEW_RECIPIENT_LIMIT = RateLimit("new_recipient", max_count=60, window=timedelta(hours=1))
+WITHDRAWN_KOBO = select(-func.sum(WalletTransaction.amount_kobo)).where(
+    WalletTransaction.user_id == bindparam("user_id"),
+    WalletTransaction.created_at >= bindparam("start_time"),
+    WalletTransaction.type == TransactionType.WITHDRAWAL,
+    WalletTransaction.status != TransactionStatus.FAILED,
+)
 
 
 @dataclass(frozen=True, repr=False)
@@ -55,14 +65,8 @@ def get_daily_limit_kobo(user: User) -> int:
 
 async def get_remaining_daily_limit_kobo(db_session: DatabaseSession, *, user: User) -> int:
     """Count the pending and paid withdrawals since midnight in Lagos."""
-    withdrawn_kobo = await db_session.scalar(
-        select(-func.sum(WalletTransaction.amount_kobo)).where(
-            WalletTransaction.user_id == user.id,
-            WalletTransaction.created_at >= datetime.combine(get_lagos_date(), time.min, LAGOS_TIMEZONE),
-            WalletTransaction.type == TransactionType.WITHDRAWAL,
-            WalletTransaction.status != TransactionStatus.FAILED,
-        )
-    )
+    start_time = datetime.combine(get_lagos_date(), time.min, LAGOS_TIMEZONE)
+    withdrawn_kobo = await db_session.scalar(WITHDRAWN_KOBO, {"user_id": user.id, "start_time": start_time})
     return max(get_daily_limit_kobo(user) - int(withdrawn_kobo or 0), 0)
 
 

@@ -4,25 +4,29 @@ from collections import Counter
 from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    ARRAY,
+    Uuid,
+    any_,
+    bindparam,
+    select,
+)
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
+from ojaiki.core.statements import lock_rows
 from ojaiki.core.task_queue import enqueue_task
 from ojaiki.uploads.models import Upload, UploadPurpose
 from ojaiki.uploads.tasks import delete_expired_uploads
 
+UPLOAD_LOCKS = lock_rows(
+    select(Upload).where(Upload.id == any_(bindparam("upload_ids", type_=ARRAY(Uuid)))).order_by(Upload.id)
+)
+
 
 async def lock_uploads(db_session: DatabaseSession, upload_ids: Collection[UUID]) -> dict[UUID, Upload]:
-    statement = (
-        select(Upload)
-        .where(Upload.id.in_(upload_ids))
-        .order_by(Upload.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return {upload.id: upload for upload in await db_session.scalars(statement)}
+    return {upload.id: upload for upload in await db_session.scalars(UPLOAD_LOCKS, {"upload_ids": list(upload_ids)})}
 
 
 def change_reference_count(db_session: DatabaseSession, upload: Upload, difference: int) -> None:

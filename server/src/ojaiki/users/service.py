@@ -2,10 +2,16 @@ import secrets
 from datetime import date, timedelta
 from uuid import UUID
 
+from sqlalchemy import (
+    bindparam,
+    select,
+)
+
 from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError, UnauthenticatedError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.core.statements import lock_rows
 from ojaiki.users.errors import AccountSuspendedError, ContactRequiredError
 from ojaiki.users.models import AuthProvider, User, UserStatus
 
@@ -13,6 +19,7 @@ from ojaiki.users.models import AuthProvider, User, UserStatus
 REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 REFERRAL_CODE_LENGTH = 8
 CONTACT_VIEW_LIMIT = RateLimit("contact_view", max_count=300, window=timedelta(hours=1))
+USER_LOCK = lock_rows(select(User).where(User.id == bindparam("user_id")))
 
 
 def generate_referral_code() -> str:
@@ -46,7 +53,7 @@ async def create_user(
 
 async def lock_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
     """Lock and reload the row. FOR NO KEY UPDATE still admits inserts that reference the user."""
-    user = await db_session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    user = await db_session.scalar(USER_LOCK, {"user_id": user_id})
     if user is None:
         raise NotFoundError("user", user_id)
     return user

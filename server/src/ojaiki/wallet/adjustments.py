@@ -1,6 +1,12 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, exists, select, update
+from sqlalchemy import (
+    and_,
+    bindparam,
+    exists,
+    select,
+    update,
+)
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -9,6 +15,7 @@ from ojaiki.wallet.ledger import credit_wallet, debit_wallet, lock_wallet, notif
 from ojaiki.wallet.models import Chargeback, LedgerAccount, TransactionType
 
 IS_OPEN_SHORTFALL = and_(Chargeback.shortfall_kobo > 0, Chargeback.cleared_at.is_(None))
+HAS_OPEN_SHORTFALL = select(exists().where(Chargeback.user_id == bindparam("user_id"), IS_OPEN_SHORTFALL))
 
 
 async def apply_chargeback(
@@ -44,7 +51,7 @@ async def apply_chargeback(
 
 
 async def is_withdrawal_suspended(db_session: DatabaseSession, *, user_id: UUID) -> bool:
-    return bool(await db_session.scalar(select(exists().where(Chargeback.user_id == user_id, IS_OPEN_SHORTFALL))))
+    return bool(await db_session.scalar(HAS_OPEN_SHORTFALL, {"user_id": user_id}))
 
 
 async def clear_withdrawal_suspension(db_session: DatabaseSession, *, user_id: UUID) -> int:

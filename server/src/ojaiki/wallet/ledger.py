@@ -2,11 +2,15 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.side_effects import RealtimeEvent
+from ojaiki.core.statements import lock_rows
 from ojaiki.wallet.errors import InsufficientBalanceError
 from ojaiki.wallet.models import (
     LedgerAccount,
@@ -18,20 +22,15 @@ from ojaiki.wallet.models import (
 )
 
 USER_ACCOUNTS = {LedgerAccount.WALLET, LedgerAccount.HELD}
+WALLET_LOCK = lock_rows(select(Wallet).where(Wallet.user_id == bindparam("user_id")))
 
 
 async def lock_wallet(db_session: DatabaseSession, *, user_id: UUID) -> Wallet:
     """Lock and reload the user's wallet, creating it on first use."""
-    statement = (
-        select(Wallet)
-        .filter_by(user_id=user_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    if wallet := await db_session.scalar(statement):
+    if wallet := await db_session.scalar(WALLET_LOCK, {"user_id": user_id}):
         return wallet
     await db_session.execute(insert(Wallet).values(user_id=user_id).on_conflict_do_nothing())
-    return (await db_session.scalars(statement)).one()
+    return (await db_session.scalars(WALLET_LOCK, {"user_id": user_id})).one()
 
 
 def notify_wallet_updated(db_session: DatabaseSession, *, user_id: UUID) -> None:
