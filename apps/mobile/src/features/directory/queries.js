@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, findCachedItem, getErrorMessage, usePagedQuery } from '../../api';
-import { showToast } from '../../stores/toast';
+import { apiClient, findCachedItem, showErrorToast, usePagedQuery } from '../../api';
 import { memberKeys } from '../members';
 
 /** @typedef {import('@ojaiki/shared/api-schema').components['schemas']} Schemas */
@@ -79,6 +78,6 @@ export function usePauseProfileMutation(kind) {
   return useMutation({
     mutationFn: (isPaused) => setProfilePaused(kind, isPaused),
     onSuccess: refreshProfiles,
-    onError: (error) => showToast({ message: getErrorMessage(error.code), isError: true }),
+    onError: (error) => showErrorToast(error),
   });
 }

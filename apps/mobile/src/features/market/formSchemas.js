@@ -1,13 +1,8 @@
-import { formatNaira } from '@ojaiki/shared';
 import { z } from 'zod/v3';
 
-import { buildAmountSchema, buildTextSchema } from '../../components/forms';
+import { buildAmountSchema, buildTextSchema, toAmountText } from '../../components/forms';
 import { buildLocationSchema, toLocationValue } from '../members';
 import { buildPhotosSchema, getUploadIds, toPhotoValues } from '../uploads';
-
-function toAmountText(amountKobo) {
-  return amountKobo ? formatNaira(amountKobo).replace('₦', '') : '';
-}
 
 export function buildProductSchema(limits, contactShape = {}) {
   return z.object({

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { findCachedItem, getErrorMessage, updateCachedItems, useAccount, usePagedQuery } from '../../api';
+import { findCachedItem, showErrorToast, updateCachedItems, useAccount, usePagedQuery } from '../../api';
 import { showToast } from '../../stores/toast';
 import { memberKeys } from '../members';
 import * as api from './api';
@@ -61,10 +61,6 @@ function updateCachedProduct(queryClient, productId, changes) {
   queryClient.setQueryData(productKeys.detail(productId), updateItem);
 }
 
-function showErrorToast(error) {
-  showToast({ message: getErrorMessage(error.code), isError: true });
-}
-
 /** Takes `{ productId, isSaved }`, and shows the change before the server confirms it. */
 export function useSaveProductMutation() {
   const queryClient = useQueryClient();
@@ -96,7 +92,7 @@ export function useProductStatusMutation() {
       refreshProducts();
       showToast({ message: status === 'sold' ? 'Marked as sold. Well done!' : 'It’s back in the Market.' });
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 

@@ -11,11 +11,6 @@ function fetchMember(userId) {
   return apiClient.get(`/members/${userId}`);
 }
 
-/** @returns {Promise<Schemas['Account']>} */
-export function replaceProfile(body) {
-  return apiClient.put('/me/profile', body);
-}
-
 export function useMemberQuery(userId) {
   return useQuery({ queryKey: memberKeys.detail(userId), queryFn: () => fetchMember(userId) });
 }

@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod/v3';
 
-import { accountKey, useAccount } from '../../api';
+import { accountKey, replaceProfile, useAccount } from '../../api';
 import { buildPhoneNumberSchema } from '../../components/forms';
-import { replaceProfile } from './queries';
 
 /**
  * The part of a listing form that asks for a phone number when the user has published no contact method.

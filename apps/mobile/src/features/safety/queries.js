@@ -1,16 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { accountKey, apiClient, getErrorMessage, usePagedQuery } from '../../api';
+import { accountKey, apiClient, showErrorToast, usePagedQuery } from '../../api';
 import { endSession } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 
 /** @typedef {import('@ojaiki/shared/api-schema').components['schemas']} Schemas */
 
 const REPORT_ERROR_MESSAGES = { rate_limited: 'You’ve reached today’s limit for reports. Try again tomorrow.' };
-
-function showErrorToast(error, messages) {
-  showToast({ message: getErrorMessage(error.code, messages), isError: true });
-}
 
 // A block changes every list of listings and people, and neither the account nor the reference data.
 function invalidateUnpinnedQueries(queryClient) {

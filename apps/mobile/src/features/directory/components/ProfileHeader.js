@@ -12,9 +12,9 @@ function describeVerification({ isVerified, owner }) {
   return { value: 'Verified', caption: owner?.isIdentityVerified ? 'ID and work' : 'Work checked' };
 }
 
-function Statistic({ value, caption, style }) {
+function ProfileFact({ value, caption, style }) {
   return (
-    <Stack accessible style={[styles.statistic, style]}>
+    <Stack accessible style={[styles.fact, style]}>
       <Text weight="semibold" align="center">
         {value}
       </Text>
@@ -47,9 +47,9 @@ export function ProfileHeader({ profile }) {
       </Stack>
       <Divider />
       <Row align="flex-start">
-        <Statistic value={formatExperience(profile.experienceYears)} caption="Experience" />
-        <Statistic value={profile.rateText || 'On request'} caption="Rate" style={styles.rate} />
-        <Statistic {...describeVerification(profile)} />
+        <ProfileFact value={formatExperience(profile.experienceYears)} caption="Experience" />
+        <ProfileFact value={profile.rateText || 'On request'} caption="Rate" style={styles.rate} />
+        <ProfileFact {...describeVerification(profile)} />
       </Row>
     </Card>
   );
@@ -58,6 +58,6 @@ export function ProfileHeader({ profile }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl },
   names: { width: '100%', gap: 2 },
-  statistic: { flexGrow: 1, maxWidth: '45%' },
+  fact: { flexGrow: 1, maxWidth: '45%' },
   rate: { flexShrink: 1 },
 });
