@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildPage, fillField, pressButtons, renderScreen, TEST_ACCOUNT } from '../../../test';
-import { buildProductDetail, buildProductSummary, CONTACT, SELLER } from '../../../test/listings';
+import { buildProductDetail, buildProductSummary, CONTACT } from '../../../test/listings';
 import { SaveButton } from './components/SaveButton';
 
 const SOFA = buildProductSummary();

@@ -41,10 +41,8 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
           <Badge key={skill} label={skill} />
         ))}
       </Row>
-      <Row justify="space-between">
-        <AmountText numberOfLines={1} style={styles.rate}>
-          {profile.rateText || 'Ask for a quote'}
-        </AmountText>
+      <Row wrap gap="xs" justify="space-between">
+        <AmountText style={styles.rate}>{profile.rateText || 'Ask for a quote'}</AmountText>
         <Text variant="caption" color="muted">
           {formatExperience(profile.experienceYears)} in the field
         </Text>
@@ -56,5 +54,5 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
 const useStyles = createStyles((colors) => ({
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: 18, backgroundColor: colors.divider },
   skills: { gap: 6 },
-  rate: { flex: 1 },
+  rate: { maxWidth: '100%' },
 }));

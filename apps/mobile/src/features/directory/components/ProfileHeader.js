@@ -7,14 +7,16 @@ import { MemberName } from '../../members';
 import { formatExperience } from '../formatExperience';
 import { PROFILE_KINDS } from '../profileKinds';
 
+const MAX_INLINE_RATE_LENGTH = 14;
+
 function describeVerification({ isVerified, owner }) {
-  if (!isVerified) return { value: 'Not yet', caption: 'Verified' };
+  if (!isVerified) return { value: 'Unverified', caption: 'No badge' };
   return { value: 'Verified', caption: owner?.isIdentityVerified ? 'ID and work' : 'Work checked' };
 }
 
-function ProfileFact({ value, caption, style }) {
+function ProfileFact({ value, caption }) {
   return (
-    <Stack accessible style={[styles.fact, style]}>
+    <Stack accessible style={styles.fact}>
       <Text weight="semibold" align="center">
         {value}
       </Text>
@@ -26,6 +28,8 @@ function ProfileFact({ value, caption, style }) {
 }
 
 export function ProfileHeader({ profile }) {
+  const rateFact = <ProfileFact value={profile.rateText || 'On request'} caption="Rate" />;
+  const isRateLong = profile.rateText.length > MAX_INLINE_RATE_LENGTH;
   return (
     <Card gap="lg" style={styles.card}>
       <Stack gap="sm" align="center">
@@ -46,11 +50,12 @@ export function ProfileHeader({ profile }) {
         </Stack>
       </Stack>
       <Divider />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <ProfileFact value={formatExperience(profile.experienceYears)} caption="Experience" />
-        <ProfileFact value={profile.rateText || 'On request'} caption="Rate" style={styles.rate} />
+        {!isRateLong && rateFact}
         <ProfileFact {...describeVerification(profile)} />
       </Row>
+      {isRateLong && rateFact}
     </Card>
   );
 }
@@ -58,6 +63,5 @@ export function ProfileHeader({ profile }) {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl },
   names: { width: '100%', gap: 2 },
-  fact: { flexGrow: 1, maxWidth: '45%' },
-  rate: { flexShrink: 1 },
+  fact: { flexGrow: 1 },
 });
