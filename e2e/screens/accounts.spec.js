@@ -1,4 +1,10 @@
-import { continueWithGoogle, submitSignIn, submitSignUp } from '../support/accounts.js';
+import {
+  continueWithGoogle,
+  expectSignedIn,
+  submitRegistration,
+  submitSignIn,
+  submitSignUp,
+} from '../support/accounts.js';
 import { expect, getField, getVisibleText, goOffline, pressButton, test } from '../support/fixtures.js';
 import { captureScreen } from '../support/screenshots.js';
 import { generateEmail, PASSWORD, signInSeedUser, signUpUser } from '../support/users.js';
@@ -25,6 +31,11 @@ test('Welcome offline', async ({ openApp }) => {
   const page = await openApp();
   await goOffline(page);
   await captureWithText(page, 'You’re offline', 'welcome-offline');
+});
+
+test('Welcome after a session has ended', async ({ openApp }) => {
+  const page = await openApp({ user: { ...(await signUpUser()), token: 'revoked' } });
+  await captureWithText(page, 'You were signed out.', 'welcome-signed-out');
 });
 
 test('sign-in and recovery', async ({ openApp }) => {
@@ -78,6 +89,19 @@ test('Account of a suspended user with a long name', async ({ openApp }) => {
   });
   await page.goto(`${process.env.APP_URL}/account`);
   await captureWithText(page, 'You sent edited screenshots.', 'account-suspended');
+});
+
+test('Security of a Google account', async ({ openApp }) => {
+  const page = await openApp();
+  await continueWithGoogle(page);
+  await submitRegistration(page);
+  await expectSignedIn(page);
+  await page.goto(`${process.env.APP_URL}/settings/security`);
+  await captureWithText(page, 'Connected', 'security-google');
+  await pressButton(page, /^Change email/);
+  await captureWithText(page, 'Create a password first', 'change-email-no-password');
+  await pressButton(page, 'Create a password');
+  await captureWithText(page, 'You sign in with Google.', 'create-password');
 });
 
 test('Security', async ({ openApp }) => {

@@ -43,6 +43,23 @@ test('Home, inbox and Refer of a new account', async ({ openApp }) => {
   await captureScreen(page, 'home-offline');
 });
 
+test('Home while loading and after a failure', async ({ openApp }) => {
+  const page = await openApp({ user: await signUpUser() });
+  let failRequests;
+  const requestsFailed = new Promise((resolve) => (failRequests = resolve));
+  await page.route('**/api/v1/home', (route) => requestsFailed.then(() => route.abort()));
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('query-cache'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await page.goto(process.env.APP_URL);
+  await expect(page.getByRole('button', { name: 'Artisans' })).toBeVisible();
+  await captureScreen(page, 'home-loading', { isLoading: true });
+  failRequests();
+  await captureScreen(page, 'home-error');
+});
+
 test('Membership', async ({ openApp }) => {
   const page = await openApp({ user: await signUpUser(), path: '/membership' });
   await expect(getVisibleText(page, 'Open to you right now')).toBeVisible();

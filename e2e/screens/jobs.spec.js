@@ -47,6 +47,9 @@ test('applying', async ({ openApp }) => {
   await chooseFiles(page, /^Choose your CV/, buildPdfFile());
   await expect(getVisibleText(page, 'PDF · 1.0 MB')).toBeVisible();
   await captureScreen(page, 'apply');
+  await goOffline(page);
+  await captureScreen(page, 'apply-offline');
+  await page.context().setOffline(false);
   await pressButton(page, 'Send application');
   await pressButton(page, 'Allow');
   await expect(getVisibleText(page, 'Application sent')).toBeVisible();
@@ -98,6 +101,25 @@ test('empty lists, a failed list and a new post', async ({ openApp }) => {
   await captureScreen(page, 'jobs-error');
 });
 
+test('a poster’s own job, from no applicants to closed', async ({ openApp }) => {
+  const employer = await signUpEmployer();
+  const job = await postJob(employer, { title: 'Bakery Supervisor' });
+  const page = await openApp({ user: employer, path: `/jobs/${job.id}` });
+  await expect(page.getByRole('button', { name: 'Manage post' })).toBeVisible();
+  await captureScreen(page, 'job-detail-own');
+  await pressButton(page, 'See applicants');
+  await expect(getVisibleText(page, 'No applicants yet')).toBeVisible();
+  await captureScreen(page, 'applicants-empty');
+  await pressButton(page, 'Manage post');
+  await pressButton(page, 'Close this job');
+  await captureScreen(page, 'job-close');
+  await pressButton(page, 'Close job');
+  await expect(getVisibleText(page, 'Nobody has applied')).toBeVisible();
+  const seekerPage = await openApp({ user: await signUpUser(), path: `/jobs/${job.id}` });
+  await expect(getVisibleText(seekerPage, /no longer/i)).toBeVisible();
+  await captureScreen(seekerPage, 'job-detail-closed');
+});
+
 test('long names, large amounts and a scam warning', async ({ openApp }) => {
   const employer = await signUpEmployer({ name: LONG_NAME });
   const job = await postJob(employer, {
@@ -118,4 +140,7 @@ test('long names, large amounts and a scam warning', async ({ openApp }) => {
   const employerPage = await openApp({ user: employer, path: `/my-posts/${job.id}/applicants` });
   await expect(employerPage.getByRole('button', { name: /CV · PDF/ })).toBeVisible();
   await captureScreen(employerPage, 'applicants-long-text');
+  await pressButton(employerPage, /CV · PDF/);
+  await pressButton(employerPage, 'Accept');
+  await captureScreen(employerPage, 'applicant-accept');
 });

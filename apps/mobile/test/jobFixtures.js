@@ -9,6 +9,7 @@ export const JOB = {
   title: 'Product Designer',
   companyName: 'Kora Pixel',
   description: 'Own the design of our savings app.',
+  descriptionExcerpt: 'Own the design',
   skills: ['Figma'],
   isRemote: false,
   state: 'Lagos',

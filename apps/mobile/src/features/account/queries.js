@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { accountKey, apiClient } from '../../api';
+import { accountKey, apiClient, invalidateQueryRoots } from '../../api';
 import { useLeaveOnSuccess } from '../../components/forms';
 import { deleteUserDrafts } from '../../stores/drafts';
 import { endSession, useUserId } from '../../stores/session';
@@ -9,16 +9,7 @@ import { endSession, useUserId } from '../../stores/session';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
-const securityKey = ['security'];
-const DEPENDENT_KEYS = [
-  securityKey,
-  ['home'],
-  ['jobs'],
-  ['members'],
-  ['products'],
-  ['serviceProfiles'],
-  ['verifications'],
-];
+const DEPENDENT_ROOT_KEYS = ['security', 'home', 'jobs', 'members', 'products', 'serviceProfiles', 'verifications'];
 
 /** @returns {Promise<Schemas['SecurityStatus']>} */
 function fetchSecurityStatus() {
@@ -28,11 +19,6 @@ function fetchSecurityStatus() {
 /** @returns {Promise<Schemas['LegalDocument']>} */
 function fetchLegalDocument(documentName) {
   return apiClient.get(`/legal/${documentName}`);
-}
-
-/** @returns {Promise<Schemas['Account']>} */
-export function updateProfile(body) {
-  return apiClient.put('/me/profile', body);
 }
 
 /** @returns {Promise<void>} */
@@ -76,7 +62,7 @@ function signOutEverywhere() {
 }
 
 export function useSecurityStatusQuery() {
-  return useQuery({ queryKey: securityKey, queryFn: fetchSecurityStatus });
+  return useQuery({ queryKey: ['security'], queryFn: fetchSecurityStatus });
 }
 
 export function useLegalDocumentQuery(documentName) {
@@ -91,7 +77,7 @@ export function useAccountMutation(mutationFn, successMessage) {
     onSuccess: (account) => {
       if (account) queryClient.setQueryData(accountKey, account);
       else queryClient.invalidateQueries({ queryKey: accountKey });
-      DEPENDENT_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      invalidateQueryRoots(queryClient, DEPENDENT_ROOT_KEYS);
     },
   });
   useLeaveOnSuccess(mutation, successMessage);

@@ -1,8 +1,13 @@
-import { formatNaira } from '@ojaiki/shared';
 import { parseSkills } from '@ojaiki/shared/skills';
 import { z } from 'zod/v3';
 
-import { buildAmountSchema, buildParsedSchema, buildPhoneNumberSchema, buildTextSchema } from '../../components/forms';
+import {
+  buildAmountSchema,
+  buildParsedSchema,
+  buildPhoneNumberSchema,
+  buildTextSchema,
+  toAmountText,
+} from '../../components/forms';
 import { JOB_ERROR_MESSAGES } from './errorMessages';
 import { getOptionLabel, listCategoryOptions } from './labels';
 
@@ -13,11 +18,6 @@ function buildRangeCheck(minName, maxName) {
     (values) => !(values[minName] && values[maxName] && values[minName] > values[maxName]),
     { path: [maxName], message: JOB_ERROR_MESSAGES.salary_range_reversed },
   ];
-}
-
-/** Returns the text of an amount field, which draws its own naira sign. */
-export function formatAmountInput(amountKobo) {
-  return amountKobo ? formatNaira(amountKobo).replace('₦', '') : '';
 }
 
 export const salaryFilterSchema = z
@@ -130,10 +130,10 @@ export function buildJobFormValues(job) {
     skills: job.skills?.join(', ') ?? '',
     isRemote: job.isRemote ?? false,
     location: job.state ? { state: job.state, city: job.city } : null,
-    salaryMinKobo: formatAmountInput(job.salaryMinKobo),
-    salaryMaxKobo: formatAmountInput(job.salaryMaxKobo),
+    salaryMinKobo: toAmountText(job.salaryMinKobo),
+    salaryMaxKobo: toAmountText(job.salaryMaxKobo),
     salaryPeriod: job.salaryPeriod ?? 'month',
-    budgetKobo: formatAmountInput(job.budgetKobo),
+    budgetKobo: toAmountText(job.budgetKobo),
     deadline: job.deadline ?? '',
   };
 }

@@ -76,6 +76,7 @@ describe('Jobs', () => {
     await pressButtons(user, /Product Designer/);
 
     expect(await screen.findByRole('button', { name: 'Apply' })).toBeDisabled();
+    expect(screen.getByText(JOB.descriptionExcerpt)).toBeOnTheScreen();
   });
 });
 

@@ -55,7 +55,7 @@ export function usePostedJobsQuery() {
   return usePagedQuery({ queryKey: jobKeys.mine, fetchPage: fetchPostedJobs });
 }
 
-/** Starts from the job's cached list row, which has no description, poster or application. */
+/** Starts from the job's cached list row, which has only the start of the description, and no poster or application. */
 export function useJobQuery(jobId) {
   const queryClient = useQueryClient();
   return useQuery({

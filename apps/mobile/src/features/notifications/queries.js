@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, getErrorMessage, updateCachedItems, usePagedQuery } from '../../api';
-import { showToast } from '../../stores/toast';
+import { apiClient, showErrorToast, updateCachedItems, usePagedQuery } from '../../api';
 
 /** @typedef {import('@ojaiki/shared/api-schema').components['schemas']} Schemas */
 
@@ -32,10 +31,6 @@ function savePushPreference({ category, isEnabled }) {
 /** @param {Schemas['PushDeviceRegistration']} device */
 export function savePushDevice(device) {
   return apiClient.put('/push/device', device);
-}
-
-export function showErrorToast(error) {
-  showToast({ message: getErrorMessage(error.code), isError: true });
 }
 
 export function useInboxQuery() {

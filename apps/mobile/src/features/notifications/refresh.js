@@ -5,11 +5,6 @@ export const QUERY_ROOTS_BY_EVENT = {
   'wallet:updated': ['wallet', 'home'],
 };
 
-/** Refetches the mounted queries under `queryRoots`, and marks the unmounted ones as stale. */
-export function refetchQueryRoots(queryClient, queryRoots) {
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryRoots.includes(queryKey[0]) });
-}
-
 /** A notification can concern any screen. Each one refetches when it is next shown, so no data is spent before. */
 export function markQueriesStale(queryClient) {
   queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isPinned, refetchType: 'none' });

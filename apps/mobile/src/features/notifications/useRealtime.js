@@ -2,10 +2,10 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { io } from 'socket.io-client';
 
-import { useIsOnline } from '../../api';
+import { invalidateQueryRoots, useIsOnline } from '../../api';
 import { useServices } from '../../services/ServicesContext';
 import { useSessionStore } from '../../stores/session';
-import { markQueriesStale, QUERY_ROOTS_BY_EVENT, refetchQueryRoots } from './refresh';
+import { markQueriesStale, QUERY_ROOTS_BY_EVENT } from './refresh';
 
 const POLL_INTERVAL_MS = 15_000;
 // One approval emits all three events, which then share one refetch.
@@ -32,7 +32,7 @@ function connectRealtime({ apiUrl, token, queryClient, isResuming }) {
 
   function flushEvents() {
     if (pendingEventNames.includes('notification')) markQueriesStale(queryClient);
-    refetchQueryRoots(
+    invalidateQueryRoots(
       queryClient,
       pendingEventNames.flatMap((eventName) => QUERY_ROOTS_BY_EVENT[eventName]),
     );
@@ -53,10 +53,10 @@ function connectRealtime({ apiUrl, token, queryClient, isResuming }) {
   socket.on('disconnect', (reason) => {
     hasMissedEvents = true;
     // The server disconnects a revoked session. The refetch is then refused, which signs the user out.
-    if (reason === 'io server disconnect') refetchQueryRoots(queryClient, ['account']);
+    if (reason === 'io server disconnect') invalidateQueryRoots(queryClient, ['account']);
   });
   const pollInterval = setInterval(
-    () => socket.connected || refetchQueryRoots(queryClient, POLLED_QUERY_ROOTS),
+    () => socket.connected || invalidateQueryRoots(queryClient, POLLED_QUERY_ROOTS),
     POLL_INTERVAL_MS,
   );
 

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import { Button, Card, IconTile, Row, Text } from '../../../components/ui';
-import { useContactSupport } from '../useContactSupport';
+import { useContactSupport } from '../../../services/useContactSupport';
 
 export function SuspensionNotice({ reason }) {
   const { supportEmail, contactSupport } = useContactSupport();

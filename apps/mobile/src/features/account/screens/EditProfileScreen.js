@@ -1,14 +1,14 @@
 import { formatPhoneNumber } from '@ojaiki/shared';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { useAccount, useReferenceData } from '../../../api';
+import { replaceProfile, useAccount, useReferenceData } from '../../../api';
 import { EmailField, FormScreen, PhoneField, TextField, useAppForm } from '../../../components/forms';
 import { Banner, Button, Section, Stack, Text } from '../../../components/ui';
 import { SavedCvSection } from '../../jobs';
 import { LocationField } from '../../locations';
 import { CurrentLocationButton } from '../components/CurrentLocationButton';
 import { buildProfileSchema } from '../formSchemas';
-import { updateProfile, useAccountMutation } from '../queries';
+import { useAccountMutation } from '../queries';
 
 const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
@@ -24,7 +24,7 @@ function buildFormValues({ name, phoneNumber, whatsappNumber, contactEmail, stat
 
 export function EditProfileScreen() {
   const account = useAccount();
-  const mutation = useAccountMutation(updateProfile, 'Your profile is saved.');
+  const mutation = useAccountMutation(replaceProfile, 'Your profile is saved.');
   const { form } = useAppForm({
     schema: buildProfileSchema(useReferenceData().accounts),
     defaultValues: buildFormValues(account),

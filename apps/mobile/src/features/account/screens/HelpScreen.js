@@ -5,8 +5,8 @@ import { useState } from 'react';
 
 import { useReferenceData } from '../../../api';
 import { GroupLabel, ListRow, RowGroup, ScrollScreen, Stack, Text } from '../../../components/ui';
+import { useContactSupport } from '../../../services/useContactSupport';
 import { spacing, useTheme } from '../../../theme';
-import { useContactSupport } from '../useContactSupport';
 
 function listQuestions({ autoApprovalHours, rejectionHoldHours }) {
   return [

@@ -1,9 +1,9 @@
 import { formatCompactNaira } from '@ojaiki/shared';
 import { FormProvider } from 'react-hook-form';
 
-import { AmountField, ChipGroup, useAppForm } from '../../../components/forms';
+import { AmountField, ChipGroup, toAmountText, useAppForm } from '../../../components/forms';
 import { Button, Row, Sheet, Stack } from '../../../components/ui';
-import { formatAmountInput, salaryFilterSchema } from '../formSchemas';
+import { salaryFilterSchema } from '../formSchemas';
 
 const MINIMUM_OPTIONS = [5_000_000, 10_000_000, 20_000_000, 50_000_000].map((amountKobo) => ({
   value: amountKobo,
@@ -27,8 +27,8 @@ function SalaryForm({ filters, onSelect }) {
   const { form } = useAppForm({
     schema: salaryFilterSchema,
     defaultValues: {
-      minSalaryKobo: formatAmountInput(filters.minSalaryKobo),
-      maxSalaryKobo: formatAmountInput(filters.maxSalaryKobo),
+      minSalaryKobo: toAmountText(filters.minSalaryKobo),
+      maxSalaryKobo: toAmountText(filters.maxSalaryKobo),
     },
   });
   return (

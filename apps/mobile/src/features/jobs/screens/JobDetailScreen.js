@@ -63,7 +63,10 @@ export function JobDetailScreen({ route }) {
           )}
           <Section title={`About this ${job.kind}`}>
             {jobQuery.isPlaceholderData ? (
-              <PendingDetails query={jobQuery} />
+              <>
+                <Text numberOfLines={3}>{job.descriptionExcerpt}</Text>
+                <PendingDetails query={jobQuery} />
+              </>
             ) : (
               <Text selectable>{job.description}</Text>
             )}

@@ -1,11 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { MessageState, QueryList, Screen } from '../../../components/ui';
 import { openTab } from '../../../utils/openTab';
 import { useOwnApplicationsQuery } from '../applicationQueries';
 import { ApplicationCard } from '../components/ApplicationCards';
 import { StatusFilter } from '../components/ApplicationStatus';
+
+const ApplicationRow = memo(function ApplicationRow({ application }) {
+  const navigation = useNavigation();
+  const openApplication = () => navigation.navigate('ApplicationDetail', { applicationId: application.id });
+  return <ApplicationCard application={application} onPress={openApplication} />;
+});
 
 export function MyApplicationsScreen({ navigation }) {
   const [status, setStatus] = useState(null);
@@ -16,12 +23,7 @@ export function MyApplicationsScreen({ navigation }) {
         query={applicationsQuery}
         layout="cards"
         header={<StatusFilter status={status} onChange={setStatus} />}
-        renderItem={(application) => (
-          <ApplicationCard
-            application={application}
-            onPress={() => navigation.navigate('ApplicationDetail', { applicationId: application.id })}
-          />
-        )}
+        renderItem={(application) => <ApplicationRow application={application} />}
         onClearFilters={status ? () => setStatus(null) : undefined}
         emptyState={
           <MessageState

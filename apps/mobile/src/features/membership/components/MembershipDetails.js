@@ -3,7 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import { AmountText, Card, ListRow, Row, RowGroup, Section, Stack, Text } from '../../../components/ui';
+import { Card, ListRow, Row, RowGroup, Section, Statistic, Text } from '../../../components/ui';
 
 const BENEFITS = [
   { title: 'Do paid tasks', subtitle: 'Get paid when your proof is approved', icon: CircleCheckBig, tint: 'green' },
@@ -26,26 +26,17 @@ export function OpenTaskTotals({ taskCount, totalRewardKobo }) {
     <Section title="Open to you right now">
       <Card>
         <Row gap="lg" align="flex-start">
-          <Total value={taskCount.toLocaleString('en-US')} label={taskCount === 1 ? 'Open task' : 'Open tasks'} />
-          <Total value={formatNaira(totalRewardKobo)} label="Rewards in total" color="link" />
+          <Statistic
+            fill
+            value={taskCount.toLocaleString('en-US')}
+            label={taskCount === 1 ? 'Open task' : 'Open tasks'}
+          />
+          <Statistic fill value={formatNaira(totalRewardKobo)} label="Rewards in total" color="link" />
         </Row>
         <Text variant="small" color="muted">
           Tasks come and go, and each proof must be approved. Membership does not promise any income.
         </Text>
       </Card>
     </Section>
-  );
-}
-
-function Total({ value, label, color }) {
-  return (
-    <Stack fill accessible aria-label={`${label}: ${value}`}>
-      <AmountText variant="heading" color={color}>
-        {value}
-      </AmountText>
-      <Text variant="small" color="muted">
-        {label}
-      </Text>
-    </Stack>
   );
 }

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { invalidateQueryRoots } from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
 import { useUserId } from '../../../stores/session';
 import { usePushRegistration, usePushRemoval } from '../push';
-import { QUERY_ROOTS_BY_EVENT, refetchQueryRoots } from '../refresh';
+import { QUERY_ROOTS_BY_EVENT } from '../refresh';
 import { useOpenNotification } from '../useOpenNotification';
 import { useRealtime } from '../useRealtime';
 
@@ -22,7 +23,7 @@ export function NotificationListeners() {
     // The phone's notification tray can still hold a push for an earlier account.
     if (data?.userId !== userId) return;
     if (isOpened) openNotification(data);
-    else refetchQueryRoots(queryClient, QUERY_ROOTS_BY_EVENT.notification);
+    else invalidateQueryRoots(queryClient, QUERY_ROOTS_BY_EVENT.notification);
   });
   useEffect(() => pushService.onMessage((message) => handlePush(message)), [pushService]);
 

@@ -2,11 +2,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { showErrorToast } from '../../../api';
 import { IconButton, MessageState, QueryList, Screen } from '../../../components/ui';
 import { formatDay } from '../../../utils/dates';
 import { openTab } from '../../../utils/openTab';
 import { NotificationRow } from '../components/NotificationRow';
-import { showErrorToast, useInboxQuery, useMarkReadMutation } from '../queries';
+import { useInboxQuery, useMarkReadMutation } from '../queries';
 
 const renderNotification = (notification) => <NotificationRow notification={notification} />;
 const getDayTitle = (notification) => formatDay(notification.createdAt);
@@ -24,7 +25,7 @@ export function NotificationsScreen({ navigation }) {
           icon={CheckCheck}
           label="Mark all as read"
           disabled={markReadMutation.isPending}
-          onPress={() => markReadMutation.mutate(null, { onError: showErrorToast })}
+          onPress={() => markReadMutation.mutate(null, { onError: (error) => showErrorToast(error) })}
         />
       )}
       <IconButton

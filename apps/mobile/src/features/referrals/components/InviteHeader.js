@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet } from 'react-native';
 
-import { AdireRings, AmountText, BrandGradient, IconButton, Row, RowGroup, Stack, Text } from '../../../components/ui';
+import { AdireRings, BrandGradient, IconButton, Row, RowGroup, Stack, Statistic, Text } from '../../../components/ui';
 import { showToast } from '../../../stores/toast';
 import { radii, spacing } from '../../../theme';
 
@@ -19,8 +19,18 @@ export function InviteHeader({ summary }) {
           <Text color="onGradientMuted">Paid into your wallet when someone you invite becomes a member.</Text>
         </Stack>
         <Row gap="xxxl" wrap>
-          <Total label="Earned" value={formatNaira(summary.earnedKobo)} />
-          <Total label="Friends joined" value={summary.inviteeCount} />
+          <Statistic
+            color="onGradient"
+            labelColor="onGradientMuted"
+            label="Earned"
+            value={formatNaira(summary.earnedKobo)}
+          />
+          <Statistic
+            color="onGradient"
+            labelColor="onGradientMuted"
+            label="Friends joined"
+            value={summary.inviteeCount}
+          />
         </Row>
       </BrandGradient>
       <RowGroup>
@@ -29,19 +39,6 @@ export function InviteHeader({ summary }) {
       </RowGroup>
       <Text variant="small" color="muted">
         Your friend must be new to Ojaiki, with their own phone and email, and pay for a new membership.
-      </Text>
-    </Stack>
-  );
-}
-
-function Total({ label, value }) {
-  return (
-    <Stack accessible aria-label={`${label}: ${value}`}>
-      <AmountText variant="heading" color="onGradient">
-        {value}
-      </AmountText>
-      <Text variant="small" color="onGradientMuted">
-        {label}
       </Text>
     </Stack>
   );
