@@ -186,6 +186,14 @@ describe('Security', () => {
     expect(await screen.findByText('Create a password first')).toBeOnTheScreen();
   });
 
+  test('warns that an email change disconnects Google', async () => {
+    renderScreen('ChangeEmail', {
+      api: { 'GET /me/security': { hasPassword: true, isGoogleLinked: true, sessionCount: 1 } },
+    });
+
+    expect(await screen.findByText(/signs out your other phones and disconnects Google/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['confirmed', TEST_ACCOUNT.emailConfirmedAt, 2],
     ['unconfirmed', null, 1],

@@ -22,7 +22,7 @@ const TITLE = 'Change email';
 export function ChangeEmailScreen({ navigation }) {
   const query = useSecurityStatusQuery();
   if (!hasQueryContent(query)) return <QueryFallbackScreen title={TITLE} query={query} />;
-  if (query.data.hasPassword) return <NewEmailForm />;
+  if (query.data.hasPassword) return <NewEmailForm isGoogleLinked={query.data.isGoogleLinked} />;
   return (
     <ScrollScreen title={TITLE}>
       <MessageState
@@ -36,7 +36,7 @@ export function ChangeEmailScreen({ navigation }) {
   );
 }
 
-function NewEmailForm() {
+function NewEmailForm({ isGoogleLinked }) {
   const { email } = useAccount();
   const mutation = useMutation({ mutationFn: sendEmailChangeCodes });
   const { form } = useAppForm({ schema: newEmailSchema, defaultValues: { newEmail: '', password: '' } });
@@ -53,7 +53,9 @@ function NewEmailForm() {
       <Text color="muted">{`You sign in with ${email}.`}</Text>
       <EmailField name="newEmail" label="New email" />
       <PasswordField name="password" label="Password" />
-      <Banner message="To protect your money, your withdrawal PIN can’t be reset for 24 hours after this change." />
+      <Banner
+        message={`To protect your money, this signs out your other phones${isGoogleLinked ? ' and disconnects Google' : ''}. Your withdrawal PIN can’t be reset for 24 hours afterwards.`}
+      />
     </FormScreen>
   );
 }
