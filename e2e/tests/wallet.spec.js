@@ -162,3 +162,13 @@ test('a withdrawal that the server refuses returns to the form with its reason',
   await expect(getVisibleText(page, 'Your balance has changed and no longer covers this amount.')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('an account that is not found is reported in view on a small phone', async ({ openApp }) => {
+  const { page } = await openNewWallet(openApp, { balanceKobo: 800_000 });
+  await page.setViewportSize({ width: 320, height: 520 });
+  await pressButton(page, 'Withdraw');
+
+  await fillWithdrawalForm(page, { amount: '5k', accountNumber: '0000000999' });
+
+  await expect(getVisibleText(page, /We couldn’t find this account/)).toBeInViewport({ ratio: 1 });
+});
