@@ -45,10 +45,6 @@ export function rejectSubmission(advertiser, submission, reason = 'The screensho
   return callApi(advertiser, 'POST', `/submissions/${submission.id}/reject`, { reason });
 }
 
-export function disputeSubmission(earner, submission, note = 'I am following the page') {
-  return callApi(earner, 'POST', `/submissions/${submission.id}/dispute`, { note });
-}
-
 export async function fillCampaignForm(page, { link, action = 'Follow', reward, quantity }) {
   await getField(page, 'Link to your page or post').fill(link);
   await pressButton(page, action);

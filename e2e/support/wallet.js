@@ -18,7 +18,7 @@ export async function fundWallet(user, amountKobo, { outcome = 'success' } = {})
 }
 
 /** Switches the fake Paystack's outcome for one `subject`: an email address or an account number. */
-export function setPaystackOutcome({ operation, subject, outcome }) {
+function setPaystackOutcome({ operation, subject, outcome }) {
   return postForm(`${process.env.FAKES_URL}/paystack/control/outcomes`, { operation, subject, outcome });
 }
 

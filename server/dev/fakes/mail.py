@@ -17,7 +17,7 @@ MAX_DISPLAYED_MESSAGES = 30
 
 INBOX_TEMPLATE = Template(
     """<!doctype html><meta charset="utf-8"><title>Sent mail</title>
-    <body style="max-width: 640px; margin: 16px auto; font: 15px/22px system-ui"><h1>Sent mail</h1>
+    <body style="max-width: 640px; margin: auto; padding: 16px; font: 15px/22px system-ui"><h1>Sent mail</h1>
     {% for message in messages %}
       <details {{ "open" if loop.first }}><summary><b>{{ message.subject }}</b> to {{ message.to }}</summary>
       <iframe sandbox srcdoc="{{ message.html }}" style="width: 100%; height: 480px; border: 0"></iframe></details>

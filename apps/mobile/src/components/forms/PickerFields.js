@@ -11,7 +11,7 @@ import { OptionSheet, Text, Touchable, useInputStyles } from '../ui';
 import { Field } from './Field';
 
 /** A control that looks like an input and opens a picker. */
-export function PickerButton({ label, valueText, placeholder, icon: Icon = ChevronDown, hasError, onPress }) {
+function PickerButton({ label, valueText, placeholder, icon: Icon = ChevronDown, hasError, onPress }) {
   const styles = useInputStyles();
   const { colors } = useTheme();
   return (

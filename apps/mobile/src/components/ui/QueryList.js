@@ -102,7 +102,7 @@ function NoMatches({ onClearFilters }) {
       icon={SearchX}
       tint="neutral"
       title="No matches"
-      message="Try other words, or fewer filters."
+      message="Nothing fits what you chose. Try widening it."
       action={{ label: 'Clear filters', onPress: onClearFilters }}
     />
   );
