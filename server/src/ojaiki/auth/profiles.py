@@ -1,12 +1,20 @@
-from sqlalchemy import func, select
+from sqlalchemy import (
+    bindparam,
+    func,
+    select,
+)
 
 from ojaiki.auth.schemas import ProfileUpdate, SecurityStatus
-from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
+from ojaiki.core.statements import CURRENT_TIME
 from ojaiki.service_profiles.service import apply_owner_name_change
 from ojaiki.users.models import AuthSession, User
 from ojaiki.users.service import lock_live_user
+
+SESSION_COUNT = select(func.count()).where(
+    AuthSession.user_id == bindparam("user_id"), AuthSession.expires_at > CURRENT_TIME
+)
 
 
 async def update_profile(db_session: DatabaseSession, *, user: User, fields: ProfileUpdate) -> User:
@@ -24,9 +32,8 @@ async def update_profile(db_session: DatabaseSession, *, user: User, fields: Pro
 
 
 async def get_security_status(db_session: DatabaseSession, *, user: User) -> SecurityStatus:
-    statement = select(func.count()).where(AuthSession.user_id == user.id, AuthSession.expires_at > get_current_time())
     return SecurityStatus(
         has_password=user.password_hash is not None,
         is_google_linked=user.google_subject is not None,
-        session_count=(await db_session.execute(statement)).scalar_one(),
+        session_count=(await db_session.execute(SESSION_COUNT, {"user_id": user.id})).scalar_one(),
     )

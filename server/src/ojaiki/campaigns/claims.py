@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ARRAY,
-    DateTime,
     Text,
     Uuid,
     and_,
@@ -24,9 +23,9 @@ from ojaiki.campaigns.models import IDLE_SLOT_STATUSES, Campaign, CampaignStatus
 from ojaiki.campaigns.reuse import build_handle_key, flag_reuse
 from ojaiki.campaigns.slots import release_slot, set_slot_status
 from ojaiki.campaigns.task_schemas import ProofCreate
-from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
+from ojaiki.core.statements import CURRENT_TIME
 from ojaiki.reference_data.campaigns import (
     AUTO_APPROVAL_DELAY,
     MAX_ATTEMPT_COUNT,
@@ -47,7 +46,6 @@ SLOT_STATUS_REFUSALS = {
 OtherSlot = aliased(Slot)
 
 CAMPAIGN_ID = bindparam("campaign_id", type_=Uuid)
-CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time)
 ENABLED_PLATFORMS = bindparam(
     "platforms", type_=ARRAY(Text), callable_=lambda: list(campaign_settings.enabled_platforms)
 )

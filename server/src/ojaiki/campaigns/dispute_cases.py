@@ -3,7 +3,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    bindparam,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns.campaign_schemas import FlaggedAttempt
@@ -16,7 +19,7 @@ from ojaiki.campaigns.task_schemas import DisputeDetail, MemberRecord, TaskTerms
 from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.users.models import User
 
 Earner = aliased(User)
@@ -45,9 +48,8 @@ class DisputeCase(DisputeDetail):
     advertiser: MemberRecord
 
 
-async def list_open_disputes(db_session: DatabaseSession, *, page: PageRequest) -> Page[DisputeSummary]:
-    """List open disputes, oldest first."""
-    statement = (
+OPEN_DISPUTES = PagedStatement(
+    (
         select(
             Dispute.id,
             Dispute.note,
@@ -61,20 +63,25 @@ async def list_open_disputes(db_session: DatabaseSession, *, page: PageRequest) 
         .join(Earner, Earner.id == Slot.earner_id)
         .join(Advertiser, Advertiser.id == Campaign.advertiser_id)
         .where(Dispute.status == DisputeStatus.OPEN)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=(Dispute.created_at, Dispute.id),
-        build_item=DisputeSummary.model_validate,
-        descending=False,
-    )
+    ),
+    order_by=(Dispute.created_at, Dispute.id),
+    descending=False,
+)
+CASE_STATEMENT = (
+    select(Dispute, Campaign, Slot.earner_id)
+    .join_from(Dispute, Slot)
+    .join_from(Slot, Campaign)
+    .where(Dispute.id == bindparam("dispute_id"))
+)
+
+
+async def list_open_disputes(db_session: DatabaseSession, *, page: PageRequest) -> Page[DisputeSummary]:
+    """List open disputes, oldest first."""
+    return await OPEN_DISPUTES.fetch_page(db_session, {}, page=page, build_item=DisputeSummary.model_validate)
 
 
 async def get_dispute_case(db_session: DatabaseSession, context: CoreContext, *, dispute_id: UUID) -> DisputeCase:
-    statement = select(Dispute, Campaign, Slot.earner_id).join_from(Dispute, Slot).join_from(Slot, Campaign)
-    row = (await db_session.execute(statement.where(Dispute.id == dispute_id))).first()
+    row = (await db_session.execute(CASE_STATEMENT, {"dispute_id": dispute_id})).first()
     if row is None:
         raise NotFoundError("dispute", dispute_id)
     dispute, campaign, earner_id = row

@@ -1,7 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, union
+from sqlalchemy import (
+    bindparam,
+    func,
+    select,
+    union,
+)
 
 from ojaiki.campaigns.earnings import get_earning_totals
 from ojaiki.campaigns.erasure import erase_abandoned_campaign, erase_proofs
@@ -24,11 +29,13 @@ from ojaiki.integrations.context import AppContext
 from ojaiki.wallet.ledger import lock_wallet
 
 USER_TABLES = {"campaigns", "slots", "submissions", "advertiser_totals"}
+LIVE_CAMPAIGN_COUNT = select(func.count()).where(
+    Campaign.advertiser_id == bindparam("advertiser_id"), Campaign.status.in_(LIVE_CAMPAIGN_STATUSES)
+)
 
 
 async def count_live_campaigns(db_session: DatabaseSession, *, advertiser_id: UUID) -> int:
-    conditions = (Campaign.advertiser_id == advertiser_id, Campaign.status.in_(LIVE_CAMPAIGN_STATUSES))
-    return (await db_session.execute(select(func.count()).where(*conditions))).scalar_one()
+    return (await db_session.execute(LIVE_CAMPAIGN_COUNT, {"advertiser_id": advertiser_id})).scalar_one()
 
 
 async def count_pending_proofs(db_session: DatabaseSession, *, earner_id: UUID) -> int:

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
@@ -21,6 +22,9 @@ class CoreContext:
             settings.database_url, pool_size=settings.database_pool_size, max_overflow=0
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        # Under overload, requests wait here in arrival order. In the pool, each would hold a greenlet, and a new
+        # request could take a connection before an older one.
+        self.connection_queue = asyncio.Semaphore(settings.database_pool_size)
         self.redis = Redis.from_pool(
             BlockingConnectionPool.from_url(
                 settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS

@@ -122,17 +122,3 @@ class PagedStatement:
         if len(rows) > page.limit:
             next_cursor = encode_cursor([page_rows[-1][name] for name in self._sort_key_names])
         return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
-
-
-async def fetch_page(
-    db_session: DatabaseSession,
-    statement: AnySelect,
-    *,
-    page: PageRequest,
-    order_by: Sequence[SortColumn],
-    build_item: Callable[[RowFields], ItemT],
-    descending: bool = True,
-) -> Page[ItemT]:
-    """Read one page of a statement that was built for this request. The app's lists keep a `PagedStatement`."""
-    paged_statement = PagedStatement(statement, order_by=order_by, descending=descending)
-    return await paged_statement.fetch_page(db_session, {}, page=page, build_item=build_item)

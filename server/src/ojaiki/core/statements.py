@@ -7,9 +7,19 @@ from collections.abc import Callable, Mapping, Sequence
 from typing import Any, TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable, Row, Select, bindparam, cast, or_
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Executable,
+    Row,
+    Select,
+    bindparam,
+    cast,
+    or_,
+)
 from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 
 AnySelect = Select[*tuple[Any, ...]]
@@ -17,6 +27,9 @@ SelectT = TypeVar("SelectT", bound=AnySelect)
 Parameters = Mapping[str, Any]
 # A result row by column name. Pydantic validates a dict several times faster than a `Row`.
 RowFields = dict[str, Any]
+
+# Evaluated on each execution.
+CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time)
 
 
 def build_optional_filter(parameter: ColumnElement[Any], condition: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -28,7 +41,9 @@ def build_optional_filter(parameter: ColumnElement[Any], condition: ColumnElemen
     return or_(cast(parameter, parameter.type).is_(None), condition)
 
 
-def build_equality_filter(column: InstrumentedAttribute[Any], name: str | None = None) -> ColumnElement[bool]:
+def build_equality_filter(
+    column: InstrumentedAttribute[Any] | ColumnElement[Any], name: str | None = None
+) -> ColumnElement[bool]:
     """Compare `column` with the parameter `name`, by default the column's own name, unless the parameter is null."""
     parameter = bindparam(name or column.key, type_=column.type)
     return build_optional_filter(parameter, column == parameter)

@@ -28,7 +28,7 @@ from ojaiki.uploads.models import Upload
 from ojaiki.uploads.schemas import UploadSummary
 from ojaiki.users.models import User, UserStatus
 from ojaiki.users.schemas import ContactDetails, MemberSummary
-from ojaiki.users.visibility import VIEWER_ID, build_block_filter, build_visibility_filter
+from ojaiki.users.visibility import VIEWER_ID, build_active_filter, build_block_filter, build_visibility_filter
 
 Poster = aliased(User, name="poster")
 Applicant = aliased(User, name="applicant")
@@ -39,7 +39,7 @@ def build_poster_filter(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
     """Match the applications to `viewer_id`'s jobs. A suspended poster reads none, because they hold personal data."""
     return and_(
         Job.poster_id == viewer_id,
-        build_visibility_filter(viewer_id, Job.poster_id),
+        build_active_filter(Job.poster_id),
         build_visibility_filter(viewer_id, Application.applicant_id),
     )
 

@@ -2,10 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.payments import records
 from ojaiki.payments.models import Payment
 from ojaiki.payments.schemas import PaymentAttentionItem, WithdrawalSuspension
@@ -17,10 +19,8 @@ NEEDS_ATTENTION = Payment.attention_reason.is_not(None)
 UNMATCHED_REASON = "We couldn’t match this payment. Contact support if you were charged."
 
 
-async def list_payments_needing_attention(
-    db_session: DatabaseSession, *, page: PageRequest
-) -> Page[PaymentAttentionItem]:
-    statement = (
+PAYMENT_QUEUE = PagedStatement(
+    (
         select(
             Payment.id,
             Payment.attention_reason,
@@ -35,15 +35,16 @@ async def list_payments_needing_attention(
         .join(Payment.transaction)
         .join(User, User.id == WalletTransaction.user_id)
         .where(NEEDS_ATTENTION)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[Payment.created_at, Payment.id],
-        descending=False,
-        build_item=PaymentAttentionItem.model_validate,
-    )
+    ),
+    order_by=[Payment.created_at, Payment.id],
+    descending=False,
+)
+
+
+async def list_payments_needing_attention(
+    db_session: DatabaseSession, *, page: PageRequest
+) -> Page[PaymentAttentionItem]:
+    return await PAYMENT_QUEUE.fetch_page(db_session, {}, page=page, build_item=PaymentAttentionItem.model_validate)
 
 
 async def get_payment_owner_id(db_session: DatabaseSession, *, payment_id: UUID) -> UUID:
@@ -60,8 +61,8 @@ async def dismiss_attention(db_session: DatabaseSession, *, payment_id: UUID) ->
     payment.attention_reason = None
 
 
-async def list_withdrawal_suspensions(db_session: DatabaseSession, *, page: PageRequest) -> Page[WithdrawalSuspension]:
-    statement = (
+SUSPENSION_QUEUE = PagedStatement(
+    (
         select(
             Chargeback.id,
             Chargeback.user_id,
@@ -73,12 +74,11 @@ async def list_withdrawal_suspensions(db_session: DatabaseSession, *, page: Page
         )
         .join(User, User.id == Chargeback.user_id)
         .where(IS_OPEN_SHORTFALL)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[Chargeback.created_at, Chargeback.id],
-        descending=False,
-        build_item=WithdrawalSuspension.model_validate,
-    )
+    ),
+    order_by=[Chargeback.created_at, Chargeback.id],
+    descending=False,
+)
+
+
+async def list_withdrawal_suspensions(db_session: DatabaseSession, *, page: PageRequest) -> Page[WithdrawalSuspension]:
+    return await SUSPENSION_QUEUE.fetch_page(db_session, {}, page=page, build_item=WithdrawalSuspension.model_validate)

@@ -28,6 +28,8 @@ def select_referrals(referrer_id: UUID | SQLColumnExpression[UUID]) -> AnySelect
 
 
 OWN_REFERRALS = PagedStatement(select_referrals(VIEWER_ID), order_by=[Referral.created_at, Referral.id])
+PAID_KOBO = func.sum(Referral.bonus_kobo).filter(Referral.state == ReferralState.BONUS_PAID)
+OWN_TOTALS = select(func.count(), func.coalesce(PAID_KOBO, 0)).where(Referral.referrer_id == VIEWER_ID)
 
 
 async def list_referrals(db_session: DatabaseSession, *, referrer_id: UUID, page: PageRequest) -> Page[ReferralItem]:
@@ -36,9 +38,7 @@ async def list_referrals(db_session: DatabaseSession, *, referrer_id: UUID, page
 
 
 async def get_referral_summary(db_session: DatabaseSession, settings: Settings, *, referrer: User) -> ReferralSummary:
-    paid_sum = func.sum(Referral.bonus_kobo).filter(Referral.state == ReferralState.BONUS_PAID)
-    statement = select(func.count(), func.coalesce(paid_sum, 0)).where(Referral.referrer_id == referrer.id)
-    invitee_count, earned_kobo = (await db_session.execute(statement)).one()
+    invitee_count, earned_kobo = (await db_session.execute(OWN_TOTALS, {"viewer_id": referrer.id})).one()
     return ReferralSummary(
         referral_code=referrer.referral_code,
         invite_url=f"{settings.public_url}/invite/{referrer.referral_code}",

@@ -5,11 +5,24 @@ from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import (
+    build_equality_filter,
+)
 from ojaiki.staff.errors import OwnCaseError
 from ojaiki.staff.models import StaffAction, StaffActionKind
 from ojaiki.staff.schemas import AuditLogEntry
 from ojaiki.users.models import User
+
+Staff = aliased(User)
+Member = aliased(User)
+ACTIONS = PagedStatement(
+    select(StaffAction.__table__, Staff.name.label("staff_name"), Member.name.label("member_name"))
+    .join(Staff, Staff.id == StaffAction.staff_id)
+    .join(Member, Member.id == StaffAction.member_id)
+    .where(build_equality_filter(StaffAction.kind), build_equality_filter(StaffAction.member_id)),
+    order_by=[StaffAction.created_at, StaffAction.id],
+)
 
 
 def record_action(
@@ -41,20 +54,5 @@ def record_action(
 async def list_actions(
     db_session: DatabaseSession, *, kind: StaffActionKind | None, member_id: UUID | None, page: PageRequest
 ) -> Page[AuditLogEntry]:
-    staff, member = aliased(User), aliased(User)
-    statement = (
-        select(StaffAction.__table__, staff.name.label("staff_name"), member.name.label("member_name"))
-        .join(staff, staff.id == StaffAction.staff_id)
-        .join(member, member.id == StaffAction.member_id)
-    )
-    if kind:
-        statement = statement.where(StaffAction.kind == kind)
-    if member_id:
-        statement = statement.where(StaffAction.member_id == member_id)
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[StaffAction.created_at, StaffAction.id],
-        build_item=AuditLogEntry.model_validate,
-    )
+    parameters = {"kind": kind, "member_id": member_id}
+    return await ACTIONS.fetch_page(db_session, parameters, page=page, build_item=AuditLogEntry.model_validate)

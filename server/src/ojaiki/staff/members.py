@@ -1,15 +1,32 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, and_, case, cast, false, func, literal, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    cast,
+    false,
+    func,
+    literal,
+    or_,
+    select,
+    union_all,
+)
 
 from ojaiki.account_lifecycle.remainders import find_deleted_user_ids
 from ojaiki.campaigns.models import Campaign
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search_text import fold_text
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import (
+    fetch_row,
+)
 from ojaiki.core.text import normalize_text
 from ojaiki.jobs.models import Job
 from ojaiki.marketplace.models import Product
@@ -22,21 +39,34 @@ from ojaiki.users.models import User, UserStatus
 from ojaiki.wallet.adjustments import IS_OPEN_SHORTFALL
 from ojaiki.wallet.models import Chargeback, Wallet
 
-
-def select_members() -> Select[*tuple[Any, ...]]:
-    return select(
-        User.id,
-        User.name,
-        User.email,
-        User.status,
-        User.is_staff,
-        User.is_identity_verified,
-        User.member_since,
-        User.state,
-        User.city,
-        User.created_at,
-        func.coalesce(Wallet.balance_kobo, 0).label("balance_kobo"),
-    ).outerjoin(Wallet, Wallet.user_id == User.id)
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+MEMBERS = select(
+    User.id,
+    User.name,
+    User.email,
+    User.status,
+    User.is_staff,
+    User.is_identity_verified,
+    User.member_since,
+    User.state,
+    User.city,
+    User.created_at,
+    func.coalesce(Wallet.balance_kobo, 0).label("balance_kobo"),
+).outerjoin(Wallet, Wallet.user_id == User.id)
+REPORT_COUNT = select(func.count()).where(Report.owner_id == MEMBER_ID)
+SHORTFALL_KOBO = select(func.coalesce(func.sum(Chargeback.shortfall_kobo), 0)).where(
+    Chargeback.user_id == MEMBER_ID, IS_OPEN_SHORTFALL
+)
+MEMBER_DETAIL = MEMBERS.add_columns(
+    User.email_confirmed_at,
+    User.date_of_birth,
+    User.phone_number,
+    User.suspension_reason,
+    func.coalesce(Wallet.held_kobo, 0).label("held_kobo"),
+    SHORTFALL_KOBO.label("shortfall_kobo"),
+    REPORT_COUNT.where(Report.status == ReportStatus.OPEN).label("open_report_count"),
+    REPORT_COUNT.where(Report.status == ReportStatus.ACTIONED).label("actioned_report_count"),
+).where(User.id == MEMBER_ID)
 
 
 async def build_search_filter(db_session: DatabaseSession, settings: Settings, *, query: str) -> ColumnElement[bool]:
@@ -55,44 +85,24 @@ async def build_search_filter(db_session: DatabaseSession, settings: Settings, *
 async def search_members(
     db_session: DatabaseSession, settings: Settings, *, query: str, status: UserStatus | None, page: PageRequest
 ) -> Page[StaffMemberSummary]:
-    statement = select_members()
+    statement = MEMBERS
     if query:
         statement = statement.where(await build_search_filter(db_session, settings, query=query))
     if status:
         statement = statement.where(User.status == status)
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[User.created_at, User.id],
-        build_item=StaffMemberSummary.model_validate,
-    )
+    # Built for each request, because the number of words in `query` decides its shape.
+    members = PagedStatement(statement, order_by=[User.created_at, User.id])
+    return await members.fetch_page(db_session, {}, page=page, build_item=StaffMemberSummary.model_validate)
 
 
 async def get_member(db_session: DatabaseSession, *, member_id: UUID) -> StaffMemberDetail:
-    report_count = select(func.count()).where(Report.owner_id == member_id)
-    shortfall_kobo = select(func.coalesce(func.sum(Chargeback.shortfall_kobo), 0)).where(
-        Chargeback.user_id == member_id, IS_OPEN_SHORTFALL
-    )
-    statement = select_members().add_columns(
-        User.email_confirmed_at,
-        User.date_of_birth,
-        User.phone_number,
-        User.suspension_reason,
-        func.coalesce(Wallet.held_kobo, 0).label("held_kobo"),
-        shortfall_kobo.label("shortfall_kobo"),
-        report_count.where(Report.status == ReportStatus.OPEN).label("open_report_count"),
-        report_count.where(Report.status == ReportStatus.ACTIONED).label("actioned_report_count"),
-    )
-    row = (await db_session.execute(statement.where(User.id == member_id))).first()
+    row = await fetch_row(db_session, MEMBER_DETAIL, {"member_id": member_id})
     if row is None:
         raise NotFoundError("user", member_id)
     return StaffMemberDetail.model_validate(row)
 
 
-async def list_member_listings(
-    db_session: DatabaseSession, *, member_id: UUID, page: PageRequest
-) -> Page[StaffListing]:
+def build_listings_statement() -> PagedStatement:
     profile_status = case((ServiceProfile.is_paused, "paused"), else_="active")
     sources: list[tuple[ReportTargetType, Any, Any, Any, Any]] = [
         (ReportTargetType.PRODUCT, Product, Product.seller_id, Product.title, Product.status),
@@ -111,14 +121,18 @@ async def list_member_listings(
                 model.hidden_reason,
                 model.is_scam_flagged,
                 model.created_at,
-            ).where(owner_id == member_id)
+            ).where(owner_id == MEMBER_ID)
             for target_type, model, owner_id, title, status in sources
         )
     ).subquery()
-    return await fetch_page(
-        db_session,
-        select(listings),
-        page=page,
-        order_by=[listings.c.created_at, listings.c.id],
-        build_item=StaffListing.model_validate,
-    )
+    return PagedStatement(select(listings), order_by=[listings.c.created_at, listings.c.id])
+
+
+LISTINGS = build_listings_statement()
+
+
+async def list_member_listings(
+    db_session: DatabaseSession, *, member_id: UUID, page: PageRequest
+) -> Page[StaffListing]:
+    parameters = {"member_id": member_id}
+    return await LISTINGS.fetch_page(db_session, parameters, page=page, build_item=StaffListing.model_validate)

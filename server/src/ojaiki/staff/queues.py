@@ -1,10 +1,14 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, union_all
 
 from ojaiki.campaigns.models import Dispute, DisputeStatus
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.schemas import ApiModel
+from ojaiki.core.statements import (
+    AnySelect,
+    fetch_rows,
+)
 from ojaiki.moderation.models import VerificationKind, VerificationRequest
 from ojaiki.payments.attention import NEEDS_ATTENTION
 from ojaiki.payments.models import Payment
@@ -28,19 +32,25 @@ class QueueSizes(ApiModel):
     withdrawal_suspensions: QueueSize
 
 
+def select_size(name: str, time_column: SQLColumnExpression[datetime], *filters: ColumnElement[bool]) -> AnySelect:
+    return select(
+        literal(name).label("name"), func.count().label("item_count"), func.min(time_column).label("oldest_item_at")
+    ).where(*filters)
+
+
+def select_verification_size(name: str, kind: VerificationKind) -> AnySelect:
+    return select_size(name, VerificationRequest.created_at, VerificationRequest.kind == kind, IS_REQUESTED)
+
+
+SIZES_STATEMENT = union_all(
+    select_size("reports", REPORT_CASES.c.opened_at),
+    select_verification_size("identity_verifications", VerificationKind.IDENTITY),
+    select_verification_size("listing_verifications", VerificationKind.LISTING),
+    select_size("disputes", Dispute.created_at, Dispute.status == DisputeStatus.OPEN),
+    select_size("payments", Payment.created_at, NEEDS_ATTENTION),
+    select_size("withdrawal_suspensions", Chargeback.created_at, IS_OPEN_SHORTFALL),
+)
+
+
 async def get_queue_sizes(db_session: DatabaseSession) -> QueueSizes:
-    async def measure_queue(time_column: SQLColumnExpression[datetime], *filters: ColumnElement[bool]) -> QueueSize:
-        statement = select(func.count().label("item_count"), func.min(time_column).label("oldest_item_at"))
-        return QueueSize.model_validate((await db_session.execute(statement.where(*filters))).one())
-
-    async def measure_verification_queue(kind: VerificationKind) -> QueueSize:
-        return await measure_queue(VerificationRequest.created_at, VerificationRequest.kind == kind, IS_REQUESTED)
-
-    return QueueSizes(
-        reports=await measure_queue(REPORT_CASES.c.opened_at),
-        identity_verifications=await measure_verification_queue(VerificationKind.IDENTITY),
-        listing_verifications=await measure_verification_queue(VerificationKind.LISTING),
-        disputes=await measure_queue(Dispute.created_at, Dispute.status == DisputeStatus.OPEN),
-        payments=await measure_queue(Payment.created_at, NEEDS_ATTENTION),
-        withdrawal_suspensions=await measure_queue(Chargeback.created_at, IS_OPEN_SHORTFALL),
-    )
+    return QueueSizes.model_validate({row["name"]: row for row in await fetch_rows(db_session, SIZES_STATEMENT, {})})

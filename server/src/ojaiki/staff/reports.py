@@ -1,13 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import distinct, func, select
+from sqlalchemy import (
+    bindparam,
+    distinct,
+    func,
+    select,
+    true,
+)
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
 from ojaiki.core.statements import (
     RowFields,
+    build_equality_filter,
 )
 from ojaiki.moderation.models import Report, ReportStatus
 from ojaiki.moderation.reports import ReportDecision, resolve_reports
@@ -47,7 +54,26 @@ REPORT_CASES = (
 SOURCE_FILTERS = {
     ReportSource.MEMBERS: REPORT_CASES.c.reporter_count > 0,
     ReportSource.SCAM_DETECTOR: REPORT_CASES.c.is_scam_flagged,
+    None: true(),
 }
+CASE_SUMMARIES = (
+    select(REPORT_CASES, User.name.label("owner_name"))
+    .join(User, User.id == REPORT_CASES.c.owner_id)
+    .where(build_equality_filter(REPORT_CASES.c.target_type))
+)
+CASES_BY_SOURCE = {
+    source: PagedStatement(
+        CASE_SUMMARIES.where(condition), order_by=[REPORT_CASES.c.opened_at, REPORT_CASES.c.target_id], descending=False
+    )
+    for source, condition in SOURCE_FILTERS.items()
+}
+CASE_REPORTS = (
+    select(Report, User.name)
+    .outerjoin(User, User.id == Report.reporter_id)
+    .where(Report.target_id == bindparam("target_id"), IS_OPEN_REPORT)
+    .order_by(Report.created_at, Report.id)
+    .limit(MAX_CASE_REPORT_COUNT)
+)
 
 
 def build_case_summary(row: RowFields) -> ReportCaseSummary:
@@ -57,30 +83,12 @@ def build_case_summary(row: RowFields) -> ReportCaseSummary:
 async def list_report_cases(
     db_session: DatabaseSession, *, target_type: ReportTargetType | None, source: ReportSource | None, page: PageRequest
 ) -> Page[ReportCaseSummary]:
-    statement = select(REPORT_CASES, User.name.label("owner_name")).join(User, User.id == REPORT_CASES.c.owner_id)
-    if target_type:
-        statement = statement.where(REPORT_CASES.c.target_type == target_type)
-    if source:
-        statement = statement.where(SOURCE_FILTERS[source])
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[REPORT_CASES.c.opened_at, REPORT_CASES.c.target_id],
-        build_item=build_case_summary,
-        descending=False,
-    )
+    parameters = {"target_type": target_type}
+    return await CASES_BY_SOURCE[source].fetch_page(db_session, parameters, page=page, build_item=build_case_summary)
 
 
 async def get_report_case(db_session: DatabaseSession, settings: Settings, *, target_id: UUID) -> ReportCase:
-    statement = (
-        select(Report, User.name)
-        .outerjoin(User, User.id == Report.reporter_id)
-        .where(Report.target_id == target_id, IS_OPEN_REPORT)
-        .order_by(Report.created_at, Report.id)
-        .limit(MAX_CASE_REPORT_COUNT)
-    )
-    rows = (await db_session.execute(statement)).all()
+    rows = (await db_session.execute(CASE_REPORTS, {"target_id": target_id})).all()
     if not rows:
         raise NotFoundError("open reports of target", target_id)
     first_report, _ = rows[0]

@@ -1,7 +1,11 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import (
+    bindparam,
+    delete,
+    select,
+)
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -14,6 +18,9 @@ from ojaiki.users.tokens import decode_token, encode_token
 
 STAFF_SESSION_LIFETIME = timedelta(hours=2)
 STAFF_TOKEN_AUDIENCE = "ojaiki-staff"
+SESSION_STAFF_STATEMENT = (
+    select(User, StaffSession.password_fingerprint).join(StaffSession).where(StaffSession.id == bindparam("session_id"))
+)
 
 
 def is_active_staff(user: User) -> bool:
@@ -43,8 +50,7 @@ def decode_staff_session_id(settings: Settings, token: str) -> UUID:
 
 
 async def get_session_staff(db_session: DatabaseSession, settings: Settings, *, session_id: UUID) -> User:
-    statement = select(User, StaffSession.password_fingerprint).join(StaffSession).where(StaffSession.id == session_id)
-    if row := (await db_session.execute(statement)).first():
+    if row := (await db_session.execute(SESSION_STAFF_STATEMENT, {"session_id": session_id})).first():
         user, password_fingerprint = row
         if is_active_staff(user) and password_fingerprint == compute_password_fingerprint(settings, user):
             return user

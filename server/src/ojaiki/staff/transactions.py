@@ -1,14 +1,35 @@
+import re
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import (
+    Text,
+    bindparam,
+    select,
+)
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import (
+    build_equality_filter,
+    build_optional_filter,
+)
 from ojaiki.core.text import normalize_text
 from ojaiki.staff.member_schemas import StaffTransaction
 from ojaiki.users.models import User
 from ojaiki.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 from ojaiki.wallet.statement import SUMMARY_COLUMNS
+
+LIKE_METACHARACTER = re.compile("[%_/]")
+REFERENCE_PART = bindparam("reference_part", type_=Text)
+TRANSACTIONS = PagedStatement(
+    select(*SUMMARY_COLUMNS, WalletTransaction.user_id, User.name.label("user_name"))
+    .join(User)
+    .where(
+        build_optional_filter(REFERENCE_PART, WalletTransaction.reference.contains(REFERENCE_PART, escape="/")),
+        *map(build_equality_filter, [WalletTransaction.user_id, WalletTransaction.type, WalletTransaction.status]),
+    ),
+    order_by=[WalletTransaction.created_at, WalletTransaction.id],
+)
 
 
 async def search_transactions(
@@ -21,20 +42,11 @@ async def search_transactions(
     page: PageRequest,
 ) -> Page[StaffTransaction]:
     """List statement rows, newest first. `query` is any part of a reference, as read from a receipt."""
-    statement = select(*SUMMARY_COLUMNS, WalletTransaction.user_id, User.name.label("user_name")).join(User)
-    if query:
-        reference_part = "".join(normalize_text(query).lower().split())
-        statement = statement.where(WalletTransaction.reference.contains(reference_part, autoescape=True))
-    if member_id:
-        statement = statement.where(WalletTransaction.user_id == member_id)
-    if transaction_type:
-        statement = statement.where(WalletTransaction.type == transaction_type)
-    if status:
-        statement = statement.where(WalletTransaction.status == status)
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[WalletTransaction.created_at, WalletTransaction.id],
-        build_item=StaffTransaction.model_validate,
-    )
+    reference_part = LIKE_METACHARACTER.sub(r"/\g<0>", "".join(normalize_text(query).lower().split()))
+    parameters = {
+        "reference_part": reference_part or None,
+        "user_id": member_id,
+        "type": transaction_type,
+        "status": status,
+    }
+    return await TRANSACTIONS.fetch_page(db_session, parameters, page=page, build_item=StaffTransaction.model_validate)

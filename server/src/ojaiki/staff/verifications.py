@@ -2,12 +2,16 @@ from hashlib import sha256
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import func, select
+from sqlalchemy import (
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import Page, PageRequest, fetch_page
+from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
 from ojaiki.core.statements import (
     RowFields,
@@ -49,10 +53,8 @@ def build_case_summary(row: RowFields) -> VerificationCaseSummary:
     )
 
 
-async def list_verification_cases(
-    db_session: DatabaseSession, *, kind: VerificationKind, page: PageRequest
-) -> Page[VerificationCaseSummary]:
-    statement = (
+OPEN_CASES = PagedStatement(
+    (
         select(
             VerificationRequest.id,
             VerificationRequest.created_at,
@@ -63,36 +65,39 @@ async def list_verification_cases(
         )
         .join(User, User.id == VerificationRequest.user_id)
         .outerjoin(ServiceProfile, ServiceProfile.id == VerificationRequest.profile_id)
-        .where(VerificationRequest.kind == kind, IS_REQUESTED)
-    )
-    return await fetch_page(
-        db_session,
-        statement,
-        page=page,
-        order_by=[VerificationRequest.created_at, VerificationRequest.id],
-        build_item=build_case_summary,
-        descending=False,
-    )
+        .where(VerificationRequest.kind == bindparam("kind"), IS_REQUESTED)
+    ),
+    order_by=[VerificationRequest.created_at, VerificationRequest.id],
+    descending=False,
+)
+CASE_STATEMENT = select(VerificationRequest, PREVIOUS_REJECTION_REASONS).where(
+    VerificationRequest.id == bindparam("request_id"), IS_REQUESTED
+)
+SUBJECT_STATEMENT = (
+    select(User.name, ServiceProfile.title, ServiceProfile.trade)
+    .outerjoin(ServiceProfile, ServiceProfile.id == bindparam("profile_id"))
+    .where(User.id == bindparam("user_id"))
+)
+
+
+async def list_verification_cases(
+    db_session: DatabaseSession, *, kind: VerificationKind, page: PageRequest
+) -> Page[VerificationCaseSummary]:
+    parameters = {"kind": kind}
+    return await OPEN_CASES.fetch_page(db_session, parameters, page=page, build_item=build_case_summary)
 
 
 async def compute_subject_fingerprint(db_session: DatabaseSession, request: VerificationRequest) -> str:
     """Hash what the badge vouches for, which the member can edit while staff have the case open."""
-    statement = (
-        select(User.name, ServiceProfile.title, ServiceProfile.trade)
-        .outerjoin(ServiceProfile, ServiceProfile.id == request.profile_id)
-        .where(User.id == request.user_id)
-    )
-    return sha256(to_json(tuple((await db_session.execute(statement)).one()))).hexdigest()
+    parameters = {"user_id": request.user_id, "profile_id": request.profile_id}
+    return sha256(to_json(tuple((await db_session.execute(SUBJECT_STATEMENT, parameters)).one()))).hexdigest()
 
 
 async def get_verification_case(
     db_session: DatabaseSession, settings: Settings, *, request_id: UUID
 ) -> VerificationCase:
     """Return an undecided request. The documents of a decided one are shown to nobody."""
-    statement = select(VerificationRequest, PREVIOUS_REJECTION_REASONS).where(
-        VerificationRequest.id == request_id, IS_REQUESTED
-    )
-    row = (await db_session.execute(statement)).first()
+    row = (await db_session.execute(CASE_STATEMENT, {"request_id": request_id})).first()
     if row is None:
         raise NotFoundError("undecided verification request", request_id)
     request, previous_rejection_reasons = row

@@ -23,8 +23,10 @@ async def get_current_session_id(request: Request, credentials: BearerCredential
 CurrentSessionId = Annotated[UUID, Depends(get_current_session_id)]
 
 
-async def get_current_user(session_id: CurrentSessionId, db_session: DbSession) -> User:
-    return await get_session_user(db_session, session_id=session_id)
+async def get_current_user(request: Request, credentials: BearerCredentials, db_session: DbSession) -> User:
+    session_id = await get_current_session_id(request, credentials)
+    async with request.app.state.context.connection_queue:
+        return await get_session_user(db_session, session_id=session_id)
 
 
 # Includes a suspended user, who can still read their wallet and the reason.

@@ -28,11 +28,12 @@ def build_block_filter(
     )
 
 
+def build_active_filter(owner_column: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return ~exists().where(inactive_users.c.id == owner_column, inactive_users.c.status != UserStatus.ACTIVE)
+
+
 def build_visibility_filter(
     viewer_id: UUID | SQLColumnExpression[UUID], owner_column: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Match rows whose owner is active and has no block with `viewer_id`. Every listing query applies it."""
-    return and_(
-        build_block_filter(viewer_id, owner_column),
-        ~exists().where(inactive_users.c.id == owner_column, inactive_users.c.status != UserStatus.ACTIVE),
-    )
+    return and_(build_block_filter(viewer_id, owner_column), build_active_filter(owner_column))
