@@ -57,6 +57,7 @@ test('Home while loading and after a failure', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Artisans' })).toBeVisible();
   await captureScreen(page, 'home-loading', { isLoading: true });
   failRequests();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'home-error');
 });
 

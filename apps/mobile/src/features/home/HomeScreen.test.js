@@ -97,6 +97,12 @@ test('keeps the shortcuts and offers a retry when loading fails', async () => {
   expect(screen.getByRole('button', { name: 'Artisans' })).toBeOnTheScreen();
 });
 
+test('says that the balance needs a connection when none is cached', async () => {
+  renderHome({}, { isOffline: true });
+
+  expect(await screen.findByText(/Reconnect to see your balance/)).toBeOnTheScreen();
+});
+
 test('keeps the balance under a banner when the phone goes offline', async () => {
   const { setOffline } = renderHome();
   await screen.findByText('Top tasks for you');

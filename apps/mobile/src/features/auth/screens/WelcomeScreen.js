@@ -17,6 +17,9 @@ export function WelcomeScreen({ navigation }) {
   // Loads the limits now, so that the sign-up form opens without waiting.
   useReferenceDataQuery();
 
+  const signUpAction = { label: 'Create account', onPress: () => navigation.navigate('SignUp') };
+  const signInAction = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+
   function renderNotice() {
     if (!isOnline) return <OfflineBanner message="Reconnect to sign in or create an account." />;
     if (hasExpired) return <Banner tint="amber" message="You were signed out. Sign in again to continue." />;
@@ -36,9 +39,13 @@ export function WelcomeScreen({ navigation }) {
             {renderNotice()}
           </Stack>
           <Stack gap="sm">
-            <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+            <Button {...(hasExpired ? signInAction : signUpAction)} />
             <GoogleButton />
-            <PromptLink prompt="Have an account?" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+            {hasExpired ? (
+              <PromptLink prompt="New here?" {...signUpAction} />
+            ) : (
+              <PromptLink prompt="Have an account?" {...signInAction} />
+            )}
           </Stack>
         </Stack>
       </ScrollView>

@@ -4,11 +4,12 @@ import Crown from 'lucide-react-native/icons/crown';
 import Gift from 'lucide-react-native/icons/gift';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useAccount, useReferenceData } from '../../../api';
+import { getErrorMessage, useAccount, useReferenceData } from '../../../api';
 import {
   Banner,
+  ErrorBanner,
   ListRow,
-  QueryFailure,
+  OfflineBanner,
   RowGroup,
   Skeleton,
   StaleDataBanner,
@@ -30,16 +31,20 @@ export function HomeScreen({ navigation }) {
   const refreshControl = useRefreshControl(homeQuery);
   const home = homeQuery.data;
 
-  function renderTasks() {
-    if (home) return <TopTasks tasks={home.topTasks} />;
-    return homeQuery.isError || homeQuery.isPaused ? <QueryFailure query={homeQuery} /> : <Skeleton layout="grouped" />;
+  // A banner, because the shortcuts still work and a full failure state would be below them, out of view.
+  function renderStatus() {
+    if (home) return <StaleDataBanner query={homeQuery} />;
+    if (homeQuery.isPaused) return <OfflineBanner message="Reconnect to see your balance." />;
+    if (!homeQuery.isError) return null;
+    const action = { label: 'Retry', onPress: () => homeQuery.refetch() };
+    return <ErrorBanner message={getErrorMessage(homeQuery.error.code)} action={action} />;
   }
 
   return (
     <TabScreen>
       <HomeHeader unreadCount={home?.unreadCount} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        {home && <StaleDataBanner query={homeQuery} />}
+        {renderStatus()}
         {status === 'suspended' && (
           <Banner
             tint="rose"
@@ -69,7 +74,8 @@ export function HomeScreen({ navigation }) {
             />
           </RowGroup>
         )}
-        {renderTasks()}
+        {home && <TopTasks tasks={home.topTasks} />}
+        {homeQuery.isLoading && <Skeleton layout="grouped" />}
         <RowGroup>
           <ListRow
             icon={Gift}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAccount, useIsOnline } from '../../../api';
-import { Banner, Button, ConfirmSheet, Row } from '../../../components/ui';
+import { Button, ConfirmSheet, Row } from '../../../components/ui';
 import { useDecideApplicationMutation } from '../applicationQueries';
 
 const DECISIONS = {
@@ -16,6 +16,7 @@ const DECISIONS = {
     consequence: 'We’ll tell them, and show them the contact details on your profile.',
   },
 };
+const NO_CONTACT_CONSEQUENCE = 'We’ll tell them. Your profile has no contact details, so you’ll need to contact them.';
 
 /** Offers each decision that the application does not already have. */
 export function DecisionButtons({ application }) {
@@ -49,17 +50,13 @@ export function DecisionButtons({ application }) {
         <ConfirmSheet
           isOpen
           title={`${decision.label} ${application.applicant.name}?`}
-          subtitle={decision.consequence}
+          subtitle={chosenStatus === 'accepted' && !isReachable ? NO_CONTACT_CONSEQUENCE : decision.consequence}
           confirmLabel={`${decision.label} applicant`}
           isDestructive={chosenStatus === 'rejected'}
           mutation={decideMutation}
           onConfirm={() => decideMutation.mutate(chosenStatus, { onSuccess: closeSheet })}
           onClose={closeSheet}
-        >
-          {chosenStatus === 'accepted' && !isReachable && (
-            <Banner tint="amber" message="Your profile has no contact details yet, so you’ll need to contact them." />
-          )}
-        </ConfirmSheet>
+        />
       )}
     </Row>
   );
