@@ -2,9 +2,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal, Protocol
 
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
-from pydantic import NameEmail, SecretStr
+from pydantic import EmailStr, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from ojaiki.core.settings import Settings
@@ -28,7 +27,7 @@ class SmtpSettings(BaseSettings):
     encryption: Literal["starttls", "tls", "none"] = "starttls"
     username: str = ""
     password: SecretStr = SecretStr("")
-    sender_email: str
+    sender_email: EmailStr
 
 
 @dataclass(frozen=True)
@@ -59,7 +58,14 @@ def render_mail(
 
 class SmtpMailer:
     def __init__(self, smtp_settings: SmtpSettings) -> None:
-        self._client = FastMail(
+        self._smtp_settings = smtp_settings
+
+    async def send_message(self, message: MailMessage) -> None:
+        # Only workers send mail, so API processes do not load this library.
+        from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
+
+        smtp_settings = self._smtp_settings
+        client = FastMail(
             ConnectionConfig(
                 MAIL_SERVER=smtp_settings.host,
                 MAIL_PORT=smtp_settings.port,
@@ -73,10 +79,8 @@ class SmtpMailer:
                 TIMEOUT=SMTP_TIMEOUT_SECONDS,
             )
         )
-
-    async def send_message(self, message: MailMessage) -> None:
         # Mail clients prefer the last alternative, so the HTML follows the text.
-        await self._client.send_message(
+        await client.send_message(
             MessageSchema(
                 recipients=[NameEmail("", message.to)],
                 subject=message.subject,
