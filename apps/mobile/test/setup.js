@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -14,4 +14,4 @@ jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() 
 configure({ asyncUtilTimeout: 15_000 });
 
 // The library's own clean-up first yields to the event loop, where a due timer would update the tree outside `act`.
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
