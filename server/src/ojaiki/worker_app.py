@@ -3,6 +3,7 @@ from functools import cache
 from typing import Any
 
 from celery import Celery
+from celery.worker.consumer import Consumer
 
 from ojaiki.core.dispatcher import RedisDispatcher
 from ojaiki.core.settings import Settings
@@ -13,10 +14,20 @@ from ojaiki.integrations.context import AppContext, Integrations
 MAX_TASK_RETRIES = 8
 
 
+class ReconnectingConsumer(Consumer):  # type: ignore[misc]
+    def on_connection_error_after_connected(self, exc: Exception) -> None:
+        # Celery would fail to requeue the running tasks over the lost connection, and then write their arguments,
+        # which include emailed codes, to a temporary file.
+        if self.task_consumer:
+            self.task_consumer.channel.do_restore = False
+        super().on_connection_error_after_connected(exc)
+
+
 def create_worker_app(settings: Settings, integrations: Integrations) -> Celery:
     import_domain_modules("models")
     import_domain_modules("tasks")
     celery_app = create_celery_app(settings)
+    celery_app.conf.worker_consumer = f"{__name__}:{ReconnectingConsumer.__name__}"
 
     @cache
     def get_process_state() -> tuple[asyncio.Runner, AppContext]:

@@ -32,6 +32,7 @@ def register_task(*, schedule: timedelta | crontab | None = None) -> Callable[[T
     """Register `async def task(context, **arguments)`, to run when enqueued and on `schedule`.
 
     A task can run more than once, so it must be idempotent. A queued task that raises is retried with backoff.
+    A crash can lose a queued task, so work that must happen also needs a periodic task that selects its rows.
     """
 
     def register(function: TaskFunctionT) -> TaskFunctionT:
@@ -49,15 +50,14 @@ def enqueue_task(db_session: DatabaseSession, function: TaskFunction, **argument
 def create_celery_app(settings: Settings) -> Celery:
     celery_app = Celery("ojaiki", broker=settings.redis_url)
     celery_app.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        # With `ack_emulation`, an acknowledgement that meets a Redis restart stalls a Celery 5.7 worker or shuts it
+        # down. Without it, a killed worker loses the tasks that it holds, which periodic tasks cover.
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:", "ack_emulation": False},
         broker_connection_max_retries=None,
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
         timezone=LAGOS_TIMEZONE.key,
-        # With a broadcast channel open, a Celery 5.7 worker that loses Redis during a task stops consuming for good.
-        # Gossip opens one too, so the worker runs with --without-gossip.
-        worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
