@@ -27,7 +27,23 @@ async def test_search_treats_symbols_as_text(staff, db_session, path, query):
     assert await staff.list_values(path, "id", query=query) == []
 
 
+async def insert_many_users(db_session):
+    """On an empty table, reading any index in full costs less than searching one."""
+    await db_session.execute(
+        text("""
+            INSERT INTO users (id, created_at, name, email, status, auth_provider, terms_version, is_staff,
+                is_identity_verified)
+            SELECT gen_random_uuid(), now(), 'Member ' || number, number || '@example.com', 'active', 'email', '1',
+                false, false
+            FROM generate_series(1, 10000) AS number
+        """)
+    )
+    await db_session.execute(text("SELECT gin_clean_pending_list('ix_users_search')"))
+    await db_session.execute(text("ANALYZE users"))
+
+
 async def test_member_search_can_use_its_index(db_session, settings):
+    await insert_many_users(db_session)
     statement = select(User.id).where(await build_search_filter(db_session, settings, query="musa"))
     sql = statement.compile(db_session.bind, compile_kwargs={"literal_binds": True})
     await db_session.execute(text("SET LOCAL enable_seqscan = off"))

@@ -13,8 +13,6 @@ const ERROR_MESSAGES = {
   provider_unavailable: 'Paystack isn’t answering. Try again in a few minutes.',
 };
 const FIELD_ERROR_MESSAGES = {
-  unpaid_chargeback:
-    'This account owes money from a reversed payment. Settle that case and clear its withdrawal suspension first.',
   email: { required: 'Enter your email.', default: 'Enter an email like name@example.com.' },
   password: { required: 'Enter your password.', default: 'That password is too long.' },
   code: { invalid_code: ERROR_MESSAGES.invalid_code, default: 'Enter the 6 digits from the email.' },
