@@ -28,6 +28,7 @@ class ServiceProfile(SearchableRecord, ModerationMixin):
     __tablename__ = "service_profiles"
     __table_args__ = (
         UniqueConstraint("user_id", "kind"),
+        Index(None, "created_at", "id", postgresql_where=LISTED_ROWS),
         Index(None, "kind", "created_at", "id", postgresql_where=LISTED_ROWS),
         Index(None, "kind", "trade", "created_at", "id", postgresql_where=LISTED_ROWS),
         Index(None, "kind", "state", "created_at", "id", postgresql_where=LISTED_ROWS),

@@ -912,6 +912,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "kind", name=op.f("uq_service_profiles_user_id_kind")),
     )
     op.create_index(
+        op.f("ix_service_profiles_created_at_id"),
+        "service_profiles",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_paused AND hidden_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_service_profiles_kind_created_at_id"),
         "service_profiles",
         ["kind", "created_at", "id"],
