@@ -5,14 +5,17 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
+    and_,
     bindparam,
     delete,
     select,
+    update,
 )
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import compute_keyed_hash
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
+from ojaiki.core.statements import CURRENT_TIME
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.paystack import PaystackRejectedError
 from ojaiki.payments.errors import AccountNotResolvedError, UnknownBankError
@@ -26,9 +29,21 @@ ACCOUNT_NAME_LIFETIME = timedelta(minutes=15)
 # A lookup reveals a stranger's name, and spends a quota that all users share.
 ACCOUNT_LOOKUP_LIMIT = RateLimit("account_lookup", max_count=40, window=timedelta(hours=1))
 MAX_LISTED_ACCOUNTS = 5
-OWN_ACCOUNTS = select(BankAccount).where(BankAccount.user_id == bindparam("user_id"))
-OWN_ACCOUNT = OWN_ACCOUNTS.filter_by(bank_code=bindparam("bank_code"), account_number=bindparam("account_number"))
-RECENT_ACCOUNTS = OWN_ACCOUNTS.order_by(BankAccount.last_used_at.desc()).limit(MAX_LISTED_ACCOUNTS)
+IS_OWN_ACCOUNT = BankAccount.user_id == bindparam("owner_id")
+IS_REQUESTED_ACCOUNT = and_(
+    IS_OWN_ACCOUNT, BankAccount.bank_code == bindparam("code"), BankAccount.account_number == bindparam("number")
+)
+SAVED_ACCOUNT = select(BankAccount).where(IS_REQUESTED_ACCOUNT)
+LAST_USE_UPDATE = (
+    update(BankAccount)
+    .where(IS_REQUESTED_ACCOUNT)
+    .values(last_used_at=CURRENT_TIME)
+    .returning(BankAccount.id)
+    .execution_options(dml_strategy="core_only")
+)
+RECENT_ACCOUNTS = (
+    select(BankAccount).where(IS_OWN_ACCOUNT).order_by(BankAccount.last_used_at.desc()).limit(MAX_LISTED_ACCOUNTS)
+)
 
 bank_list_adapter = TypeAdapter(list[Bank])
 
@@ -94,12 +109,17 @@ async def resolve_account(context: AppContext, *, user: User, lookup: AccountLoo
 async def find_saved_account(
     db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str
 ) -> BankAccount | None:
-    parameters = {"user_id": user_id, "bank_code": bank_code, "account_number": account_number}
-    return await db_session.scalar(OWN_ACCOUNT, parameters)
+    return await db_session.scalar(SAVED_ACCOUNT, {"owner_id": user_id, "code": bank_code, "number": account_number})
+
+
+async def mark_account_used(db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str) -> bool:
+    """Return whether the user has saved the account."""
+    parameters = {"owner_id": user_id, "code": bank_code, "number": account_number}
+    return await db_session.scalar(LAST_USE_UPDATE, parameters) is not None
 
 
 async def list_saved_accounts(db_session: DatabaseSession, *, user: User) -> list[SavedBankAccount]:
-    accounts = await db_session.scalars(RECENT_ACCOUNTS, {"user_id": user.id})
+    accounts = await db_session.scalars(RECENT_ACCOUNTS, {"owner_id": user.id})
     return [
         SavedBankAccount(
             id=account.id,

@@ -164,11 +164,9 @@ async def create_withdrawal(
 async def save_destination(
     db_session: DatabaseSession, *, user: User, destination: Destination, amount_kobo: int
 ) -> None:
-    saved = await banks.find_saved_account(
+    if await banks.mark_account_used(
         db_session, user_id=user.id, bank_code=destination.bank_code, account_number=destination.account_number
-    )
-    if saved:
-        saved.last_used_at = get_current_time()
+    ):
         return
     db_session.add(BankAccount(user_id=user.id, last_used_at=get_current_time(), **asdict(destination)))
     await send_security_alert(
