@@ -56,7 +56,8 @@ async def join_rooms(server: socketio.AsyncServer, context: AppContext, *, socke
     await server.enter_room(socket_id, str(session_id))
     async with context.open_read_session() as db_session:
         user = await get_session_user(db_session, session_id=session_id)
-    if str(session_id) not in server.rooms(socket_id):
+    # `server.rooms` would examine the rooms of every socket.
+    if socket_id not in dict(server.manager.get_participants("/", str(session_id))):
         raise UnauthenticatedError(f"session_id={session_id} is revoked")
     await server.enter_room(socket_id, str(user.id))
     return user.id
