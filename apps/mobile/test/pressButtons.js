@@ -1,6 +1,0 @@
-import { screen } from '@testing-library/react-native';
-
-/** Presses each named button in turn, once it appears. */
-export async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
-}
