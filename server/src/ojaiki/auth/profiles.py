@@ -1,8 +1,4 @@
-from sqlalchemy import (
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import bindparam, func, select
 
 from ojaiki.auth.schemas import ProfileUpdate, SecurityStatus
 from ojaiki.core.database import DatabaseSession

@@ -3,17 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    ARRAY,
-    Text,
-    Uuid,
-    and_,
-    any_,
-    bindparam,
-    exists,
-    func,
-    select,
-)
+from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns import notices

@@ -3,14 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import (
-    Uuid,
-    bindparam,
-    exists,
-    func,
-    or_,
-    select,
-)
+from sqlalchemy import Uuid, bindparam, exists, func, or_, select
 
 from ojaiki.campaigns.campaign_schemas import FlaggedAttempt
 from ojaiki.campaigns.claims import CAMPAIGN_ID, IS_RESERVED_BY_VIEWER, load_claim

@@ -9,13 +9,7 @@ from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, 
 from ojaiki.campaigns.task_schemas import OpenTaskTotals, TaskOrder, TaskSummary, TaskTerms
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest, SortColumn
-from ojaiki.core.statements import (
-    AnySelect,
-    build_equality_filter,
-    fetch_row,
-    fetch_rows,
-    list_schema_columns,
-)
+from ojaiki.core.statements import AnySelect, build_equality_filter, fetch_row, fetch_rows, list_schema_columns
 from ojaiki.reference_data.campaigns import MIN_RATED_DECISION_COUNT, Platform, TaskAction
 from ojaiki.users.visibility import VIEWER_ID
 

@@ -3,19 +3,12 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    bindparam,
-    select,
-)
+from sqlalchemy import ColumnElement, bindparam, select
 
 from ojaiki.campaigns.models import Campaign, Slot, Submission
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.statements import (
-    build_equality_filter,
-    lock_rows,
-)
+from ojaiki.core.statements import build_equality_filter, lock_rows
 
 
 class Proof(NamedTuple):

@@ -3,23 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    Uuid,
-    any_,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
 from ojaiki.campaigns.models import AdvertiserTotals, Submission, SubmissionStatus
 from ojaiki.campaigns.task_schemas import MemberRecord
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.statements import (
-    FieldsBundle,
-    fetch_rows,
-    list_schema_columns,
-)
+from ojaiki.core.statements import FieldsBundle, fetch_rows, list_schema_columns
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
 

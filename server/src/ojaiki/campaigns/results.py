@@ -3,15 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    Boolean,
-    Date,
-    and_,
-    bindparam,
-    cast,
-    func,
-    select,
-)
+from sqlalchemy import Boolean, Date, and_, bindparam, cast, func, select
 
 from ojaiki.campaigns.campaign_schemas import (
     CampaignBudget,
@@ -30,10 +22,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    build_optional_filter,
-    list_schema_columns,
-)
+from ojaiki.core.statements import build_optional_filter, list_schema_columns
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY
 from ojaiki.users.visibility import VIEWER_ID
 

@@ -4,10 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    update,
-)
+from sqlalchemy import bindparam, update
 
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import ReviewExpiredError, SubmissionDecidedError

@@ -1,12 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    func,
-    select,
-    union,
-)
+from sqlalchemy import bindparam, func, select, union
 
 from ojaiki.campaigns.earnings import get_earning_totals
 from ojaiki.campaigns.erasure import erase_abandoned_campaign, erase_proofs

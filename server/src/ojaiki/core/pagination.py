@@ -8,24 +8,13 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import (
-    ColumnElement,
-    Integer,
-    bindparam,
-    tuple_,
-)
+from sqlalchemy import ColumnElement, Integer, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.schemas import ApiModel, CleanText
-from ojaiki.core.statements import (
-    AnySelect,
-    Parameters,
-    RowFields,
-    build_optional_filter,
-    fetch_rows,
-)
+from ojaiki.core.statements import AnySelect, Parameters, RowFields, build_optional_filter, fetch_rows
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50

@@ -4,14 +4,7 @@ from collections.abc import Callable, Iterable, Sequence
 from typing import Annotated, Any, Generic
 
 from pydantic import Field
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Text,
-    bindparam,
-    func,
-    literal_column,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, literal_column
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import ItemT, Page, PagedStatement, PageRequest, SortColumn
@@ -21,12 +14,7 @@ from ojaiki.core.search_ranking import RankedStatement
 from ojaiki.core.search_synonyms import expand_synonyms
 from ojaiki.core.search_text import join_lexemes, split_prose_words, split_words
 from ojaiki.core.search_typos import correct_typos, record_words
-from ojaiki.core.statements import (
-    AnySelect,
-    Parameters,
-    RowFields,
-    build_optional_filter,
-)
+from ojaiki.core.statements import AnySelect, Parameters, RowFields, build_optional_filter
 
 TEXT_SEARCH_CONFIGURATION = "english"
 MAX_QUERY_LENGTH = 200

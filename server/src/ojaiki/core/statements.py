@@ -7,16 +7,7 @@ from collections.abc import Callable, Mapping, Sequence
 from typing import Any, TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import (
-    ColumnElement,
-    DateTime,
-    Executable,
-    Row,
-    Select,
-    bindparam,
-    cast,
-    or_,
-)
+from sqlalchemy import ColumnElement, DateTime, Executable, Row, Select, bindparam, cast, or_
 from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
 from ojaiki.core.clock import get_current_time

@@ -1,20 +1,12 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import (
-    Uuid,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import Uuid, bindparam, func, select
 
 from ojaiki.core.context import DbSession
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.statements import (
-    fetch_row,
-    list_schema_columns,
-)
+from ojaiki.core.statements import fetch_row, list_schema_columns
 from ojaiki.jobs.models import Job
 from ojaiki.jobs.predicates import build_listed_filter
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, Product

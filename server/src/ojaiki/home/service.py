@@ -4,9 +4,7 @@ from ojaiki.campaigns.earnings import IS_AWAITING_REVIEW, OWN_SLOTS, list_reserv
 from ojaiki.campaigns.feed import list_top_tasks
 from ojaiki.campaigns.models import Campaign
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.statements import (
-    fetch_rows,
-)
+from ojaiki.core.statements import fetch_rows
 from ojaiki.home.schemas import Home
 from ojaiki.notifications.inbox import UNREAD_COUNT
 from ojaiki.users.models import User

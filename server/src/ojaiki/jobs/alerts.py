@@ -6,9 +6,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError, NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import build_text_query, format_text_query, split_query
-from ojaiki.core.statements import (
-    list_schema_columns,
-)
+from ojaiki.core.statements import list_schema_columns
 from ojaiki.jobs.errors import AlertLimitError
 from ojaiki.jobs.models import Job, JobAlert
 from ojaiki.jobs.schemas import JobAlertItem, JobFilters

@@ -1,26 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Row,
-    SQLColumnExpression,
-    and_,
-    bindparam,
-    func,
-    or_,
-    select,
-)
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, bindparam, func, or_, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    FieldsBundle,
-    build_equality_filter,
-    list_schema_columns,
-)
+from ojaiki.core.statements import FieldsBundle, build_equality_filter, list_schema_columns
 from ojaiki.jobs.application_schemas import ApplicationDetail, ApplicationSummary, ReceivedApplication
 from ojaiki.jobs.models import Application, ApplicationStatus, Job
 from ojaiki.jobs.predicates import build_listed_filter

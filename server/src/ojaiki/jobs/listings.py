@@ -1,30 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    ScalarSelect,
-    and_,
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, func, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
-from ojaiki.core.statements import (
-    FieldsBundle,
-    build_equality_filter,
-    fetch_row,
-    list_schema_columns,
-)
+from ojaiki.core.statements import FieldsBundle, build_equality_filter, fetch_row, list_schema_columns
 from ojaiki.jobs.models import Application, Job
-from ojaiki.jobs.predicates import (
-    build_open_filter,
-    build_readable_filter,
-    build_search_predicate,
-)
+from ojaiki.jobs.predicates import build_open_filter, build_readable_filter, build_search_predicate
 from ojaiki.jobs.schemas import JobDetail, JobSearch, JobSummary, PostedJob
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary

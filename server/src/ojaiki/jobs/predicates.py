@@ -8,9 +8,7 @@ from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, bindparam
 
 from ojaiki.core.clock import get_lagos_date
 from ojaiki.core.search import build_text_match
-from ojaiki.core.statements import (
-    build_optional_filter,
-)
+from ojaiki.core.statements import build_optional_filter
 from ojaiki.jobs.models import Job, JobAlert, JobStatus, JobType
 from ojaiki.users.visibility import build_visibility_filter
 

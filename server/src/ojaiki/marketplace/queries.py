@@ -4,26 +4,14 @@ from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import (
-    BigInteger,
-    and_,
-    bindparam,
-    exists,
-    or_,
-    select,
-)
+from sqlalchemy import BigInteger, and_, bindparam, exists, or_, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    RowFields,
-    build_equality_filter,
-    build_optional_filter,
-    fetch_row,
-)
+from ojaiki.core.statements import RowFields, build_equality_filter, build_optional_filter, fetch_row
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, IS_PRODUCT_READABLE, Product, ProductStatus, SavedProduct
 from ojaiki.marketplace.schemas import OwnProduct, ProductDetail, ProductFilters, ProductOrder, ProductSummary
 from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url

@@ -5,9 +5,7 @@ from sqlalchemy import func, select, update
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    list_schema_columns,
-)
+from ojaiki.core.statements import list_schema_columns
 from ojaiki.notifications.models import Notification
 from ojaiki.notifications.schemas import InboxItem
 from ojaiki.users.visibility import VIEWER_ID

@@ -4,19 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    Executable,
-    Text,
-    Uuid,
-    any_,
-    bindparam,
-    case,
-    cast,
-    func,
-    literal,
-    select,
-)
+from sqlalchemy import ARRAY, Executable, Text, Uuid, any_, bindparam, case, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.clock import get_current_time

@@ -4,13 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import (
-    and_,
-    bindparam,
-    delete,
-    select,
-    update,
-)
+from sqlalchemy import and_, bindparam, delete, select, update
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import compute_keyed_hash

@@ -3,10 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    select,
-)
+from sqlalchemy import bindparam, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession

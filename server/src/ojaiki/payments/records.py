@@ -4,17 +4,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import (
-    bindparam,
-    select,
-)
+from sqlalchemy import bindparam, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.statements import (
-    fetch_row,
-)
+from ojaiki.core.statements import fetch_row
 from ojaiki.payments.models import AttentionReason, Payment
 from ojaiki.payments.schemas import Receipt
 from ojaiki.users.visibility import VIEWER_ID

@@ -4,11 +4,7 @@ from dataclasses import asdict, dataclass
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import bindparam, func, select
 
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_current_time, get_lagos_date
 from ojaiki.core.database import DatabaseSession

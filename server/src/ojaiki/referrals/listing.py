@@ -1,17 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import (
-    SQLColumnExpression,
-    func,
-    select,
-)
+from sqlalchemy import SQLColumnExpression, func, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    AnySelect,
-)
+from ojaiki.core.statements import AnySelect
 from ojaiki.reference_data.membership import REFERRAL_BONUS_KOBO
 from ojaiki.referrals.models import Referral, ReferralState
 from ojaiki.referrals.schemas import ReferralItem, ReferralSummary

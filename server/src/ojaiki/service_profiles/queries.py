@@ -4,26 +4,14 @@ from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import (
-    Boolean,
-    and_,
-    bindparam,
-    case,
-    or_,
-    select,
-)
+from sqlalchemy import Boolean, and_, bindparam, case, or_, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    RowFields,
-    build_equality_filter,
-    fetch_row,
-    fetch_rows,
-)
+from ojaiki.core.statements import RowFields, build_equality_filter, fetch_row, fetch_rows
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ProfileKind, ServiceProfile, VerificationStatus
 from ojaiki.service_profiles.schemas import (
     OwnServiceProfile,

@@ -6,9 +6,7 @@ from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    build_equality_filter,
-)
+from ojaiki.core.statements import build_equality_filter
 from ojaiki.staff.errors import OwnCaseError
 from ojaiki.staff.models import StaffAction, StaffActionKind
 from ojaiki.staff.schemas import AuditLogEntry

@@ -7,13 +7,7 @@ from ojaiki.core.clock import LAGOS_TIMEZONE, get_lagos_date
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.schemas import ApiModel
 from ojaiki.users.models import User
-from ojaiki.wallet.models import (
-    LedgerAccount,
-    LedgerTransfer,
-    TransactionStatus,
-    TransactionType,
-    WalletTransaction,
-)
+from ojaiki.wallet.models import LedgerAccount, LedgerTransfer, TransactionStatus, TransactionType, WalletTransaction
 
 DEFAULT_DAY_COUNT = 30
 MAX_DAY_COUNT = 90

@@ -24,9 +24,7 @@ from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search_text import fold_text
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    fetch_row,
-)
+from ojaiki.core.statements import fetch_row
 from ojaiki.core.text import normalize_text
 from ojaiki.jobs.models import Job
 from ojaiki.marketplace.models import Product

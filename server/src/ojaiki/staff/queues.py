@@ -5,10 +5,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select
 from ojaiki.campaigns.models import Dispute, DisputeStatus
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.schemas import ApiModel
-from ojaiki.core.statements import (
-    AnySelect,
-    fetch_rows,
-)
+from ojaiki.core.statements import AnySelect, fetch_rows
 from ojaiki.moderation.models import VerificationKind, VerificationRequest
 from ojaiki.payments.attention import NEEDS_ATTENTION
 from ojaiki.payments.models import Payment

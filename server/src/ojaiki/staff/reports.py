@@ -1,21 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    distinct,
-    func,
-    select,
-    true,
-)
+from sqlalchemy import bindparam, distinct, func, select, true
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    RowFields,
-    build_equality_filter,
-)
+from ojaiki.core.statements import RowFields, build_equality_filter
 from ojaiki.moderation.models import Report, ReportStatus
 from ojaiki.moderation.reports import ReportDecision, resolve_reports
 from ojaiki.moderation.schemas import ReportSnapshot

@@ -1,11 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    bindparam,
-    delete,
-    select,
-)
+from sqlalchemy import bindparam, delete, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession

@@ -1,18 +1,11 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import (
-    Text,
-    bindparam,
-    select,
-)
+from sqlalchemy import Text, bindparam, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    build_equality_filter,
-    build_optional_filter,
-)
+from ojaiki.core.statements import build_equality_filter, build_optional_filter
 from ojaiki.core.text import normalize_text
 from ojaiki.staff.member_schemas import StaffTransaction
 from ojaiki.users.models import User

@@ -2,20 +2,14 @@ from hashlib import sha256
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import (
-    bindparam,
-    func,
-    select,
-)
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import (
-    RowFields,
-)
+from ojaiki.core.statements import RowFields
 from ojaiki.moderation import verification
 from ojaiki.moderation.models import VerificationKind, VerificationRequest
 from ojaiki.reference_data.moderation import IDENTITY_DOCUMENT_LABELS, ReportTargetType

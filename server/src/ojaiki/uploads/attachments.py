@@ -4,13 +4,7 @@ from collections import Counter
 from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    Uuid,
-    any_,
-    bindparam,
-    select,
-)
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession

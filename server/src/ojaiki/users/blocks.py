@@ -6,9 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    list_schema_columns,
-)
+from ojaiki.core.statements import list_schema_columns
 from ojaiki.users.errors import SelfBlockError
 from ojaiki.users.models import Block, User
 from ojaiki.users.schemas import MemberSummary

@@ -2,10 +2,7 @@ import secrets
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    bindparam,
-    select,
-)
+from sqlalchemy import bindparam, select
 
 from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession

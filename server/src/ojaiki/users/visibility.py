@@ -1,13 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Uuid,
-    and_,
-    bindparam,
-    exists,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, bindparam, exists
 
 from ojaiki.users.models import Block, User, UserStatus
 

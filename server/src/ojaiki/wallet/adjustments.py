@@ -1,12 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    and_,
-    bindparam,
-    exists,
-    select,
-    update,
-)
+from sqlalchemy import and_, bindparam, exists, select, update
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession

@@ -2,10 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    bindparam,
-    select,
-)
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ojaiki.core.database import DatabaseSession

@@ -1,22 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    SQLColumnExpression,
-    Text,
-    any_,
-    bindparam,
-    select,
-)
+from sqlalchemy import ARRAY, SQLColumnExpression, Text, any_, bindparam, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import (
-    AnySelect,
-    build_optional_filter,
-    fetch_row,
-    list_schema_columns,
-)
+from ojaiki.core.statements import AnySelect, build_optional_filter, fetch_row, list_schema_columns
 from ojaiki.users.visibility import VIEWER_ID
 from ojaiki.wallet.models import TransactionType, Wallet, WalletTransaction
 from ojaiki.wallet.schemas import StatementFilter, TransactionSummary, WalletBalances
