@@ -102,7 +102,7 @@ function NoMatches({ onClearFilters }) {
       icon={SearchX}
       tint="neutral"
       title="No matches"
-      message="Nothing fits what you chose. Try widening it."
+      message="Nothing fits what you chose."
       action={{ label: 'Clear filters', onPress: onClearFilters }}
     />
   );
