@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '../../stores/toast';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Banner, useAnnouncement } from './Banner';
 
 const DURATION_MS = 4000;
@@ -14,6 +14,7 @@ const DURATION_WITH_ACTION_MS = 8000;
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -23,6 +24,7 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
+  const tint = toast.isError ? 'rose' : 'green';
 
   function runAction() {
     hideToast();
@@ -38,13 +40,13 @@ export function ToastHost() {
         left: spacing.xl,
         right: spacing.xl,
         borderRadius: radii.control,
-        boxShadow: '0 6px 24px rgba(15, 23, 42, 0.28)',
+        boxShadow: `0 0 0 1px ${colors.tints[tint].foreground}, 0 6px 24px rgba(15, 23, 42, 0.28)`,
         pointerEvents: toast.action ? 'auto' : 'none',
       }}
     >
       <Banner
         role="alert"
-        tint={toast.isError ? 'rose' : 'green'}
+        tint={tint}
         icon={toast.isError ? CircleAlert : CircleCheck}
         message={toast.message}
         action={toast.action && { label: toast.action.label, onPress: runAction }}
