@@ -12,6 +12,7 @@ from ojaiki.core.error_handlers import register_error_handlers
 from ojaiki.core.middleware import BodyLimitMiddleware, RequestMiddleware
 from ojaiki.core.monitoring import router as monitoring_router
 from ojaiki.core.settings import Settings
+from ojaiki.core.transactions import TransactionMiddleware
 from ojaiki.integrations.context import AppContext, Integrations
 from ojaiki.notifications.socket_server import mount_socket_server
 from ojaiki.public_pages.router import router as public_pages_router
@@ -41,7 +42,11 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app.include_router(monitoring_router)
     mount_socket_server(app)
     register_error_handlers(app)
+    app.add_middleware(TransactionMiddleware)
     app.add_middleware(BodyLimitMiddleware, upload_path=f"{api.router.prefix}/uploads")
     app.add_middleware(RequestMiddleware)
-    app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"])
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"]
+        )
     return app

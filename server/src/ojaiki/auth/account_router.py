@@ -15,7 +15,11 @@ from ojaiki.auth.schemas import (
 from ojaiki.core.context import DbSession
 from ojaiki.integrations.context import Context
 from ojaiki.notifications.security_mail import send_code
-from ojaiki.users.dependencies import CurrentSessionId, CurrentUser
+from ojaiki.users.dependencies import (
+    CurrentSessionId,
+    CurrentUser,
+    CurrentUserId,
+)
 from ojaiki.users.schemas import Account
 from ojaiki.users.sessions import revoke_session, revoke_user_sessions
 from ojaiki.verification_codes.models import CodePurpose
@@ -24,13 +28,13 @@ router = APIRouter()
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(_user: CurrentUser, session_id: CurrentSessionId, db_session: DbSession) -> None:
+async def sign_out(_user_id: CurrentUserId, session_id: CurrentSessionId, db_session: DbSession) -> None:
     await revoke_session(db_session, session_id=session_id)
 
 
 @router.post("/auth/sign-out-everywhere", status_code=204)
-async def sign_out_everywhere(user: CurrentUser, db_session: DbSession) -> None:
-    await revoke_user_sessions(db_session, user_id=user.id)
+async def sign_out_everywhere(user_id: CurrentUserId, db_session: DbSession) -> None:
+    await revoke_user_sessions(db_session, user_id=user_id)
 
 
 @router.put("/me/profile")

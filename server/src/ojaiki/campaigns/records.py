@@ -8,12 +8,12 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from ojaiki.campaigns.models import AdvertiserTotals, Submission, SubmissionStatus
 from ojaiki.campaigns.task_schemas import MemberRecord
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.statements import FieldsBundle, fetch_rows, list_schema_columns
+from ojaiki.core.statements import build_object_column, fetch_rows, list_schema_columns
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
 
 MEMBER_COLUMNS = list_schema_columns(User, MemberSummary)
-ADVERTISER_RECORD = FieldsBundle(
+ADVERTISER_RECORD = build_object_column(
     "advertiser", *MEMBER_COLUMNS, AdvertiserTotals.decision_count, AdvertiserTotals.approval_count
 )
 ADVERTISER_RECORD_STATEMENT = (

@@ -3,7 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import Boolean, Date, and_, bindparam, cast, func, select
+from sqlalchemy import Boolean, Date, and_, bindparam, case, cast, func, select
 
 from ojaiki.campaigns.campaign_schemas import (
     CampaignBudget,
@@ -17,12 +17,13 @@ from ojaiki.campaigns.earnings import ATTEMPTS, build_attempt
 from ojaiki.campaigns.escrow import compute_cost_kobo
 from ojaiki.campaigns.models import LIVE_CAMPAIGN_STATUSES, Campaign, Dispute, Submission, SubmissionStatus
 from ojaiki.campaigns.records import get_earner_records
+from ojaiki.campaigns.task_schemas import DisputeDetail
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_lagos_date
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import build_optional_filter, list_schema_columns
+from ojaiki.core.statements import build_object_column, build_optional_filter, list_schema_columns
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY
 from ojaiki.users.visibility import VIEWER_ID
 
@@ -54,8 +55,9 @@ APPROVAL_COUNTS = (
     .group_by("approval_day")
 )
 
+DISPUTE = build_object_column("dispute", *list_schema_columns(Dispute, DisputeDetail))
 PROOFS = (
-    ATTEMPTS.add_columns(Submission.earner_id, Dispute)
+    ATTEMPTS.add_columns(Submission.earner_id, case((Dispute.id.is_not(None), DISPUTE)).label("dispute"))
     .join_from(Submission, Campaign)
     .outerjoin(Dispute, (Dispute.slot_id == Submission.slot_id) & (Dispute.submission_id == Submission.id))
     .where(IS_OWN_CAMPAIGN, Submission.status == bindparam("status"))
@@ -121,10 +123,6 @@ async def list_proofs(
         raise NotFoundError("campaign", campaign_id)
     earners = await get_earner_records(db_session, earner_ids=[row["earner_id"] for row in rows.items])
     for row in rows.items:
-        row.update(
-            earner=earners[row["earner_id"]],
-            auto_approves_at=row["created_at"] + AUTO_APPROVAL_DELAY,
-            dispute=row["Dispute"],
-        )
+        row.update(earner=earners[row["earner_id"]], auto_approves_at=row["created_at"] + AUTO_APPROVAL_DELAY)
     proofs = [build_attempt(ProofForReview, settings, row) for row in rows.items]
     return Page(items=proofs, next_cursor=rows.next_cursor)

@@ -9,6 +9,7 @@ from pydantic import Field
 
 from ojaiki.campaigns.errors import ClaimRefusal
 from ojaiki.campaigns.models import DisputeStatus, SlotStatus, SubmissionStatus
+from ojaiki.core.pagination import FeedQuery
 from ojaiki.core.schemas import ApiModel, CleanText
 from ojaiki.reference_data.campaigns import (
     MAX_HANDLE_LENGTH,
@@ -26,6 +27,12 @@ RequiredNote = Annotated[CleanText, Field(min_length=1, max_length=MAX_NOTE_LENG
 class TaskOrder(StrEnum):
     NEWEST = "newest"
     HIGHEST_REWARD = "highest_reward"
+
+
+class TaskFilters(FeedQuery):
+    order: TaskOrder = TaskOrder.NEWEST
+    platform: Platform | None = None
+    action: TaskAction | None = None
 
 
 class TaskTerms(ApiModel):

@@ -1,5 +1,4 @@
 import asyncio
-from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -46,15 +45,10 @@ class CoreContext:
         await self.redis.aclose()
 
 
-async def get_db_session(request: Request) -> AsyncIterator[DatabaseSession]:
-    """Yield the request's session and commit it unless the route raises. A GET route must not write."""
-    context: CoreContext = request.app.state.context
-    is_read = request.method == "GET"
-    async with context.open_read_session() if is_read else context.open_session() as db_session:
-        yield db_session
-        if not is_read:
-            await db_session.commit()
+async def get_db_session(request: Request) -> DatabaseSession:
+    """Return the session that `TransactionMiddleware` opened for the request."""
+    db_session: DatabaseSession = request.state.db_session
+    return db_session
 
 
-# scope="function" commits before the response is sent, so a failed commit cannot return 200.
-DbSession = Annotated[DatabaseSession, Depends(get_db_session, scope="function")]
+DbSession = Annotated[DatabaseSession, Depends(get_db_session)]

@@ -52,6 +52,17 @@ async def get_page_request(
 PageQuery = Annotated[PageRequest, Depends(get_page_request)]
 
 
+class FeedQuery(ApiModel):
+    """The page parameters of a feed, whose subclass adds the filters."""
+
+    cursor: Annotated[str, Field(max_length=MAX_CURSOR_LENGTH)] | None = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
+
+    @property
+    def page(self) -> PageRequest:
+        return PageRequest(self.cursor, self.limit)
+
+
 def encode_cursor(values: Sequence[Any]) -> str:
     return urlsafe_b64encode(to_json(values)).decode()
 

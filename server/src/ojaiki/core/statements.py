@@ -3,12 +3,26 @@
 Building a statement and its cache key costs SQLAlchemy more time than running it.
 """
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping
+from itertools import chain
 from typing import Any, TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, DateTime, Executable, Row, Select, bindparam, cast, or_
-from sqlalchemy.orm import Bundle, InstrumentedAttribute
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    CursorResult,
+    DateTime,
+    Executable,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    or_,
+)
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -50,17 +64,27 @@ def lock_rows(statement: SelectT, *, of: Any = None) -> SelectT:
     return statement.with_for_update(key_share=True, of=of).execution_options(populate_existing=True)
 
 
-class FieldsBundle(Bundle[RowFields]):
-    """Selects a group of columns as one nested dict, which is cheaper than loading their entity."""
+def build_object_column(name: str, *columns: InstrumentedAttribute[Any]) -> ColumnElement[RowFields]:
+    """Select `columns` as one nested dict of JSON values, which is cheaper than loading their entity."""
+    pairs = [(literal_column(f"'{column.key}'", Text), column) for column in columns]
+    return func.json_build_object(*chain.from_iterable(pairs), type_=JSON).label(name)
 
-    def create_row_processor(
-        self, query: AnySelect, procs: Sequence[Callable[[Row[*tuple[Any, ...]]], Any]], labels: Sequence[str]
-    ) -> Callable[[Row[*tuple[Any, ...]]], RowFields]:
-        return lambda row: {label: read_value(row) for label, read_value in zip(labels, procs, strict=True)}
+
+async def execute_statement(
+    db_session: DatabaseSession, statement: Executable, parameters: Parameters
+) -> CursorResult[*tuple[Any, ...]]:
+    """Flush, then execute on the session's connection. This skips the ORM, so it neither loads nor updates entities."""
+
+    def flush_and_execute(session: Session) -> CursorResult[*tuple[Any, ...]]:
+        if session.autoflush:
+            session.flush()
+        return session.connection().execute(statement, parameters)
+
+    return await db_session.run_sync(flush_and_execute)
 
 
 async def fetch_rows(db_session: DatabaseSession, statement: Executable, parameters: Parameters) -> list[RowFields]:
-    result = await db_session.execute(statement, parameters)
+    result = await execute_statement(db_session, statement, parameters)
     names = list(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
 

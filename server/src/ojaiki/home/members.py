@@ -11,7 +11,9 @@ from ojaiki.jobs.models import Job
 from ojaiki.jobs.predicates import build_listed_filter
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, Product
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ServiceProfile
-from ojaiki.users.dependencies import CurrentUser
+from ojaiki.users.dependencies import (
+    CurrentUserId,
+)
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
@@ -45,5 +47,5 @@ async def fetch_member_profile(db_session: DatabaseSession, *, viewer_id: UUID, 
 
 
 @router.get("/members/{user_id}")
-async def get_member_profile(user_id: UUID, user: CurrentUser, db_session: DbSession) -> MemberProfile:
-    return await fetch_member_profile(db_session, viewer_id=user.id, user_id=user_id)
+async def get_member_profile(user_id: UUID, viewer_id: CurrentUserId, db_session: DbSession) -> MemberProfile:
+    return await fetch_member_profile(db_session, viewer_id=viewer_id, user_id=user_id)

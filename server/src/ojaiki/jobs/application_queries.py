@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
-from ojaiki.core.statements import FieldsBundle, build_equality_filter, list_schema_columns
+from ojaiki.core.statements import build_equality_filter, build_object_column, list_schema_columns
 from ojaiki.jobs.application_schemas import ApplicationDetail, ApplicationSummary, ReceivedApplication
 from ojaiki.jobs.models import Application, ApplicationStatus, Job
 from ojaiki.jobs.predicates import build_listed_filter
@@ -45,13 +45,15 @@ SUMMARIES = (
     .join(Poster, Poster.id == Job.poster_id)
 )
 CONTENTS = (
-    SUMMARIES.add_columns(Application.cover_letter, FieldsBundle("cv", *list_schema_columns(Upload, UploadSummary)))
+    SUMMARIES.add_columns(
+        Application.cover_letter, build_object_column("cv", *list_schema_columns(Upload, UploadSummary))
+    )
     .join(Applicant, Applicant.id == Application.applicant_id)
     .join(Upload, Upload.id == Application.cv_id)
 )
 OWN_APPLICATIONS = PagedStatement(SUMMARIES.where(IS_APPLICANT, HAS_STATUS), order_by=NEWEST_FIRST)
 RECEIVED_APPLICATIONS = PagedStatement(
-    CONTENTS.add_columns(FieldsBundle("applicant", *list_schema_columns(Applicant, MemberSummary))).where(
+    CONTENTS.add_columns(build_object_column("applicant", *list_schema_columns(Applicant, MemberSummary))).where(
         Application.job_id == bindparam("job_id"), IS_POSTER, HAS_STATUS
     ),
     order_by=NEWEST_FIRST,

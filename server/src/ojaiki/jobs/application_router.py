@@ -23,7 +23,11 @@ from ojaiki.jobs.application_schemas import (
 )
 from ojaiki.jobs.models import ApplicationStatus
 from ojaiki.uploads.urls import build_signed_url
-from ojaiki.users.dependencies import ActiveUser, CurrentUser
+from ojaiki.users.dependencies import (
+    ActiveUser,
+    ActiveUserId,
+    CurrentUserId,
+)
 from ojaiki.users.service import enforce_contact_view_limit
 
 APPLICATION_LIMIT = RateLimit("apply_to_job", max_count=100, window=timedelta(days=1))
@@ -52,68 +56,68 @@ async def create_application(
 
 @router.get("/jobs/{job_id}/applications")
 async def list_applicants(
-    job_id: UUID, user: ActiveUser, page: PageQuery, db_session: DbSession, status: ApplicationStatus | None = None
+    job_id: UUID, user_id: ActiveUserId, page: PageQuery, db_session: DbSession, status: ApplicationStatus | None = None
 ) -> Page[ReceivedApplication]:
-    return await list_received_applications(db_session, poster_id=user.id, job_id=job_id, status=status, page=page)
+    return await list_received_applications(db_session, poster_id=user_id, job_id=job_id, status=status, page=page)
 
 
 @router.get("/applications")
 async def list_applications(
-    user: CurrentUser, page: PageQuery, db_session: DbSession, status: ApplicationStatus | None = None
+    user_id: CurrentUserId, page: PageQuery, db_session: DbSession, status: ApplicationStatus | None = None
 ) -> Page[ApplicationSummary]:
-    return await list_own_applications(db_session, applicant_id=user.id, status=status, page=page)
+    return await list_own_applications(db_session, applicant_id=user_id, status=status, page=page)
 
 
 @router.get("/applications/{application_id}")
 async def get_application(
-    application_id: UUID, user: CurrentUser, db_session: DbSession, context: Context
+    application_id: UUID, user_id: CurrentUserId, db_session: DbSession, context: Context
 ) -> ApplicationDetail:
-    application = await get_application_detail(db_session, viewer_id=user.id, application_id=application_id)
+    application = await get_application_detail(db_session, viewer_id=user_id, application_id=application_id)
     if application.contact:
-        await enforce_contact_view_limit(context, viewer_id=user.id)
+        await enforce_contact_view_limit(context, viewer_id=user_id)
     return application
 
 
 @router.get("/applications/{application_id}/cv-link")
 async def get_application_cv_link(
-    application_id: UUID, user: CurrentUser, db_session: DbSession, context: Context
+    application_id: UUID, user_id: CurrentUserId, db_session: DbSession, context: Context
 ) -> CvLink:
-    application = await get_application_detail(db_session, viewer_id=user.id, application_id=application_id)
+    application = await get_application_detail(db_session, viewer_id=user_id, application_id=application_id)
     return CvLink(url=build_signed_url(context.settings, application.cv.id))
 
 
 @router.put("/applications/{application_id}/viewed", status_code=204)
-async def mark_application_viewed(application_id: UUID, user: ActiveUser, db_session: DbSession) -> None:
-    await applications.mark_viewed(db_session, poster_id=user.id, application_id=application_id)
+async def mark_application_viewed(application_id: UUID, user_id: ActiveUserId, db_session: DbSession) -> None:
+    await applications.mark_viewed(db_session, poster_id=user_id, application_id=application_id)
 
 
 @router.put("/applications/{application_id}/status", status_code=204)
 async def decide_application(
-    application_id: UUID, body: ApplicationDecision, user: ActiveUser, db_session: DbSession
+    application_id: UUID, body: ApplicationDecision, user_id: ActiveUserId, db_session: DbSession
 ) -> None:
     await applications.decide_application(
-        db_session, poster_id=user.id, application_id=application_id, status=body.status
+        db_session, poster_id=user_id, application_id=application_id, status=body.status
     )
 
 
 @router.get("/saved-cv")
-async def get_saved_cv(user: CurrentUser, db_session: DbSession) -> SavedCvState:
-    return SavedCvState.model_validate({"cv": await saved_cvs.get_saved_cv(db_session, user_id=user.id)})
+async def get_saved_cv(user_id: CurrentUserId, db_session: DbSession) -> SavedCvState:
+    return SavedCvState.model_validate({"cv": await saved_cvs.get_saved_cv(db_session, user_id=user_id)})
 
 
 @router.put("/saved-cv", status_code=204)
-async def save_cv(body: SavedCvFields, user: CurrentUser, db_session: DbSession) -> None:
-    await saved_cvs.save_cv(db_session, user_id=user.id, cv_id=body.cv_id)
+async def save_cv(body: SavedCvFields, user_id: CurrentUserId, db_session: DbSession) -> None:
+    await saved_cvs.save_cv(db_session, user_id=user_id, cv_id=body.cv_id)
 
 
 @router.delete("/saved-cv", status_code=204)
-async def delete_saved_cv(user: CurrentUser, db_session: DbSession) -> None:
-    await saved_cvs.delete_saved_cv(db_session, user_id=user.id)
+async def delete_saved_cv(user_id: CurrentUserId, db_session: DbSession) -> None:
+    await saved_cvs.delete_saved_cv(db_session, user_id=user_id)
 
 
 @router.get("/saved-cv/link")
-async def get_saved_cv_link(user: CurrentUser, db_session: DbSession, context: Context) -> CvLink:
-    cv = await saved_cvs.get_saved_cv(db_session, user_id=user.id)
+async def get_saved_cv_link(user_id: CurrentUserId, db_session: DbSession, context: Context) -> CvLink:
+    cv = await saved_cvs.get_saved_cv(db_session, user_id=user_id)
     if cv is None:
-        raise NotFoundError("saved CV of user", user.id)
+        raise NotFoundError("saved CV of user", user_id)
     return CvLink(url=build_signed_url(context.settings, cv.id))

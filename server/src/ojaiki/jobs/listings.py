@@ -6,7 +6,7 @@ from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
-from ojaiki.core.statements import FieldsBundle, build_equality_filter, fetch_row, list_schema_columns
+from ojaiki.core.statements import build_equality_filter, build_object_column, fetch_row, list_schema_columns
 from ojaiki.jobs.models import Application, Job
 from ojaiki.jobs.predicates import build_open_filter, build_readable_filter, build_search_predicate
 from ojaiki.jobs.schemas import JobDetail, JobSearch, JobSummary, PostedJob
@@ -39,7 +39,7 @@ STATE_STATEMENT = SUMMARY_STATEMENT.add_columns(Job.hidden_at, Job.hidden_reason
 DETAIL_STATEMENT = (
     STATE_STATEMENT.add_columns(
         Job.description,
-        FieldsBundle("poster", *list_schema_columns(User, MemberSummary)),
+        build_object_column("poster", *list_schema_columns(User, MemberSummary)),
         Application.id.label("application_id"),
         Application.status.label("application_status"),
     )
@@ -61,7 +61,7 @@ async def search_jobs(db_session: DatabaseSession, *, viewer_id: UUID, search: J
         db_session,
         dict(search, viewer_id=viewer_id),
         query=search.query,
-        page=PageRequest(search.cursor, search.limit),
+        page=search.page,
         build_item=JobSummary.model_validate,
     )
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ojaiki.core.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
+from ojaiki.core.pagination import FeedQuery
 from ojaiki.core.schemas import MAX_AMOUNT_KOBO, AmountKobo, ApiModel, CleanText
 from ojaiki.core.search import SearchQuery
 from ojaiki.jobs.models import ApplicationStatus, JobKind, JobType, SalaryPeriod
@@ -52,10 +52,8 @@ class JobFilters(ApiModel):
     max_salary_kobo: SalaryBound | None = None
 
 
-class JobSearch(JobFilters):
+class JobSearch(JobFilters, FeedQuery):
     owner_id: UUID | None = None
-    cursor: Annotated[str, Field(max_length=MAX_CURSOR_LENGTH)] | None = None
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
 
 
 class JobAlertItem(JobFilters):

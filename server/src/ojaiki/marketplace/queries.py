@@ -11,11 +11,19 @@ from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import RowFields, build_equality_filter, build_optional_filter, fetch_row
+from ojaiki.core.statements import (
+    RowFields,
+    build_equality_filter,
+    build_object_column,
+    build_optional_filter,
+    fetch_row,
+    list_schema_columns,
+)
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, IS_PRODUCT_READABLE, Product, ProductStatus, SavedProduct
 from ojaiki.marketplace.schemas import OwnProduct, ProductDetail, ProductFilters, ProductOrder, ProductSummary
 from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
 from ojaiki.users.models import User
+from ojaiki.users.schemas import ListingOwner
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 SummaryT = TypeVar("SummaryT", bound=ProductSummary)
@@ -66,8 +74,9 @@ SAVED_PRODUCTS = PagedStatement(
     ),
     order_by=[SavedProduct.created_at, SavedProduct.product_id],
 )
+SELLER = build_object_column("seller", *list_schema_columns(User, ListingOwner))
 DETAIL_STATEMENT = (
-    OWNER_STATEMENT.add_columns(Product.description, Product.category, Product.photo_ids, User)
+    OWNER_STATEMENT.add_columns(Product.description, Product.category, Product.photo_ids, SELLER)
     .join(User, User.id == Product.seller_id)
     .where(Product.id == bindparam("product_id"), IS_PRODUCT_VISIBLE)
 )
@@ -79,13 +88,13 @@ def build_product(schema: type[SummaryT], settings: Settings, row: RowFields) ->
 
 
 async def list_products(
-    db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, filters: ProductFilters, page: PageRequest
+    db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, filters: ProductFilters
 ) -> SearchPage[ProductSummary]:
     return await FEEDS_BY_ORDER[filters.order].fetch_page(
         db_session,
         dict(filters, viewer_id=viewer_id),
         query=filters.query,
-        page=page,
+        page=filters.page,
         build_item=partial(build_product, ProductSummary, settings),
     )
 
@@ -112,7 +121,6 @@ async def get_product(
         raise NotFoundError("product", product_id)
     row.update(
         photos=[build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]],
-        seller=row["User"],
-        contact=row["User"] if row["status"] == ProductStatus.ACTIVE else None,
+        contact=row["seller"] if row["status"] == ProductStatus.ACTIVE else None,
     )
     return build_product(ProductDetail, settings, row)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ojaiki.core.pagination import FeedQuery
 from ojaiki.core.schemas import MAX_AMOUNT_KOBO, AmountKobo, ApiModel, CleanText
 from ojaiki.core.search import SearchQuery
 from ojaiki.marketplace.models import ProductCondition, ProductStatus
@@ -28,7 +29,7 @@ class ProductOrder(StrEnum):
     HIGHEST_PRICE = "highest_price"
 
 
-class ProductFilters(ApiModel):
+class ProductFilters(FeedQuery):
     query: SearchQuery | None = None
     category: ProductCategory | None = None
     condition: ProductCondition | None = None

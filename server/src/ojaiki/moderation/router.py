@@ -11,14 +11,17 @@ from ojaiki.moderation.schemas import (
     ReportCreate,
     VerificationState,
 )
-from ojaiki.users.dependencies import ActiveUser, CurrentUser
+from ojaiki.users.dependencies import (
+    ActiveUserId,
+    CurrentUser,
+)
 
 router = APIRouter(tags=["moderation"])
 
 
 @router.post("/reports", status_code=204)
-async def create_report(body: ReportCreate, user: ActiveUser, db_session: DbSession, context: Context) -> None:
-    await reports.create_report(db_session, context, reporter_id=user.id, fields=body)
+async def create_report(body: ReportCreate, user_id: ActiveUserId, db_session: DbSession, context: Context) -> None:
+    await reports.create_report(db_session, context, reporter_id=user_id, fields=body)
 
 
 @router.get("/verifications/identity")
@@ -28,9 +31,9 @@ async def get_identity_verification(user: CurrentUser, db_session: DbSession) ->
 
 @router.post("/verifications/identity", status_code=201)
 async def request_identity_verification(
-    body: IdentityVerificationCreate, user: ActiveUser, db_session: DbSession
+    body: IdentityVerificationCreate, user_id: ActiveUserId, db_session: DbSession
 ) -> VerificationState:
-    return await verification.request_identity_verification(db_session, user_id=user.id, fields=body)
+    return await verification.request_identity_verification(db_session, user_id=user_id, fields=body)
 
 
 @router.get("/verifications/listings/{profile_id}")
@@ -41,8 +44,8 @@ async def get_listing_verification(profile_id: UUID, user: CurrentUser, db_sessi
 
 @router.post("/verifications/listings/{profile_id}", status_code=201)
 async def request_listing_verification(
-    profile_id: UUID, body: ListingVerificationCreate, user: ActiveUser, db_session: DbSession
+    profile_id: UUID, body: ListingVerificationCreate, user_id: ActiveUserId, db_session: DbSession
 ) -> VerificationState:
     return await verification.request_listing_verification(
-        db_session, user_id=user.id, profile_id=profile_id, fields=body
+        db_session, user_id=user_id, profile_id=profile_id, fields=body
     )

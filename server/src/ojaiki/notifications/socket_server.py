@@ -14,7 +14,7 @@ from ojaiki.core.errors import UnauthenticatedError
 from ojaiki.core.side_effects import RealtimeEventName
 from ojaiki.integrations.context import AppContext
 from ojaiki.notifications.models import Notification
-from ojaiki.users.sessions import decode_session_id, get_session_user
+from ojaiki.users.sessions import decode_session_id, get_session_access
 
 SOCKET_PATH = "/socket.io/"
 # The only message that a client sends is its token.
@@ -55,12 +55,12 @@ async def join_rooms(server: socketio.AsyncServer, context: AppContext, *, socke
     # Entered before the query, so that a revocation which commits during the query is seen as a closed room.
     await server.enter_room(socket_id, str(session_id))
     async with context.open_read_session() as db_session:
-        user = await get_session_user(db_session, session_id=session_id)
+        access = await get_session_access(db_session, session_id=session_id)
     # `server.rooms` would examine the rooms of every socket.
     if socket_id not in dict(server.manager.get_participants("/", str(session_id))):
         raise UnauthenticatedError(f"session_id={session_id} is revoked")
-    await server.enter_room(socket_id, str(user.id))
-    return user.id
+    await server.enter_room(socket_id, str(access.user_id))
+    return access.user_id
 
 
 async def replay_recent_events(

@@ -19,7 +19,11 @@ from ojaiki.payments.schemas import (
     WithdrawalCreate,
     WithdrawalOptions,
 )
-from ojaiki.users.dependencies import ActiveUser, CurrentUser
+from ojaiki.users.dependencies import (
+    ActiveUser,
+    CurrentUser,
+    CurrentUserId,
+)
 
 router = APIRouter(tags=["payments"])
 
@@ -75,26 +79,26 @@ async def get_withdrawal_options(user: CurrentUser, db_session: DbSession) -> Wi
 
 
 @router.get("/wallet/transactions/{transaction_id}")
-async def get_receipt(transaction_id: UUID, user: CurrentUser, db_session: DbSession) -> Receipt:
-    return await records.get_receipt(db_session, user_id=user.id, transaction_id=transaction_id)
+async def get_receipt(transaction_id: UUID, user_id: CurrentUserId, db_session: DbSession) -> Receipt:
+    return await records.get_receipt(db_session, user_id=user_id, transaction_id=transaction_id)
 
 
 @router.post("/wallet/transactions/{transaction_id}/verify")
 async def verify_transaction(
-    transaction_id: UUID, user: CurrentUser, db_session: DbSession, context: Context
+    transaction_id: UUID, user_id: CurrentUserId, db_session: DbSession, context: Context
 ) -> Receipt:
     """Verify the transaction with Paystack if it is unsettled. During an outage it is returned unchanged."""
-    await settlement.verify_open_payments(db_session, context, user_id=user.id, payment_id=transaction_id)
-    return await records.get_receipt(db_session, user_id=user.id, transaction_id=transaction_id)
+    await settlement.verify_open_payments(db_session, context, user_id=user_id, payment_id=transaction_id)
+    return await records.get_receipt(db_session, user_id=user_id, transaction_id=transaction_id)
 
 
 @router.post("/wallet/verify", status_code=204)
-async def verify_open_payments(user: CurrentUser, db_session: DbSession, context: Context) -> None:
-    await settlement.verify_open_payments(db_session, context, user_id=user.id)
+async def verify_open_payments(user_id: CurrentUserId, db_session: DbSession, context: Context) -> None:
+    await settlement.verify_open_payments(db_session, context, user_id=user_id)
 
 
 @router.get("/banks")
-async def list_banks(_user: CurrentUser, db_session: DbSession, context: Context) -> list[Bank]:
+async def list_banks(_user_id: CurrentUserId, db_session: DbSession, context: Context) -> list[Bank]:
     # Releases the connection before a call to Paystack.
     await db_session.commit()
     return await banks.list_banks(context)
@@ -110,8 +114,8 @@ async def resolve_bank_account(
 
 
 @router.delete("/bank-accounts/{account_id}", status_code=204)
-async def delete_bank_account(account_id: UUID, user: CurrentUser, db_session: DbSession) -> None:
-    await banks.delete_saved_account(db_session, user_id=user.id, account_id=account_id)
+async def delete_bank_account(account_id: UUID, user_id: CurrentUserId, db_session: DbSession) -> None:
+    await banks.delete_saved_account(db_session, user_id=user_id, account_id=account_id)
 
 
 @router.post("/withdrawal-pin/reset-code", status_code=204)
@@ -120,8 +124,8 @@ async def request_pin_reset_code(user: CurrentUser, db_session: DbSession, conte
 
 
 @router.post("/withdrawal-pin/reset", status_code=204)
-async def reset_withdrawal_pin(body: PinReset, user: CurrentUser, db_session: DbSession, context: Context) -> None:
-    await pins.reset_pin(db_session, context, user_id=user.id, code=body.code, pin=body.pin)
+async def reset_withdrawal_pin(body: PinReset, user_id: CurrentUserId, db_session: DbSession, context: Context) -> None:
+    await pins.reset_pin(db_session, context, user_id=user_id, code=body.code, pin=body.pin)
 
 
 @router.post("/webhooks/paystack", include_in_schema=False)

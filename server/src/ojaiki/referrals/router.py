@@ -5,14 +5,17 @@ from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.integrations.context import Context
 from ojaiki.referrals import listing
 from ojaiki.referrals.schemas import ReferralItem, ReferralSummary
-from ojaiki.users.dependencies import CurrentUser
+from ojaiki.users.dependencies import (
+    CurrentUser,
+    CurrentUserId,
+)
 
 router = APIRouter(tags=["referrals"])
 
 
 @router.get("/referrals")
-async def list_referrals(user: CurrentUser, page: PageQuery, db_session: DbSession) -> Page[ReferralItem]:
-    return await listing.list_referrals(db_session, referrer_id=user.id, page=page)
+async def list_referrals(user_id: CurrentUserId, page: PageQuery, db_session: DbSession) -> Page[ReferralItem]:
+    return await listing.list_referrals(db_session, referrer_id=user_id, page=page)
 
 
 @router.get("/referrals/summary")

@@ -8,10 +8,16 @@ from sqlalchemy import Boolean, and_, bindparam, case, or_, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.pagination import PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import RowFields, build_equality_filter, fetch_row, fetch_rows
+from ojaiki.core.statements import (
+    RowFields,
+    build_equality_filter,
+    build_object_column,
+    fetch_row,
+    fetch_rows,
+    list_schema_columns,
+)
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ProfileKind, ServiceProfile, VerificationStatus
 from ojaiki.service_profiles.schemas import (
     OwnServiceProfile,
@@ -21,6 +27,7 @@ from ojaiki.service_profiles.schemas import (
 )
 from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
 from ojaiki.users.models import User
+from ojaiki.users.schemas import ListingOwner
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
 SummaryT = TypeVar("SummaryT", bound=ServiceProfileSummary)
@@ -59,7 +66,7 @@ DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
     ServiceProfile.hidden_at,
     ServiceProfile.hidden_reason,
     ServiceProfile.verification_status,
-    User,
+    build_object_column("owner", *list_schema_columns(User, ListingOwner)),
 )
 READABLE_PROFILE = DETAIL_STATEMENT.where(
     ServiceProfile.id == bindparam("profile_id"), or_(ServiceProfile.user_id == VIEWER_ID, IS_LISTED_FOR_VIEWER)
@@ -74,22 +81,17 @@ def build_summary(schema: type[SummaryT], settings: Settings, row: RowFields) ->
 
 def build_detail(schema: type[DetailT], settings: Settings, row: RowFields) -> DetailT:
     photos = [build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]]
-    return build_summary(schema, settings, {**row, "photos": photos, "owner": row["User"], "contact": row["User"]})
+    return build_summary(schema, settings, {**row, "photos": photos, "contact": row["owner"]})
 
 
 async def list_profiles(
-    db_session: DatabaseSession,
-    settings: Settings,
-    *,
-    viewer_id: UUID,
-    filters: ServiceProfileFilters,
-    page: PageRequest,
+    db_session: DatabaseSession, settings: Settings, *, viewer_id: UUID, filters: ServiceProfileFilters
 ) -> SearchPage[ServiceProfileSummary]:
     return await FEED.fetch_page(
         db_session,
         dict(filters, viewer_id=viewer_id),
         query=filters.query,
-        page=page,
+        page=filters.page,
         build_item=partial(build_summary, ServiceProfileSummary, settings),
     )
 

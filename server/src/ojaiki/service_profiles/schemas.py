@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ojaiki.core.pagination import FeedQuery
 from ojaiki.core.schemas import ApiModel, CleanText
 from ojaiki.core.search import SearchQuery
 from ojaiki.reference_data.locations import CityName, StateName
@@ -25,7 +26,7 @@ TradeName = Annotated[CleanText, Field(min_length=1, max_length=MAX_PROFILE_TITL
 SkillName = Annotated[CleanText, Field(min_length=1, max_length=MAX_PROFILE_SKILL_LENGTH)]
 
 
-class ServiceProfileFilters(ApiModel):
+class ServiceProfileFilters(FeedQuery):
     kind: ProfileKind | None = None
     query: SearchQuery | None = None
     trade: TradeName | None = None

@@ -14,7 +14,9 @@ from ojaiki.uploads.models import Upload, UploadPurpose
 from ojaiki.uploads.schemas import UploadSummary
 from ojaiki.uploads.service import JPEG_CONTENT_TYPE, THUMBNAIL_CONTENT_TYPE, build_storage_key
 from ojaiki.uploads.urls import SIGNED_URL_LIFETIME, verify_signed_url
-from ojaiki.users.dependencies import ActiveUser
+from ojaiki.users.dependencies import (
+    ActiveUserId,
+)
 
 UPLOAD_LIMIT = RateLimit("upload", max_count=300, window=timedelta(hours=1))
 PUBLIC_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
@@ -34,13 +36,13 @@ async def build_file_response(context: AppContext, key: str, content_type: str, 
 async def create_upload(
     purpose: Annotated[UploadPurpose, Form()],
     file: UploadFile,
-    user: ActiveUser,
+    user_id: ActiveUserId,
     db_session: DbSession,
     context: Context,
 ) -> UploadSummary:
-    await enforce_rate_limit(context, UPLOAD_LIMIT, subject=user.id)
+    await enforce_rate_limit(context, UPLOAD_LIMIT, subject=user_id)
     upload = await service.create_upload(
-        db_session, context, owner_id=user.id, purpose=purpose, content=await file.read(), file_name=file.filename or ""
+        db_session, context, owner_id=user_id, purpose=purpose, content=await file.read(), file_name=file.filename or ""
     )
     return UploadSummary.model_validate(upload)
 

@@ -22,6 +22,10 @@ class ContactDetails(ApiModel):
     contact_email: str | None
 
 
+class ListingOwner(MemberSummary, ContactDetails):
+    """The columns of `User` that a listing's detail shows."""
+
+
 class Account(MemberSummary, ContactDetails):
     """The signed-in user's own account."""
 
