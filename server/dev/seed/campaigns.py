@@ -78,9 +78,15 @@ class CampaignSeeder:
                 self.db_session, self.context, owner_id=earner.id, purpose=UploadPurpose.PROOF, content=image
             )
             fields = ProofCreate(image_ids=[upload.id], handle=f"@{first_name}_{last_name[:2]}", proof_text=note)
-            return await claims.submit_proof(
-                self.db_session, campaign_id=campaign.id, earner_id=earner.id, fields=fields, submission_id=uuid4()
+            submission_id = uuid4()
+            await claims.submit_proof(
+                self.db_session,
+                campaign_id=campaign.id,
+                earner_id=earner.id,
+                fields=fields,
+                submission_id=submission_id,
             )
+        return await self.db_session.get_one(Submission, submission_id)
 
     async def review_proof(
         self, campaign: Campaign, submission: Submission, *, hours_ago: float, reject_reason: str | None = None

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from ojaiki.campaigns import claims, disputes, lifecycle, reviews
 from ojaiki.campaigns.campaign_schemas import CampaignCreate
-from ojaiki.campaigns.models import Campaign, Dispute
+from ojaiki.campaigns.models import Campaign, Dispute, Submission
 from ojaiki.campaigns.task_schemas import ProofCreate
 from ojaiki.core.clock import get_current_time
 from tests.factories.uploads import create_upload
@@ -51,13 +51,15 @@ async def create_submission(db_session, campaign, earner=None, status="pending",
     """Submit proof and take it to `status`: pending, approved, rejected or disputed."""
     earner = earner or await create_member(db_session)
     upload = upload or await create_upload(db_session, earner, "proof")
-    submission = await claims.submit_proof(
+    submission_id = uuid4()
+    await claims.submit_proof(
         db_session,
         campaign_id=campaign.id,
         earner_id=earner.id,
         fields=ProofCreate(image_ids=[upload.id], **fields),
-        submission_id=uuid4(),
+        submission_id=submission_id,
     )
+    submission = await db_session.get_one(Submission, submission_id)
     review = {"submission_id": submission.id, "advertiser_id": campaign.advertiser_id}
     if status == "approved":
         await reviews.approve_submission(db_session, **review)

@@ -3,19 +3,19 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, exists, func, select
+from sqlalchemy import ARRAY, Text, Uuid, and_, any_, bindparam, exists, func, insert, select
 from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import ClaimRefusal, ClaimRefusedError, ReservationLimitError
 from ojaiki.campaigns.locks import load_slots, lock_campaign
 from ojaiki.campaigns.models import IDLE_SLOT_STATUSES, Campaign, CampaignStatus, Slot, SlotStatus, Submission
-from ojaiki.campaigns.reuse import build_handle_key, flag_reuse
+from ojaiki.campaigns.reuse import HANDLE_KEY, IMAGE_HASHES, IS_HANDLE_REUSED, IS_IMAGE_REUSED, build_handle_key
 from ojaiki.campaigns.slots import release_slot, set_slot_status
 from ojaiki.campaigns.task_schemas import ProofCreate
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.statements import CURRENT_TIME
+from ojaiki.core.statements import CURRENT_TIME, execute_statement
 from ojaiki.reference_data.campaigns import (
     AUTO_APPROVAL_DELAY,
     MAX_ATTEMPT_COUNT,
@@ -60,6 +60,13 @@ IS_RESERVED_BY_VIEWER = and_(
     Slot.earner_id == VIEWER_ID, Slot.status == SlotStatus.RESERVED, Slot.expires_at > CURRENT_TIME
 )
 RESERVATION_COUNT = select(func.count()).where(IS_RESERVED_BY_VIEWER)
+SUBMISSION_INSERT = insert(Submission).values(
+    earner_id=VIEWER_ID,
+    image_hashes=IMAGE_HASHES,
+    handle_key=HANDLE_KEY,
+    is_image_reused=IS_IMAGE_REUSED,
+    is_handle_reused=IS_HANDLE_REUSED,
+)
 
 
 @dataclass(frozen=True)
@@ -146,7 +153,7 @@ async def release_reservation(db_session: DatabaseSession, *, campaign_id: UUID,
 
 async def submit_proof(
     db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID, fields: ProofCreate, submission_id: UUID
-) -> Submission:
+) -> None:
     claim = await lock_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
     campaign, slot = claim.campaign, claim.slot
     uploads = await attach_uploads(
@@ -155,19 +162,17 @@ async def submit_proof(
     set_slot_status(db_session, campaign, slot, SlotStatus.PENDING, AUTO_APPROVAL_DELAY)
     slot.attempt_count += 1
     db_session.add(slot)
-    submission = Submission(
-        id=submission_id,
-        slot_id=slot.id,
-        campaign_id=campaign_id,
-        earner_id=earner_id,
-        attempt=slot.attempt_count,
-        image_ids=fields.image_ids,
-        image_hashes=[upload.sha256 for upload in uploads],
-        handle=fields.handle or None,
-        handle_key=build_handle_key(campaign.platform, fields.handle),
-        proof_text=fields.proof_text or None,
-    )
-    await flag_reuse(db_session, submission)
-    db_session.add(submission)
+    values = {
+        "id": submission_id,
+        "slot_id": slot.id,
+        "campaign_id": campaign_id,
+        "viewer_id": earner_id,
+        "attempt": slot.attempt_count,
+        "image_ids": fields.image_ids,
+        "new_image_hashes": [upload.sha256 for upload in uploads],
+        "handle": fields.handle or None,
+        "new_handle_key": build_handle_key(campaign.platform, fields.handle),
+        "proof_text": fields.proof_text or None,
+    }
+    await execute_statement(db_session, SUBMISSION_INSERT, values)
     await notices.notify_proof_submitted(db_session, campaign)
-    return submission

@@ -13,6 +13,7 @@ from ojaiki.campaigns.models import AdvertiserTotals, SlotStatus, Submission, Su
 from ojaiki.campaigns.slots import pay_slot, release_slot, set_slot_status
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
+from ojaiki.core.statements import execute_statement
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY, REJECTION_HOLD_DURATION
 
 TOTALS_UPDATE = (
@@ -23,7 +24,6 @@ TOTALS_UPDATE = (
         approval_count=AdvertiserTotals.approval_count + bindparam("added_approvals"),
         review_seconds=AdvertiserTotals.review_seconds + bindparam("added_seconds"),
     )
-    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -34,7 +34,7 @@ async def record_decision(db_session: DatabaseSession, proof: Proof, *, is_appro
         "added_approvals": int(is_approval),
         "added_seconds": review_duration // timedelta(seconds=1),
     }
-    await db_session.execute(TOTALS_UPDATE, parameters)
+    await execute_statement(db_session, TOTALS_UPDATE, parameters)
 
 
 async def approve_pending_proof(db_session: DatabaseSession, proof: Proof, *, is_automatic: bool = False) -> None:

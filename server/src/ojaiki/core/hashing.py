@@ -10,7 +10,7 @@ MAX_SECRET_BYTES = 72
 
 
 async def hash_secret(settings: Settings, secret: str) -> str:
-    """Hash a password or PIN with bcrypt, in the thread pool."""
+    """Hash a password with bcrypt, in the thread pool."""
     return str(await asyncio.to_thread(bcrypt.using(rounds=settings.bcrypt_rounds).hash, secret))
 
 

@@ -15,6 +15,7 @@ from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import AppError, NotFoundError
 from ojaiki.core.models import Base
+from ojaiki.core.statements import execute_statement
 
 IdempotencyKey = Annotated[UUID, Header(alias="Idempotency-Key")]
 
@@ -34,7 +35,6 @@ CLAIM_STATEMENT = (
     # The update changes nothing; it makes RETURNING yield the existing row.
     .on_conflict_do_update(index_elements=["user_id", "key"], set_={"key": IdempotencyRecord.key})
     .returning(IdempotencyRecord.request_hash, IdempotencyRecord.resource_id)
-    .execution_options(dml_strategy="raw")
 )
 
 
@@ -66,7 +66,7 @@ async def claim_idempotency_key(
     request_hash = sha256(f"{operation}:{body.model_dump_json(exclude=set(excluded_fields))}".encode()).hexdigest()
     new_resource_id = uuid4()
     values = {"user_id": user_id, "key": key, "request_hash": request_hash, "resource_id": new_resource_id}
-    record = (await db_session.execute(CLAIM_STATEMENT, values)).one()
+    record = (await execute_statement(db_session, CLAIM_STATEMENT, values)).one()
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError(f"Idempotency-Key={key} was used with a different request")
     return IdempotencyClaim(record.resource_id, is_new=record.resource_id == new_resource_id)

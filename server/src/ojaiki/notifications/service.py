@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.side_effects import RealtimeEvent
+from ojaiki.core.statements import execute_statement
 from ojaiki.core.task_queue import enqueue_task
 from ojaiki.notifications.models import OPEN_GROUP_PREDICATE, Notification, NotificationKind, TargetType
 from ojaiki.notifications.tasks import send_pushes
@@ -48,21 +49,17 @@ def build_upsert_statement() -> Executable:
     event_count = Notification.event_count + 1
     grouped_title = bindparam("grouped_title", type_=Text)
     counted_title = func.replace(grouped_title, "{count}", cast(event_count, Text))
-    return (
-        statement.on_conflict_do_update(
-            index_elements=[Notification.user_id, Notification.kind, Notification.target_id],
-            index_where=OPEN_GROUP_PREDICATE,
-            set_={
-                "created_at": statement.excluded.created_at,
-                "body": statement.excluded.body,
-                "event_count": event_count,
-                "title": func.coalesce(counted_title, statement.excluded.title),
-                "pushed_at": case((grouped_title.is_not(None), Notification.pushed_at)),
-            },
-        )
-        .returning(Notification.user_id, Notification.id)
-        .execution_options(dml_strategy="raw")
-    )
+    return statement.on_conflict_do_update(
+        index_elements=[Notification.user_id, Notification.kind, Notification.target_id],
+        index_where=OPEN_GROUP_PREDICATE,
+        set_={
+            "created_at": statement.excluded.created_at,
+            "body": statement.excluded.body,
+            "event_count": event_count,
+            "title": func.coalesce(counted_title, statement.excluded.title),
+            "pushed_at": case((grouped_title.is_not(None), Notification.pushed_at)),
+        },
+    ).returning(Notification.user_id, Notification.id)
 
 
 UPSERT_STATEMENT = build_upsert_statement()
@@ -117,7 +114,7 @@ async def create_notifications(
         "new_target_type": target.type,
         "new_target_id": target.id,
     }
-    rows = await db_session.execute(UPSERT_STATEMENT, parameters)
+    rows = await execute_statement(db_session, UPSERT_STATEMENT, parameters)
     notification_ids = {row.user_id: row.id for row in rows}
 
     push_ids = [notification_ids[user_id] for user_id in notification_ids.keys() & push_user_ids]

@@ -9,7 +9,7 @@ from sqlalchemy import and_, bindparam, delete, select, update
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import compute_keyed_hash
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
-from ojaiki.core.statements import CURRENT_TIME
+from ojaiki.core.statements import CURRENT_TIME, fetch_row
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.paystack import PaystackRejectedError
 from ojaiki.payments.errors import AccountNotResolvedError, UnknownBankError
@@ -29,11 +29,7 @@ IS_REQUESTED_ACCOUNT = and_(
 )
 SAVED_ACCOUNT = select(BankAccount).where(IS_REQUESTED_ACCOUNT)
 LAST_USE_UPDATE = (
-    update(BankAccount)
-    .where(IS_REQUESTED_ACCOUNT)
-    .values(last_used_at=CURRENT_TIME)
-    .returning(BankAccount.id)
-    .execution_options(dml_strategy="core_only")
+    update(BankAccount).where(IS_REQUESTED_ACCOUNT).values(last_used_at=CURRENT_TIME).returning(BankAccount.id)
 )
 RECENT_ACCOUNTS = (
     select(BankAccount).where(IS_OWN_ACCOUNT).order_by(BankAccount.last_used_at.desc()).limit(MAX_LISTED_ACCOUNTS)
@@ -109,7 +105,7 @@ async def find_saved_account(
 async def mark_account_used(db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str) -> bool:
     """Return whether the user has saved the account."""
     parameters = {"owner_id": user_id, "code": bank_code, "number": account_number}
-    return await db_session.scalar(LAST_USE_UPDATE, parameters) is not None
+    return await fetch_row(db_session, LAST_USE_UPDATE, parameters) is not None
 
 
 async def list_saved_accounts(db_session: DatabaseSession, *, user: User) -> list[SavedBankAccount]:

@@ -1,5 +1,6 @@
 """The withdrawal PIN. Its row changes only under the user's row lock, so concurrent guesses are counted in turn."""
 
+import hmac
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,7 +8,8 @@ from sqlalchemy import bindparam, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.hashing import hash_secret, verify_secret
+from ojaiki.core.hashing import compute_keyed_hash, verify_secret
+from ojaiki.core.settings import Settings
 from ojaiki.integrations.context import AppContext
 from ojaiki.notifications.security_mail import send_code, send_security_alert
 from ojaiki.payments.errors import PinLockedError, PinResetTooSoonError, WrongPinError
@@ -20,6 +22,7 @@ from ojaiki.verification_codes.service import verify_code
 
 # Gives the owner time to notice a stolen account whose email was replaced.
 PIN_RESET_DELAY = timedelta(hours=24)
+BCRYPT_HASH_PREFIX = "$2"
 STORED_PIN = (
     select(WithdrawalPin).where(WithdrawalPin.user_id == bindparam("user_id")).execution_options(populate_existing=True)
 )
@@ -30,8 +33,20 @@ async def get_remaining_pin_attempts(db_session: DatabaseSession, *, user_id: UU
     return MAX_PIN_ATTEMPTS - stored_pin.failed_attempt_count if stored_pin else None
 
 
+def compute_pin_hash(settings: Settings, *, user_id: UUID, pin: str) -> str:
+    """Return a keyed hash. A slow hash would not protect 10,000 values in a stolen database, but a missing key does."""
+    return compute_keyed_hash(settings, "withdrawal_pin", f"{user_id}:{pin}")
+
+
+async def is_pin_correct(settings: Settings, stored_pin: WithdrawalPin, pin: str) -> bool:
+    # Release 1.0.0 stored bcrypt hashes, which only a correct entry can replace.
+    if stored_pin.pin_hash.startswith(BCRYPT_HASH_PREFIX):
+        return await verify_secret(pin, stored_pin.pin_hash)
+    return hmac.compare_digest(stored_pin.pin_hash, compute_pin_hash(settings, user_id=stored_pin.user_id, pin=pin))
+
+
 async def store_pin(db_session: DatabaseSession, context: AppContext, *, user_id: UUID, pin: str) -> None:
-    pin_hash = await hash_secret(context.settings, pin)
+    pin_hash = compute_pin_hash(context.settings, user_id=user_id, pin=pin)
     await db_session.merge(WithdrawalPin(user_id=user_id, pin_hash=pin_hash, failed_attempt_count=0))
 
 
@@ -43,7 +58,8 @@ async def confirm_pin(db_session: DatabaseSession, context: AppContext, *, user:
         return
     if stored_pin.failed_attempt_count >= MAX_PIN_ATTEMPTS:
         raise PinLockedError
-    if await verify_secret(pin, stored_pin.pin_hash):
+    if await is_pin_correct(context.settings, stored_pin, pin):
+        stored_pin.pin_hash = compute_pin_hash(context.settings, user_id=user.id, pin=pin)
         stored_pin.failed_attempt_count = 0
         return
     stored_pin.failed_attempt_count += 1

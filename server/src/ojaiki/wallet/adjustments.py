@@ -9,7 +9,7 @@ from ojaiki.wallet.ledger import credit_wallet, debit_wallet, lock_wallet, notif
 from ojaiki.wallet.models import Chargeback, LedgerAccount, TransactionType
 
 IS_OPEN_SHORTFALL = and_(Chargeback.shortfall_kobo > 0, Chargeback.cleared_at.is_(None))
-HAS_OPEN_SHORTFALL = select(exists().where(Chargeback.user_id == bindparam("user_id"), IS_OPEN_SHORTFALL))
+HAS_OPEN_SHORTFALL = exists().where(Chargeback.user_id == bindparam("user_id"), IS_OPEN_SHORTFALL)
 
 
 async def apply_chargeback(
@@ -45,7 +45,7 @@ async def apply_chargeback(
 
 
 async def is_withdrawal_suspended(db_session: DatabaseSession, *, user_id: UUID) -> bool:
-    return bool(await db_session.scalar(HAS_OPEN_SHORTFALL, {"user_id": user_id}))
+    return bool(await db_session.scalar(select(HAS_OPEN_SHORTFALL), {"user_id": user_id}))
 
 
 async def clear_withdrawal_suspension(db_session: DatabaseSession, *, user_id: UUID) -> int:
