@@ -73,9 +73,13 @@ async def send_event(client, event, **data):
     return await deliver_webhook(client, build_webhook(event, data))
 
 
+def get_charge(fake_paystack, receipt):
+    return fake_paystack.state.charges[receipt["reference"]]
+
+
 def update_charge(fake_paystack, receipt, **fields):
     for field_name, value in fields.items():
-        setattr(fake_paystack.state.charges[receipt["reference"]], field_name, value)
+        setattr(get_charge(fake_paystack, receipt), field_name, value)
 
 
 def set_transfer_status(fake_paystack, receipt, status):

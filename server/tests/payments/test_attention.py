@@ -8,6 +8,7 @@ from ojaiki.wallet.adjustments import clear_withdrawal_suspension
 from tests.factories.payments import (
     complete_funding,
     get_attention_reason,
+    get_charge,
     send_event,
     set_transfer_status,
     update_charge,
@@ -67,7 +68,7 @@ async def test_reconciliation_applies_reversals_with_no_webhook(context, empty_w
     refunded_funding = await complete_funding(empty_wallet, fake_paystack, 200_000)
     withdrawal = await empty_wallet.poll_receipt(await empty_wallet.start_withdrawal(amountKobo=100_000))
     await run_due_checks()
-    update_charge(fake_paystack, refunded_funding, status="reversed")
+    fake_paystack.set_status(get_charge(fake_paystack, refunded_funding), "reversed")
     set_transfer_status(fake_paystack, withdrawal, "reversed")
 
     await reconcile_recent_payments(context)

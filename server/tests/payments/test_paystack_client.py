@@ -4,6 +4,7 @@ from pydantic import ValidationError
 
 from dev.fakes.paystack import build_dev_paystack
 from dev.fakes.paystack.simulator import FakePaystack
+from ojaiki.core.clock import get_current_time
 from ojaiki.integrations.paystack import PaystackClient, PaystackSettings, PaystackUnavailableError
 
 
@@ -33,6 +34,22 @@ async def test_unused_fields_may_have_any_type(settings):
     charge = await build_client(settings, httpx.Response(200, json={"data": data})).verify_charge("fund-1")
 
     assert charge.amount_kobo == 40_333
+
+
+async def test_refund_list_needs_no_meta_or_reference(settings):
+    row = {"id": 1, "transaction": 1641, "dispute": 20, "amount": 500_000, "status": "processed"}
+    client = build_client(settings, httpx.Response(200, json={"data": [row]}))
+
+    [refund] = await client.list_refunds(start_time=get_current_time())
+
+    assert (refund.charge_id, refund.dispute_id, refund.amount_kobo) == (1641, 20, 500_000)
+
+
+async def test_refund_list_above_page_limit_is_not_returned_in_part(settings):
+    client = build_client(settings, httpx.Response(200, json={"data": [], "meta": {"pageCount": 1000}}))
+
+    with pytest.raises(PaystackUnavailableError, match="MAX_LIST_PAGES"):
+        await client.list_refunds(start_time=get_current_time())
 
 
 def test_live_key_selects_live_mode():

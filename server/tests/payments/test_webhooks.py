@@ -7,6 +7,7 @@ from tests.factories.payments import (
     complete_funding,
     deliver_webhook,
     get_attention_reason,
+    get_charge,
     send_event,
     set_transfer_status,
     update_charge,
@@ -140,6 +141,7 @@ async def test_refunds_debit_at_most_funded_amount(client, funded_wallet, fake_p
     receipt = await complete_funding(funded_wallet, fake_paystack, 100_000)
 
     for refund_id in [1, 2, 3]:
+        fake_paystack.add_refund(get_charge(fake_paystack, receipt), 60_000)
         await send_refund(client, receipt, amount=60_000, id=refund_id)
 
     assert await funded_wallet.get_balances() == (1_000_000, 0)

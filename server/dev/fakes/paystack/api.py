@@ -3,16 +3,18 @@
 import asyncio
 import re
 from collections.abc import Callable, Coroutine
+from datetime import datetime
+from math import ceil
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import JSONResponse
 from fastapi.routing import APIRoute
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from dev.fakes.paystack.banks import ACCOUNT_NAMES, BANKS, MAX_BANK_PAGE_SIZE, UNKNOWN_ACCOUNT_SUFFIX
-from dev.fakes.paystack.simulator import SECRET_KEY, FakePaystack
-from dev.fakes.paystack.state import FakeCharge, FakeTransfer, Operation
+from dev.fakes.paystack.simulator import SECRET_KEY, FakePaystack, build_dispute_data
+from dev.fakes.paystack.state import ALL_SUBJECTS, FakeCharge, FakeChargeRecord, FakeRefund, FakeTransfer, Operation
 
 # Longer than the development client's timeout.
 HANG_SECONDS = 7
@@ -71,8 +73,39 @@ class TransferRequest(BaseModel):
     reference: str
 
 
+class ListQuery(BaseModel):
+    page: int = 1
+    page_size: int = Field(default=50, alias="perPage")
+    start_time: datetime | None = Field(default=None, alias="from")
+
+    def includes_record(self, record: FakeChargeRecord) -> bool:
+        return self.start_time is None or record.created_at >= self.start_time
+
+
+class DisputeListQuery(ListQuery):
+    # Paystack's OpenAPI file has no such filter for refunds.
+    transaction: int | None = None
+
+
 def build_envelope(data: object, **fields: object) -> dict[str, object]:
     return {"status": True, "message": "Request successful", "data": data, **fields}
+
+
+def build_page(rows: list[dict[str, Any]], query: ListQuery) -> dict[str, object]:
+    """Return one page of `rows`, newest first."""
+    offset = (query.page - 1) * query.page_size
+    meta = {"total": len(rows), "skipped": offset, "page": query.page, "pageCount": ceil(len(rows) / query.page_size)}
+    return build_envelope(rows[::-1][offset : offset + query.page_size], meta=meta)
+
+
+def build_refund_data(refund: FakeRefund, charge: FakeCharge) -> dict[str, Any]:
+    return {
+        **refund.model_dump(include={"id", "amount", "status"}),
+        "currency": charge.currency,
+        "dispute": refund.dispute_id,
+        "transaction": charge.id,
+        "transaction_reference": charge.reference,
+    }
 
 
 def create_api_router(fake: FakePaystack) -> APIRouter:
@@ -108,8 +141,22 @@ def create_api_router(fake: FakePaystack) -> APIRouter:
         if charge is None:
             raise PaystackApiError(400, "Transaction reference not found.", code="transaction_not_found")
         fake.apply_due_status(charge)
-        data = charge.model_dump(include={"reference", "status", "amount", "currency", "domain"})
+        data = charge.model_dump(include={"id", "reference", "status", "amount", "currency", "domain"})
         return build_envelope({**data, "gateway_response": GATEWAY_RESPONSES.get(charge.status), "metadata": ""})
+
+    @router.get("/refund")
+    async def list_refunds(query: Annotated[ListQuery, Query()]) -> dict[str, object]:
+        apply_outcome("list", ALL_SUBJECTS)
+        refunds = filter(query.includes_record, state.refunds)
+        rows = [build_refund_data(refund, state.charges[refund.charge_reference]) for refund in refunds]
+        return build_page(rows, query)
+
+    @router.get("/dispute")
+    async def list_disputes(query: Annotated[DisputeListQuery, Query()]) -> dict[str, object]:
+        apply_outcome("list", ALL_SUBJECTS)
+        disputes = filter(query.includes_record, state.disputes)
+        rows = [build_dispute_data(dispute, state.charges[dispute.charge_reference]) for dispute in disputes]
+        return build_page([row for row in rows if query.transaction in (None, row["transaction"]["id"])], query)
 
     @router.get("/bank")
     async def list_banks(offset: Annotated[int, Query(alias="next")] = 0) -> dict[str, object]:

@@ -50,6 +50,15 @@ def create_controls_router(fake: FakePaystack) -> APIRouter:
         fake.set_status(payment, status)
         return redirect_to_page()
 
+    @router.post("/refunds")
+    async def add_refund(
+        reference: Annotated[str, Form()], amount_kobo: Annotated[int, Form(gt=0)]
+    ) -> RedirectResponse:
+        if reference not in state.charges:
+            raise HTTPException(404, f"{reference=} is not a charge")
+        fake.add_refund(state.charges[reference], amount_kobo)
+        return redirect_to_page()
+
     @router.post("/accounts", status_code=204)
     async def set_account_name(account_number: Annotated[str, Form()], account_name: Annotated[str, Form()]) -> None:
         state.account_names[account_number] = account_name

@@ -11,6 +11,7 @@ form > b { min-width: 90px; }
   <input type="hidden" name="reference" value="{{ payment.reference }}" />
   <b>{{ payment.amount | naira }}</b><span>{{ subject }} · {{ payment.status }}</span>
   {% for status in statuses %}<button name="status" value="{{ status }}" aria-pressed="{{ (status == payment.status) | lower }}">{{ status }}</button>{% endfor %}
+  {% if payment.email is defined %}<button formaction="{{ base_url }}/control/refunds" name="amount_kobo" value="{{ payment.amount // 4 }}">refund a quarter</button>{% endif %}
 </form>
 {% endmacro %}
 {% block content %}

@@ -2,6 +2,7 @@
 
 import asyncio
 import hmac
+from datetime import UTC, datetime
 from typing import Any, Generic, TypeVar
 
 import httpx
@@ -15,6 +16,8 @@ from ojaiki.core.settings import Settings
 CURRENCY = "NGN"
 BANK_PAGE_SIZE = 100
 MAX_BANK_PAGES = 30
+LIST_PAGE_SIZE = 100
+MAX_LIST_PAGES = 50
 # Paystack refused the request itself. Any other error says nothing about the request, or leaves its outcome unknown.
 REJECTION_STATUS_CODES = {400, 404, 422}
 
@@ -57,6 +60,7 @@ class PaystackErrorBody(BaseModel):
 
 class PageMeta(BaseModel):
     next: str | None = None
+    page_count: int | None = Field(default=None, alias="pageCount")
 
 
 class Envelope(BaseModel, Generic[DataT]):
@@ -69,12 +73,42 @@ class Checkout(BaseModel):
 
 
 class Charge(BaseModel):
+    id: int
     status: str
     reference: str
     amount_kobo: int = Field(alias="amount")
     currency: str
     mode: str = Field(alias="domain")
     gateway_response: str | None = None
+
+
+class Refund(BaseModel):
+    id: int
+    status: str
+    amount_kobo: int = Field(alias="amount")
+    charge_id: int = Field(alias="transaction")
+    charge_reference: str | None = Field(default=None, alias="transaction_reference")
+    dispute_id: int | None = Field(default=None, alias="dispute")
+
+
+class DisputedCharge(BaseModel):
+    id: int
+    reference: str
+
+
+class Dispute(BaseModel):
+    id: int
+    status: str
+    resolution: str | None = None
+    refund_kobo: int | None = Field(default=None, alias="refund_amount")
+    charge: DisputedCharge = Field(alias="transaction")
+
+    @property
+    def is_resolved(self) -> bool:
+        return self.status == "resolved" or self.resolution is not None
+
+
+RowT = TypeVar("RowT", Refund, Dispute)
 
 
 class PaystackBank(BaseModel):
@@ -97,6 +131,10 @@ class Transfer(BaseModel):
     status: str
     amount_kobo: int = Field(alias="amount")
     gateway_response: str | None = None
+
+
+def format_timestamp(time: datetime) -> str:
+    return time.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%SZ")
 
 
 class PaystackClient:
@@ -139,6 +177,22 @@ class PaystackClient:
                 return None
             raise
 
+    async def _list_rows(
+        self, operation: str, path: str, response_type: type[Envelope[list[RowT]]], filters: dict[str, str]
+    ) -> list[RowT]:
+        # A row that is added between two requests moves another row to the next page, which then repeats it.
+        rows_by_id: dict[int, RowT] = {}
+        for page_number in range(1, MAX_LIST_PAGES + 1):
+            params = {**filters, "perPage": LIST_PAGE_SIZE, "page": page_number}
+            page = await self._request(operation, "GET", path, response_type, params=params)
+            rows_by_id.update((row.id, row) for row in page.data)
+            page_count = page.meta.page_count if page.meta else None
+            is_last_page = len(page.data) < LIST_PAGE_SIZE if page_count is None else page_number >= page_count
+            if is_last_page:
+                return list(rows_by_id.values())
+        logger.warning("paystack_unavailable", operation=operation, cause="too_many_pages")
+        raise PaystackUnavailableError(f"Paystack operation={operation} exceeds MAX_LIST_PAGES={MAX_LIST_PAGES}")
+
     async def initialize_checkout(self, *, email: str | None, amount_kobo: int, reference: str, return_url: str) -> str:
         """Return the URL of the hosted checkout page."""
         body = {
@@ -155,6 +209,19 @@ class PaystackClient:
     async def verify_charge(self, reference: str) -> Charge | None:
         """Return None if Paystack has no charge with `reference`."""
         return await self._verify("verify_charge", f"/transaction/verify/{reference}", Envelope[Charge])
+
+    async def list_refunds(self, *, start_time: datetime) -> list[Refund]:
+        """Return the refunds of all charges since `start_time`. Paystack's OpenAPI file has no filter by charge."""
+        filters = {"from": format_timestamp(start_time)}
+        return await self._list_rows("list_refunds", "/refund", Envelope[list[Refund]], filters)
+
+    async def list_disputes(self, *, start_time: datetime) -> list[Dispute]:
+        filters = {"from": format_timestamp(start_time)}
+        return await self._list_rows("list_disputes", "/dispute", Envelope[list[Dispute]], filters)
+
+    async def list_charge_disputes(self, charge_id: int) -> list[Dispute]:
+        filters = {"transaction": str(charge_id)}
+        return await self._list_rows("list_charge_disputes", "/dispute", Envelope[list[Dispute]], filters)
 
     async def list_banks(self) -> list[PaystackBank]:
         """Return the banks that accept transfers, one for each code."""

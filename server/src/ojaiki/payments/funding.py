@@ -1,8 +1,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import ProviderUnavailableError
@@ -12,13 +10,13 @@ from ojaiki.integrations.paystack import CURRENCY, Charge
 from ojaiki.notifications.models import NotificationKind
 from ojaiki.payments import records
 from ojaiki.payments.errors import AmountAboveMaximumError, AmountBelowMinimumError
-from ojaiki.payments.messages import notify_chargeback, notify_settlement
+from ojaiki.payments.messages import notify_settlement
 from ojaiki.payments.models import AttentionReason, Payment
+from ojaiki.payments.refunds import settle_refunds
 from ojaiki.reference_data.money import MAX_FUNDING_KOBO, MIN_FUNDING_KOBO
 from ojaiki.users.models import User
-from ojaiki.wallet.adjustments import apply_chargeback
 from ojaiki.wallet.ledger import add_transaction, notify_wallet_updated, post_transfer
-from ojaiki.wallet.models import Chargeback, LedgerAccount, TransactionStatus, TransactionType
+from ojaiki.wallet.models import LedgerAccount, TransactionStatus, TransactionType
 
 CHECKOUT_RETURN_PATH = "/checkout/return"
 FUNDING_LIMIT = RateLimit("funding", max_count=30, window=timedelta(hours=1))
@@ -28,7 +26,6 @@ CHECKOUT_START_TIMEOUT = timedelta(minutes=1)
 NOT_STARTED_REASON = "Paystack couldn’t start this payment. You were not charged."
 DECLINED_REASON = "Your bank declined this payment."
 EXPIRED_REASON = "This payment was not completed."
-REVERSED_REASON = "This payment was returned to the card or account that paid it."
 
 
 async def create_funding(
@@ -81,14 +78,18 @@ async def settle_funding(db_session: DatabaseSession, context: AppContext, payme
     await db_session.commit()
     paystack = context.integrations.paystack
     charge = await paystack.verify_charge(payment.transaction.reference)
+    mismatch = find_mismatch(payment, charge, expected_mode=paystack.mode) if charge else None
+    if charge and (charge.status == "reversed" or (was_credited and mismatch is None)):
+        await settle_refunds(db_session, context, payment, charge)
+        return
 
     payment = await records.lock_payment(db_session, payment_id=payment.id)
-    if charge and charge.status == "reversed":
-        await reverse_funding(db_session, payment)
-    elif payment.is_reversed:
+    if payment.succeeded_at and not was_credited:
+        # A concurrent call has credited the payment, and this answer is out of date.
+        return
+    if payment.is_reversed:
         records.stop_checking(payment)
     elif charge and charge.status == "success":
-        mismatch = find_mismatch(payment, charge, expected_mode=paystack.mode)
         records.set_attention_reason(payment, mismatch)
         records.stop_checking(payment)
         if mismatch is None and payment.succeeded_at is None:
@@ -96,8 +97,7 @@ async def settle_funding(db_session: DatabaseSession, context: AppContext, payme
     elif was_credited:
         records.set_attention_reason(payment, AttentionReason.STATUS_MISMATCH)
         records.stop_checking(payment)
-    elif payment.succeeded_at is None:
-        # Otherwise a concurrent call has credited the payment, and this answer is out of date.
+    else:
         record_unpaid_checkout(db_session, payment, charge)
 
 
@@ -148,38 +148,3 @@ def is_start_interrupted(payment: Payment, charge: Charge | None) -> bool:
     """Return whether the process that created the funding died before it stored the checkout page."""
     is_unopened = payment.checkout_url is None and (charge is None or charge.status == "abandoned")
     return is_unopened and get_current_time() - payment.created_at >= CHECKOUT_START_TIMEOUT
-
-
-async def reverse_funding(db_session: DatabaseSession, payment: Payment) -> None:
-    payment.is_reversed = True
-    records.set_attention_reason(payment, None)
-    records.stop_checking(payment)
-    if payment.succeeded_at is None:
-        records.set_status(db_session, payment, TransactionStatus.FAILED, failure_reason=REVERSED_REASON)
-    await recover_funding(db_session, payment, amount_kobo=payment.transaction.amount_kobo, cause="reversal")
-
-
-async def recover_funding(db_session: DatabaseSession, payment: Payment, *, amount_kobo: int, cause: str) -> None:
-    """Take back part of a locked, credited funding: once for each `cause`, and at most its amount in total."""
-    transaction = payment.transaction
-    reference = f"{transaction.reference}-{cause}"
-    earlier_chargebacks = (
-        await db_session.scalars(
-            select(Chargeback).where(
-                Chargeback.user_id == transaction.user_id, Chargeback.reference.startswith(transaction.reference)
-            )
-        )
-    ).all()
-    remaining_kobo = transaction.amount_kobo - sum(chargeback.amount_kobo for chargeback in earlier_chargebacks)
-    is_repeat = any(chargeback.reference == reference for chargeback in earlier_chargebacks)
-    if payment.succeeded_at is None or is_repeat or remaining_kobo == 0:
-        return
-    chargeback = await apply_chargeback(
-        db_session,
-        user_id=transaction.user_id,
-        destination=LedgerAccount.PROVIDER,
-        amount_kobo=min(amount_kobo, remaining_kobo),
-        reference=reference,
-        description="Payment reversed",
-    )
-    await notify_chargeback(db_session, chargeback)

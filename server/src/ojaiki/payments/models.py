@@ -22,6 +22,10 @@ class AttentionReason(StrEnum):
     PENDING_TOO_LONG = "pending_too_long"
     # Paystack has no record of a settled payment, or reports a result that cannot be applied to it.
     STATUS_MISMATCH = "status_mismatch"
+    # Paystack's refund and dispute lists do not establish how much of a funding it returned.
+    REFUND_AMOUNT_UNKNOWN = "refund_amount_unknown"
+    # A funding was reversed before it was credited, and Paystack returned only part of it.
+    REMAINDER_UNCREDITED = "remainder_uncredited"
 
 
 class Payment(Base):
@@ -43,7 +47,7 @@ class Payment(Base):
 
     # Funding. The URL is null once the checkout can no longer be resumed.
     checkout_url: Mapped[str | None]
-    # Paystack returned the whole payment to the payer, so no later answer can credit it.
+    # Reversed before its credit, so that no later answer can credit it, or taken back in full afterwards.
     is_reversed: Mapped[bool] = mapped_column(default=False)
 
     # Withdrawal. The account name is erased with the user's account.

@@ -72,6 +72,10 @@ def set_status(
         notify_wallet_updated(db_session, user_id=transaction.user_id)
 
 
+def schedule_check(payment: Payment) -> None:
+    payment.next_check_at = compute_next_check_time(payment.created_at)
+
+
 def stop_checking(payment: Payment) -> None:
     payment.next_check_at = None
     payment.checkout_url = None
@@ -84,3 +88,8 @@ def set_attention_reason(payment: Payment, reason: AttentionReason | None) -> No
     payment.attention_reason = reason
     if reason:
         logger.warning("payment_needs_attention", reference=payment.transaction.reference, reason=reason)
+
+
+def clear_dispute(payment: Payment) -> None:
+    if payment.attention_reason == AttentionReason.DISPUTE_OPEN:
+        payment.attention_reason = None

@@ -57,7 +57,7 @@ async def claim_due_payments(context: AppContext) -> list[UUID]:
     async with context.open_session() as db_session:
         payments = (await db_session.scalars(statement)).all()
         for payment in payments:
-            payment.next_check_at = records.compute_next_check_time(payment.created_at)
+            records.schedule_check(payment)
             flag_overdue_withdrawal(payment)
         await db_session.commit()
     return [payment.id for payment in payments]
@@ -80,5 +80,23 @@ async def reconcile_recent_payments(context: AppContext) -> None:
             update(Payment)
             .where(Payment.created_at > current_time - RECONCILIATION_PERIOD, Payment.next_check_at.is_(None))
             .values(next_check_at=current_time)
+        )
+        await db_session.commit()
+    await schedule_refunded_fundings(context)
+
+
+async def schedule_refunded_fundings(context: AppContext) -> None:
+    """Make a funding of any age due if Paystack lists a recent refund or dispute of it."""
+    paystack = context.integrations.paystack
+    start_time = get_current_time() - RECONCILIATION_PERIOD
+    refunds = await paystack.list_refunds(start_time=start_time)
+    disputes = await paystack.list_disputes(start_time=start_time)
+    references = {refund.charge_reference for refund in refunds} | {dispute.charge.reference for dispute in disputes}
+    transaction_ids = select(WalletTransaction.id).where(WalletTransaction.reference.in_(references))
+    async with context.open_session() as db_session:
+        await db_session.execute(
+            update(Payment)
+            .where(Payment.id.in_(transaction_ids), Payment.next_check_at.is_(None))
+            .values(next_check_at=get_current_time())
         )
         await db_session.commit()

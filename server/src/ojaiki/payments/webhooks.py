@@ -9,14 +9,15 @@ from sqlalchemy import select
 from ojaiki.core.database import DatabaseSession
 from ojaiki.integrations.context import AppContext
 from ojaiki.payments.errors import InvalidSignatureError
-from ojaiki.payments.funding import recover_funding
 from ojaiki.payments.models import AttentionReason, Payment
-from ojaiki.payments.records import lock_payment, set_attention_reason
+from ojaiki.payments.records import clear_dispute, lock_payment, schedule_check, set_attention_reason
+from ojaiki.payments.refund_totals import ACCEPTED_RESOLUTIONS
+from ojaiki.payments.refunds import recover_funding
 from ojaiki.payments.settlement import verify_payment
 from ojaiki.wallet.models import TransactionType, WalletTransaction
 
 HANDLED_EVENT_PREFIXES = ("charge.", "transfer.", "refund.")
-ACCEPTED_DISPUTE_RESOLUTIONS = {"merchant-accepted", "auto-accepted"}
+REFUND_EVENT_PREFIXES = ("refund.", "charge.dispute.")
 
 Identifier = Annotated[str, Field(pattern=r"^[\x20-\x7e]{0,200}$")]
 
@@ -28,11 +29,9 @@ class DisputedTransaction(BaseModel):
 
 
 class EventData(BaseModel):
-    id: int | Identifier | None = None
     reference: Identifier | None = None
     # Refunds. The amount arrives as an integer or as a string of digits.
     transaction_reference: Identifier | None = None
-    refund_reference: Identifier | None = None
     amount: int | None = None
     # Disputes.
     transaction: DisputedTransaction | None = None
@@ -69,23 +68,26 @@ async def handle_webhook(db_session: DatabaseSession, context: AppContext, *, bo
     await verify_payment(db_session, context, payment_id=payment_id)
 
     payment = await lock_payment(db_session, payment_id=payment_id)
-    if payment.transaction.type == TransactionType.FUND:
+    if payment.transaction.type == TransactionType.FUND and event.name.startswith(REFUND_EVENT_PREFIXES):
         await apply_refund_or_dispute(db_session, payment, event)
 
 
 async def apply_refund_or_dispute(db_session: DatabaseSession, payment: Payment, event: Event) -> None:
-    """Apply what verification does not report: the amount of a partial refund, and whether a dispute is open."""
+    """Apply an event that Paystack's lists may not show yet, and schedule another reading of them.
+
+    An event's amount is only a lower bound of the total: a refund may have no identifier, and may pay a dispute.
+    """
     data = event.data
+    returned_kobo = None
     match event.name:
-        case "refund.processed" if data.amount and data.amount > 0:
-            # A refund may have no identifier, and a repeated delivery then has the same amount.
-            cause = f"refund-{data.id or data.refund_reference or data.amount}"
-            await recover_funding(db_session, payment, amount_kobo=data.amount, cause=cause)
+        case "refund.processed":
+            returned_kobo = data.amount
         case "charge.dispute.create" | "charge.dispute.remind" if not payment.is_reversed:
             set_attention_reason(payment, AttentionReason.DISPUTE_OPEN)
         case "charge.dispute.resolve":
-            if payment.attention_reason == AttentionReason.DISPUTE_OPEN:
-                payment.attention_reason = None
-            if data.resolution in ACCEPTED_DISPUTE_RESOLUTIONS:
-                amount_kobo = data.refund_amount or payment.transaction.amount_kobo
-                await recover_funding(db_session, payment, amount_kobo=amount_kobo, cause=f"dispute-{data.id}")
+            clear_dispute(payment)
+            if data.resolution in ACCEPTED_RESOLUTIONS:
+                returned_kobo = data.refund_amount
+    if returned_kobo and payment.succeeded_at:
+        await recover_funding(db_session, payment, returned_kobo=returned_kobo)
+    schedule_check(payment)

@@ -15,6 +15,8 @@ const ATTENTION_REASON_LABELS = {
   otp_required: 'Paystack is waiting for a transfer OTP',
   pending_too_long: 'Pending for over 24 hours',
   status_mismatch: 'Paystack’s status disagrees with ours',
+  refund_amount_unknown: 'Paystack doesn’t show how much it refunded',
+  remainder_uncredited: 'Partly refunded, and the rest was never credited',
 };
 
 const COLUMNS = [
