@@ -22,6 +22,14 @@ async def test_public_photo_is_cached_as_immutable(client, db_session, context):
     assert "immutable" in response.headers["Cache-Control"]
 
 
+async def test_shared_cache_keeps_public_photo_for_one_day(client, db_session, context):
+    upload = await store_upload(db_session, context, await create_user(db_session))
+
+    response = await client.get(build_public_photo(context.settings, upload.id).url)
+
+    assert "s-maxage=86400" in response.headers["Cache-Control"]
+
+
 async def test_identity_document_is_not_cached(client, db_session, context):
     upload = await store_upload(db_session, context, await create_user(db_session), "verification")
 

@@ -14,7 +14,7 @@ from ojaiki.core.settings import Settings
 from ojaiki.core.statements import RowFields, build_equality_filter, build_optional_filter, fetch_row
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, IS_PRODUCT_READABLE, Product, ProductStatus, SavedProduct
 from ojaiki.marketplace.schemas import OwnProduct, ProductDetail, ProductFilters, ProductOrder, ProductSummary
-from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
+from ojaiki.uploads.urls import build_listing_photo, build_listing_thumbnail_url
 from ojaiki.users.models import User
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
@@ -74,7 +74,8 @@ DETAIL_STATEMENT = (
 
 
 def build_product(schema: type[SummaryT], settings: Settings, row: RowFields) -> SummaryT:
-    row["thumbnail_url"] = build_thumbnail_url(settings, row["cover_id"])
+    is_hidden = row.get("hidden_at") is not None
+    row["thumbnail_url"] = build_listing_thumbnail_url(settings, row["cover_id"], is_hidden=is_hidden)
     return schema.model_validate(row)
 
 
@@ -110,8 +111,9 @@ async def get_product(
     row = await fetch_row(db_session, DETAIL_STATEMENT, {"viewer_id": viewer_id, "product_id": product_id})
     if row is None:
         raise NotFoundError("product", product_id)
+    is_hidden = row["hidden_at"] is not None
     row.update(
-        photos=[build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]],
+        photos=[build_listing_photo(settings, photo_id, is_hidden=is_hidden) for photo_id in row["photo_ids"]],
         seller=row["User"],
         contact=row["User"] if row["status"] == ProductStatus.ACTIVE else None,
     )

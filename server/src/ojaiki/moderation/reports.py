@@ -18,7 +18,7 @@ from ojaiki.moderation.targets import TARGET_DEFINITIONS, Listing, Target, lock_
 from ojaiki.notifications.models import NotificationKind
 from ojaiki.notifications.service import NotificationTarget, create_notification
 from ojaiki.reference_data.moderation import REPORT_REASONS, ReportReason, ReportTargetType
-from ojaiki.uploads.attachments import release_uploads, retain_uploads
+from ojaiki.uploads.attachments import release_uploads, retain_uploads, withhold_uploads
 from ojaiki.users.models import User, UserStatus
 
 REPORT_LIMIT = RateLimit("report", max_count=10, window=timedelta(days=1))
@@ -57,11 +57,9 @@ async def add_report(
     return report
 
 
-async def release_snapshot_photos(db_session: DatabaseSession, reports: Iterable[Report]) -> None:
+def list_snapshot_photo_ids(reports: Iterable[Report]) -> list[UUID]:
     snapshots = [ReportSnapshot.model_validate(report.snapshot) for report in reports]
-    await release_uploads(
-        db_session, upload_ids=[photo_id for snapshot in snapshots for photo_id in snapshot.photo_ids]
-    )
+    return [photo_id for snapshot in snapshots for photo_id in snapshot.photo_ids]
 
 
 async def set_hidden_reason(
@@ -126,7 +124,11 @@ async def resolve_reports(
     reports = (await db_session.scalars(statement.with_for_update(key_share=True))).all()
     if not reports:
         raise AlreadyDecidedError(f"target_id={target_id} has no open report")
-    await release_snapshot_photos(db_session, reports)
+    reported_photo_ids = list_snapshot_photo_ids(reports)
+    if decision == ReportDecision.REMOVE:
+        current_photo_ids = TARGET_DEFINITIONS[target_type].build_snapshot(target).photo_ids if target else []
+        await withhold_uploads(db_session, upload_ids={*reported_photo_ids, *current_photo_ids})
+    await release_uploads(db_session, upload_ids=reported_photo_ids)
     for report in reports:
         report.status = ReportStatus.ACTIONED if decision == ReportDecision.REMOVE else ReportStatus.DISMISSED
         report.decided_at = get_current_time()

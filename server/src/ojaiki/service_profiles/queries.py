@@ -19,7 +19,7 @@ from ojaiki.service_profiles.schemas import (
     ServiceProfileFilters,
     ServiceProfileSummary,
 )
-from ojaiki.uploads.urls import build_public_photo, build_thumbnail_url
+from ojaiki.uploads.urls import build_listing_photo, build_listing_thumbnail_url
 from ojaiki.users.models import User
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter
 
@@ -68,12 +68,15 @@ OWN_PROFILES = DETAIL_STATEMENT.where(ServiceProfile.user_id == VIEWER_ID)
 
 
 def build_summary(schema: type[SummaryT], settings: Settings, row: RowFields) -> SummaryT:
-    row["thumbnail_url"] = build_thumbnail_url(settings, row["cover_id"]) if row["cover_id"] else None
+    cover_id = row["cover_id"]
+    is_hidden = row.get("hidden_at") is not None
+    row["thumbnail_url"] = build_listing_thumbnail_url(settings, cover_id, is_hidden=is_hidden) if cover_id else None
     return schema.model_validate(row)
 
 
 def build_detail(schema: type[DetailT], settings: Settings, row: RowFields) -> DetailT:
-    photos = [build_public_photo(settings, photo_id) for photo_id in row["photo_ids"]]
+    is_hidden = row["hidden_at"] is not None
+    photos = [build_listing_photo(settings, photo_id, is_hidden=is_hidden) for photo_id in row["photo_ids"]]
     return build_summary(schema, settings, {**row, "photos": photos, "owner": row["User"], "contact": row["User"]})
 
 

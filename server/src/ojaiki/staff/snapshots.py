@@ -6,13 +6,14 @@ from ojaiki.moderation.schemas import ReportSnapshot
 from ojaiki.moderation.targets import build_target_snapshot
 from ojaiki.reference_data.moderation import ReportTargetType
 from ojaiki.staff.case_schemas import ListingSnapshot
-from ojaiki.uploads.urls import build_image_url
+from ojaiki.uploads.urls import build_signed_url
 
 
 def build_listing_snapshot(settings: Settings, snapshot: ReportSnapshot) -> ListingSnapshot:
     return ListingSnapshot(
         **snapshot.model_dump(exclude={"photo_ids"}),
-        photo_urls=[build_image_url(settings, photo_id) for photo_id in snapshot.photo_ids],
+        # A withheld photo has no public URL.
+        photo_urls=[build_signed_url(settings, photo_id) for photo_id in snapshot.photo_ids],
     )
 
 

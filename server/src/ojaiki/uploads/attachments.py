@@ -55,6 +55,8 @@ async def attach_uploads(
         ):
             message = f"upload_id={upload_id} is not an unexpired {purpose} upload of owner_id={owner_id}"
             raise InvalidFieldError(field_name, "upload_not_found", message)
+        if upload.is_withheld and upload_id not in previous_ids:
+            raise InvalidFieldError(field_name, "upload_not_found", f"upload_id={upload_id} is withheld")
     for upload in uploads.values():
         change_reference_count(db_session, upload, (upload.id in upload_ids) - (upload.id in previous_ids))
     return [uploads[upload_id] for upload_id in upload_ids]
@@ -64,6 +66,12 @@ async def retain_uploads(db_session: DatabaseSession, *, upload_ids: Collection[
     """Add a reference to uploads that another record already names, with no ownership check."""
     for upload in (await lock_uploads(db_session, upload_ids)).values():
         change_reference_count(db_session, upload, 1)
+
+
+async def withhold_uploads(db_session: DatabaseSession, *, upload_ids: Collection[UUID]) -> None:
+    """Make the public URLs of `upload_ids` answer 404, whichever records name them."""
+    for upload in (await lock_uploads(db_session, upload_ids)).values():
+        upload.is_withheld = True
 
 
 async def release_uploads(db_session: DatabaseSession, *, upload_ids: Iterable[UUID]) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.models import Record
@@ -45,3 +45,5 @@ class Upload(Record):
     sha256: Mapped[str] = mapped_column(index=True)
     reference_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime | None]
+    # Staff removed a listing that showed it. Only a signed URL reads it, and no other record can attach it.
+    is_withheld: Mapped[bool] = mapped_column(default=False, server_default=false())

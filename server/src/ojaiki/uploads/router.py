@@ -4,8 +4,10 @@ from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Query, Response, UploadFile
+from sqlalchemy import bindparam, select
 
 from ojaiki.core.context import DbSession
+from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import AppContext, Context
@@ -17,8 +19,10 @@ from ojaiki.uploads.urls import SIGNED_URL_LIFETIME, verify_signed_url
 from ojaiki.users.dependencies import ActiveUser
 
 UPLOAD_LIMIT = RateLimit("upload", max_count=300, window=timedelta(hours=1))
-PUBLIC_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
+# s-maxage limits how long a CDN serves a photo after it is withheld or deleted.
+PUBLIC_HEADERS = {"Cache-Control": "public, max-age=31536000, s-maxage=86400, immutable"}
 PRIVATE_CACHE_CONTROL = f"private, max-age={SIGNED_URL_LIFETIME.seconds}"
+IS_WITHHELD_STATEMENT = select(Upload.is_withheld).where(Upload.id == bindparam("upload_id"))
 
 router = APIRouter(tags=["uploads"])
 
@@ -28,6 +32,13 @@ async def build_file_response(context: AppContext, key: str, content_type: str, 
     if content is None:
         raise NotFoundError("file", key)
     return Response(content, media_type=content_type, headers=headers)
+
+
+async def reject_withheld_upload(db_session: DatabaseSession, upload_id: UUID) -> None:
+    if await db_session.scalar(IS_WITHHELD_STATEMENT, {"upload_id": upload_id}):
+        raise NotFoundError("file", upload_id)
+    # Releases the connection before the file is read.
+    await db_session.commit()
 
 
 @router.post("/uploads", status_code=201)
@@ -46,13 +57,15 @@ async def create_upload(
 
 
 @router.get("/images/{upload_id}.jpg", response_class=Response)
-async def get_public_image(upload_id: UUID, context: Context) -> Response:
+async def get_public_image(upload_id: UUID, db_session: DbSession, context: Context) -> Response:
+    await reject_withheld_upload(db_session, upload_id)
     key = build_storage_key(upload_id, is_public=True)
     return await build_file_response(context, key, JPEG_CONTENT_TYPE, PUBLIC_HEADERS)
 
 
 @router.get("/thumbnails/{upload_id}.webp", response_class=Response)
-async def get_public_thumbnail(upload_id: UUID, context: Context) -> Response:
+async def get_public_thumbnail(upload_id: UUID, db_session: DbSession, context: Context) -> Response:
+    await reject_withheld_upload(db_session, upload_id)
     key = build_storage_key(upload_id, is_public=True, is_thumbnail=True)
     return await build_file_response(context, key, THUMBNAIL_CONTENT_TYPE, PUBLIC_HEADERS)
 

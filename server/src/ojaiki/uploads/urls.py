@@ -43,6 +43,17 @@ def build_signed_photo(settings: Settings, upload_id: UUID) -> Photo:
     return Photo(id=upload_id, url=url, thumbnail_url=f"{url}&thumbnail=true")
 
 
+def build_listing_photo(settings: Settings, upload_id: UUID, *, is_hidden: bool) -> Photo:
+    """Sign the URLs of a hidden listing, which only its owner reads, because its photos may be withheld."""
+    return build_signed_photo(settings, upload_id) if is_hidden else build_public_photo(settings, upload_id)
+
+
+def build_listing_thumbnail_url(settings: Settings, upload_id: UUID, *, is_hidden: bool) -> str:
+    if is_hidden:
+        return build_signed_photo(settings, upload_id).thumbnail_url
+    return build_thumbnail_url(settings, upload_id)
+
+
 def verify_signed_url(settings: Settings, *, upload_id: UUID, expires: int, signature: str) -> None:
     is_authentic = hmac.compare_digest(signature.encode(), compute_signature(settings, upload_id, expires).encode())
     if not is_authentic or expires < get_current_time().timestamp():

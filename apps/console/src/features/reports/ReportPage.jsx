@@ -22,7 +22,9 @@ export function ReportPage() {
 
 function areSnapshotsEqual(snapshot, otherSnapshot) {
   // A stored snapshot's details are in PostgreSQL's key order, and a current one's are not.
-  const serializeSnapshot = ({ details, ...fields }) => JSON.stringify([fields, Object.entries(details).sort()]);
+  // The query of a photo URL holds an expiry time, which can differ between two URLs of one photo.
+  const serializeSnapshot = ({ details, photoUrls, ...fields }) =>
+    JSON.stringify([fields, Object.entries(details).sort(), photoUrls.map((url) => url.split('?')[0])]);
   return serializeSnapshot(snapshot) === serializeSnapshot(otherSnapshot);
 }
 

@@ -61,6 +61,18 @@ test('shows both versions of a listing that was edited after the report', async 
   expect(screen.getByRole('region', { name: 'As it is now' }).textContent).toContain('Pay on delivery');
 });
 
+test('shows one version when only the signature of a photo URL differs', async () => {
+  const buildSignedSnapshot = (expires) => buildSnapshot({ photoUrls: [`/files/photo-1?expires=${expires}`] });
+  renderReport({
+    reports: [{ id: 'report-1', createdAt: CREATED_AT, reasonLabel: 'Spam', snapshot: buildSignedSnapshot(1) }],
+    currentSnapshot: buildSignedSnapshot(2),
+  });
+
+  await screen.findByText('Spam');
+
+  expect(screen.queryByRole('region', { name: 'As it is now' })).toBeNull();
+});
+
 test('offers no removal for a reported member', async () => {
   renderReport({ targetType: 'user' });
 
