@@ -69,3 +69,14 @@ async def test_fake_keeps_charges_across_restart(settings, empty_wallet):
     )
 
     assert list(restarted_fake.state.charges) == [receipt["reference"]]
+
+
+async def test_control_page_refunds_part_of_charge(paystack_transport, empty_wallet, fake_paystack):
+    receipt = await empty_wallet.start_funding(100_000)
+    form = {"reference": receipt["reference"], "amount_kobo": 25_000}
+
+    async with httpx.AsyncClient(transport=paystack_transport, follow_redirects=True) as http_client:
+        response = await http_client.post(f"{fake_paystack.base_url}/control/refunds", data=form)
+
+    assert 'name="amount_kobo" value="25000"' in response.text
+    assert [refund.amount for refund in fake_paystack.state.refunds] == [25_000]
