@@ -1,3 +1,4 @@
+import { usePendingSignOutDelivery } from './features/account';
 import { RootNavigator } from './navigation/RootNavigator';
 import { signedOutScreens } from './navigation/screens';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
@@ -11,6 +12,7 @@ import { useUserId } from './stores/session';
 export function App({ services }) {
   const isReady = useStartup(services);
   const userId = useUserId();
+  usePendingSignOutDelivery();
 
   if (!isReady) return null;
   return (

@@ -18,7 +18,7 @@ function getAuthorizationHeader() {
 }
 
 apiClient.interceptors.request.use((config) => {
-  config.headers.Authorization = getAuthorizationHeader();
+  config.headers.Authorization ??= getAuthorizationHeader();
   return config;
 });
 

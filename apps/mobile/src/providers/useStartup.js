@@ -11,6 +11,7 @@ import { AppState } from 'react-native';
 import { configureApiClient } from '../api';
 import { setPendingLink } from '../navigation/links';
 import { useDraftsStore } from '../stores/drafts';
+import { restorePendingSignOuts } from '../stores/pendingSignOuts';
 import { usePreferencesStore } from '../stores/preferences';
 import { restoreSession } from '../stores/session';
 
@@ -32,6 +33,7 @@ export function useStartup(services) {
     Promise.allSettled([
       loadFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold }),
       restoreSession(services.secureStore),
+      restorePendingSignOuts(services.secureStore),
       usePreferencesStore.persist.rehydrate(),
       useDraftsStore.persist.rehydrate(),
       services.links.getInitialUrl().then(setPendingLink),

@@ -19,3 +19,4 @@ export const accountScreens = [
   { name: 'Help', component: HelpScreen, path: 'help' },
   { name: 'Legal', component: LegalScreen, isPublic: true },
 ];
+export { usePendingSignOutDelivery } from './pendingSignOuts';

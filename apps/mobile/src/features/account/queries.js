@@ -4,10 +4,9 @@ import { accountKey, apiClient, invalidateQueryRoots } from '../../api';
 import { useLeaveOnSuccess } from '../../components/forms';
 import { deleteUserDrafts } from '../../stores/drafts';
 import { endSession, useUserId } from '../../stores/session';
+import { signOut } from './pendingSignOuts';
 
 /** @typedef {import('@ojaiki/shared/api-schema').components['schemas']} Schemas */
-
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const DEPENDENT_ROOT_KEYS = ['security', 'home', 'jobs', 'members', 'products', 'serviceProfiles', 'verifications'];
 
@@ -49,11 +48,6 @@ export function sendEmailChangeCodes(body) {
 /** @returns {Promise<Schemas['Account']>} */
 export function changeEmail(body) {
   return apiClient.post('/me/email', body);
-}
-
-/** @returns {Promise<void>} */
-function signOut() {
-  return apiClient.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS });
 }
 
 /** @returns {Promise<void>} */
