@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import FastAPI
 
 from ojaiki.account_lifecycle.router import router as account_lifecycle_router
 from ojaiki.auth.router import router as auth_router
@@ -19,22 +19,32 @@ from ojaiki.uploads.router import router as uploads_router
 from ojaiki.users.router import router as users_router
 from ojaiki.wallet.router import router as wallet_router
 
-router = APIRouter(prefix="/api/v1", responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}})
+API_PREFIX = "/api/v1"
 # Routes are tried in order, so the busiest come first.
-router.include_router(marketplace_router)
-router.include_router(jobs_router)
-router.include_router(service_profiles_router)
-router.include_router(home_router)
-router.include_router(campaigns_router)
-router.include_router(wallet_router)
-router.include_router(notifications_router)
-router.include_router(account_lifecycle_router)
-router.include_router(auth_router)
-router.include_router(membership_router)
-router.include_router(moderation_router)
-router.include_router(payments_router)
-router.include_router(reference_data_router)
-router.include_router(referrals_router)
-router.include_router(staff_router)
-router.include_router(uploads_router)
-router.include_router(users_router)
+DOMAIN_ROUTERS = [
+    marketplace_router,
+    jobs_router,
+    service_profiles_router,
+    home_router,
+    campaigns_router,
+    wallet_router,
+    notifications_router,
+    account_lifecycle_router,
+    auth_router,
+    membership_router,
+    moderation_router,
+    payments_router,
+    reference_data_router,
+    referrals_router,
+    staff_router,
+    uploads_router,
+    users_router,
+]
+
+
+def include_api_routers(app: FastAPI) -> None:
+    """Include each router in `app` itself, because FastAPI inspects all routers under a common parent per request."""
+    for router in DOMAIN_ROUTERS:
+        app.include_router(
+            router, prefix=API_PREFIX, responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}}
+        )

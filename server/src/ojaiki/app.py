@@ -6,7 +6,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
-from ojaiki import api
+from ojaiki.api import API_PREFIX, include_api_routers
 from ojaiki.core.dispatcher import RedisDispatcher
 from ojaiki.core.error_handlers import register_error_handlers
 from ojaiki.core.middleware import BodyLimitMiddleware, RequestMiddleware
@@ -34,16 +34,18 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         version="1.0.0",
         openapi_url=None,
         generate_unique_id_function=build_operation_id,
+        # Metrics come from Prometheus. FastAPI would otherwise look for OpenTelemetry providers on each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=close_context_on_shutdown,
     )
     app.state.context = AppContext(settings, RedisDispatcher(settings), integrations)
-    app.include_router(api.router)
+    include_api_routers(app)
     app.include_router(public_pages_router)
     app.include_router(monitoring_router)
     mount_socket_server(app)
     register_error_handlers(app)
     app.add_middleware(TransactionMiddleware)
-    app.add_middleware(BodyLimitMiddleware, upload_path=f"{api.router.prefix}/uploads")
+    app.add_middleware(BodyLimitMiddleware, upload_path=f"{API_PREFIX}/uploads")
     app.add_middleware(RequestMiddleware)
     if settings.cors_origins:
         app.add_middleware(
