@@ -1,10 +1,15 @@
 import asyncio
 from collections import Counter
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
+from pydantic import SecretStr
 
 from ojaiki.core.clock import get_current_time
+from ojaiki.core.hashing import hash_secret
+from ojaiki.payments.models import WithdrawalPin
+from ojaiki.payments.pins import compute_pin_hash
 from tests.factories.payments import PIN, build_withdrawal_body, create_wallet_client
 from tests.factories.users import add_idempotency_key
 
@@ -89,3 +94,34 @@ async def test_reset_waits_24_hours_after_email_change(client, db_session, elaps
     wallet = await create_wallet_client(client, db_session, email_changed_at=email_changed_at)
 
     assert (await wallet.send_post("/withdrawal-pin/reset-code")).status_code == expected_status_code
+
+
+async def test_pin_hash_needs_the_secret_key(settings):
+    other_settings = settings.model_copy(update={"secret_key": SecretStr("another key")})
+    user_id = uuid4()
+
+    assert len({compute_pin_hash(each, user_id=user_id, pin=PIN) for each in (settings, other_settings)}) == 2
+
+
+async def test_users_with_one_pin_have_different_hashes(settings):
+    assert len({compute_pin_hash(settings, user_id=uuid4(), pin=PIN) for _ in range(2)}) == 2
+
+
+@pytest.fixture
+async def bcrypt_pin(funded_wallet, db_session, settings):
+    """PIN, as release 1.0.0 stored it."""
+    stored_pin = WithdrawalPin(user_id=funded_wallet.user.id, pin_hash=await hash_secret(settings, PIN))
+    db_session.add(stored_pin)
+    await db_session.commit()
+    return stored_pin
+
+
+async def test_bcrypt_pin_still_confirms_withdrawals(funded_wallet, bcrypt_pin):
+    assert [await submit_pin(funded_wallet, pin) for pin in ["1111", PIN, PIN]] == ["wrong_pin", None, None]
+
+
+async def test_correct_entry_replaces_bcrypt_hash(funded_wallet, bcrypt_pin, db_session, settings):
+    await submit_pin(funded_wallet, PIN)
+
+    await db_session.refresh(bcrypt_pin)
+    assert bcrypt_pin.pin_hash == compute_pin_hash(settings, user_id=funded_wallet.user.id, pin=PIN)
