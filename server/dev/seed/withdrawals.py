@@ -33,7 +33,7 @@ async def withdraw_funds(
     payment_id = uuid4()
     async with context.open_session() as db_session:
         with time_machine.travel(get_current_time() - age):
-            destination = await resolve_destination(db_session, context, user=user, lookup=account)
+            destination = await resolve_destination(db_session, context, user_id=user.id, lookup=account)
             await create_withdrawal(
                 db_session,
                 context,

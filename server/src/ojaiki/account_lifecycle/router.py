@@ -8,9 +8,7 @@ from ojaiki.account_lifecycle.schemas import DeletionSummary
 from ojaiki.core.context import DbSession
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import Context
-from ojaiki.users.dependencies import (
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUserId
 
 EXPORT_LIMIT = RateLimit("export", max_count=10, window=timedelta(hours=1))
 

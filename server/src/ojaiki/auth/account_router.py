@@ -15,11 +15,7 @@ from ojaiki.auth.schemas import (
 from ojaiki.core.context import DbSession
 from ojaiki.integrations.context import Context
 from ojaiki.notifications.security_mail import send_code
-from ojaiki.users.dependencies import (
-    CurrentSessionId,
-    CurrentUser,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentSessionId, CurrentUser, CurrentUserId
 from ojaiki.users.schemas import Account
 from ojaiki.users.sessions import revoke_session, revoke_user_sessions
 from ojaiki.verification_codes.models import CodePurpose

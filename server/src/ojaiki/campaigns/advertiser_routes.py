@@ -23,10 +23,7 @@ from ojaiki.core.idempotency import IdempotencyKey, claim_idempotency_key
 from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import Context
-from ojaiki.users.dependencies import (
-    ActiveUserId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import ActiveUserId, CurrentUserId
 
 CAMPAIGN_RATE_LIMIT = RateLimit("create_campaign", max_count=100, window=timedelta(hours=1))
 

@@ -24,10 +24,7 @@ from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.core.query_models import QueryParser
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
 from ojaiki.integrations.context import Context
-from ojaiki.users.dependencies import (
-    CurrentMemberId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentMemberId, CurrentUserId
 
 RESERVATION_RATE_LIMIT = RateLimit("reserve_slot", max_count=300, window=timedelta(hours=1))
 PROOF_RATE_LIMIT = RateLimit("submit_proof", max_count=200, window=timedelta(hours=1))

@@ -11,9 +11,7 @@ from ojaiki.jobs.models import Job
 from ojaiki.jobs.predicates import build_listed_filter
 from ojaiki.marketplace.models import IS_PRODUCT_LISTED, Product
 from ojaiki.service_profiles.models import IS_PROFILE_LISTED, ServiceProfile
-from ojaiki.users.dependencies import (
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUserId
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
 from ojaiki.users.visibility import VIEWER_ID, build_visibility_filter

@@ -3,9 +3,7 @@ from fastapi import APIRouter
 from ojaiki.core.context import DbSession
 from ojaiki.home import members, service
 from ojaiki.home.schemas import Home
-from ojaiki.users.dependencies import (
-    CurrentUser,
-)
+from ojaiki.users.dependencies import CurrentUser
 
 router = APIRouter(tags=["home"])
 router.include_router(members.router)

@@ -6,9 +6,7 @@ from ojaiki.core.context import DbSession
 from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.jobs import alerts
 from ojaiki.jobs.schemas import JobAlertItem, JobFilters
-from ojaiki.users.dependencies import (
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUserId
 
 router = APIRouter(prefix="/job-alerts")
 

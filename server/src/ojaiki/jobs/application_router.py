@@ -23,11 +23,7 @@ from ojaiki.jobs.application_schemas import (
 )
 from ojaiki.jobs.models import ApplicationStatus
 from ojaiki.uploads.urls import build_signed_url
-from ojaiki.users.dependencies import (
-    ActiveUser,
-    ActiveUserId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import ActiveUser, ActiveUserId, CurrentUserId
 from ojaiki.users.service import enforce_contact_view_limit
 
 APPLICATION_LIMIT = RateLimit("apply_to_job", max_count=100, window=timedelta(days=1))

@@ -15,11 +15,7 @@ from ojaiki.jobs import listings, posting
 from ojaiki.jobs.alert_router import router as alert_router
 from ojaiki.jobs.application_router import router as application_router
 from ojaiki.jobs.schemas import JobDetail, JobFields, JobSearch, JobSummary, PostedJob
-from ojaiki.users.dependencies import (
-    ActiveUserId,
-    CurrentMemberId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import ActiveUserId, CurrentMemberId, CurrentUserId
 
 POSTING_LIMIT = RateLimit("post_job", max_count=50, window=timedelta(days=1))
 EDITING_LIMIT = RateLimit("edit_job", max_count=200, window=timedelta(days=1))

@@ -20,11 +20,7 @@ from ojaiki.marketplace.schemas import (
     ProductStatusChange,
     ProductSummary,
 )
-from ojaiki.users.dependencies import (
-    ActiveUser,
-    ActiveUserId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import ActiveUser, ActiveUserId, CurrentUserId
 from ojaiki.users.service import enforce_contact_view_limit
 
 PRODUCT_WRITE_LIMIT = RateLimit("product_write", max_count=100, window=timedelta(hours=1))

@@ -9,9 +9,7 @@ from ojaiki.integrations.context import Context
 from ojaiki.membership import service
 from ojaiki.membership.schemas import MembershipOffer, PurchaseReceipt
 from ojaiki.reference_data.membership import MEMBERSHIP_SKU
-from ojaiki.users.dependencies import (
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUserId
 from ojaiki.users.schemas import Account
 
 # Each verification spends the store's request quota.

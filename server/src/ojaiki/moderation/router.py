@@ -11,10 +11,7 @@ from ojaiki.moderation.schemas import (
     ReportCreate,
     VerificationState,
 )
-from ojaiki.users.dependencies import (
-    ActiveUserId,
-    CurrentUser,
-)
+from ojaiki.users.dependencies import ActiveUserId, CurrentUser
 
 router = APIRouter(tags=["moderation"])
 

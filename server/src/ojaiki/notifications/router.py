@@ -13,10 +13,7 @@ from ojaiki.notifications.schemas import (
     PushPreferenceUpdate,
     UnreadCount,
 )
-from ojaiki.users.dependencies import (
-    CurrentSessionId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentSessionId, CurrentUserId
 
 router = APIRouter(tags=["notifications"])
 

@@ -9,7 +9,7 @@ from sqlalchemy import and_, bindparam, delete, select, update
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.hashing import compute_keyed_hash
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
-from ojaiki.core.statements import CURRENT_TIME, fetch_row
+from ojaiki.core.statements import CURRENT_TIME, RowFields, fetch_row
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.paystack import PaystackRejectedError
 from ojaiki.payments.errors import AccountNotResolvedError, UnknownBankError
@@ -27,7 +27,9 @@ IS_OWN_ACCOUNT = BankAccount.user_id == bindparam("owner_id")
 IS_REQUESTED_ACCOUNT = and_(
     IS_OWN_ACCOUNT, BankAccount.bank_code == bindparam("code"), BankAccount.account_number == bindparam("number")
 )
-SAVED_ACCOUNT = select(BankAccount).where(IS_REQUESTED_ACCOUNT)
+SAVED_ACCOUNT = select(BankAccount.bank_name, BankAccount.account_name, BankAccount.recipient_code).where(
+    IS_REQUESTED_ACCOUNT
+)
 LAST_USE_UPDATE = (
     update(BankAccount).where(IS_REQUESTED_ACCOUNT).values(last_used_at=CURRENT_TIME).returning(BankAccount.id)
 )
@@ -98,8 +100,10 @@ async def resolve_account(context: AppContext, *, user: User, lookup: AccountLoo
 
 async def find_saved_account(
     db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str
-) -> BankAccount | None:
-    return await db_session.scalar(SAVED_ACCOUNT, {"owner_id": user_id, "code": bank_code, "number": account_number})
+) -> RowFields | None:
+    return await fetch_row(
+        db_session, SAVED_ACCOUNT, {"owner_id": user_id, "code": bank_code, "number": account_number}
+    )
 
 
 async def mark_account_used(db_session: DatabaseSession, *, user_id: UUID, bank_code: str, account_number: str) -> bool:

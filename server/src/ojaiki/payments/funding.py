@@ -37,7 +37,7 @@ async def create_funding(
     if amount_kobo > MAX_FUNDING_KOBO:
         raise AmountAboveMaximumError(amount_kobo=amount_kobo, maximum_kobo=MAX_FUNDING_KOBO)
     await enforce_rate_limit(context, FUNDING_LIMIT, subject=user.id)
-    transaction = await add_transaction(
+    transaction = add_transaction(
         db_session,
         transaction_id=payment_id,
         user_id=user.id,

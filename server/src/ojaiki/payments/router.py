@@ -19,11 +19,7 @@ from ojaiki.payments.schemas import (
     WithdrawalCreate,
     WithdrawalOptions,
 )
-from ojaiki.users.dependencies import (
-    ActiveUser,
-    CurrentUser,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import ActiveUser, CurrentUser, CurrentUserId
 
 router = APIRouter(tags=["payments"])
 
@@ -47,19 +43,19 @@ async def create_funding(
 
 @router.post("/withdrawals", status_code=201)
 async def create_withdrawal(
-    body: WithdrawalCreate, key: IdempotencyKey, user: CurrentUser, db_session: DbSession, context: Context
+    body: WithdrawalCreate, key: IdempotencyKey, user_id: CurrentUserId, db_session: DbSession, context: Context
 ) -> Receipt:
     """Hold the amount and return a pending receipt. The transfer follows."""
-    destination = await withdrawals.resolve_destination(db_session, context, user=user, lookup=body)
+    destination = await withdrawals.resolve_destination(db_session, context, user_id=user_id, lookup=body)
     claim = await claim_idempotency_key(
-        db_session, user_id=user.id, key=key, operation="create_withdrawal", body=body, excluded_fields={"pin"}
+        db_session, user_id=user_id, key=key, operation="create_withdrawal", body=body, excluded_fields={"pin"}
     )
     if claim.is_new:
         try:
             await withdrawals.create_withdrawal(
                 db_session,
                 context,
-                user_id=user.id,
+                user_id=user_id,
                 destination=destination,
                 amount_kobo=body.amount_kobo,
                 pin=body.pin,
@@ -67,10 +63,10 @@ async def create_withdrawal(
             )
         except PinError:
             # Keeps the failed attempt, and lets the corrected request use the same key.
-            await release_idempotency_key(db_session, user_id=user.id, key=key)
+            await release_idempotency_key(db_session, user_id=user_id, key=key)
             await db_session.commit()
             raise
-    return await records.get_receipt(db_session, user_id=user.id, transaction_id=claim.resource_id)
+    return await records.get_receipt(db_session, user_id=user_id, transaction_id=claim.resource_id)
 
 
 @router.get("/withdrawal-options")

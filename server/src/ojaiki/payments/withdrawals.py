@@ -94,15 +94,16 @@ async def get_withdrawal_options(db_session: DatabaseSession, *, user: User) -> 
 
 
 async def resolve_destination(
-    db_session: DatabaseSession, context: AppContext, *, user: User, lookup: AccountLookup
+    db_session: DatabaseSession, context: AppContext, *, user_id: UUID, lookup: AccountLookup
 ) -> Destination:
     """Return an account that the user has withdrawn to before. For any other, commit and then ask Paystack."""
     bank_code, account_number = lookup.bank_code, lookup.account_number
     saved = await banks.find_saved_account(
-        db_session, user_id=user.id, bank_code=bank_code, account_number=account_number
+        db_session, user_id=user_id, bank_code=bank_code, account_number=account_number
     )
     if saved:
-        return Destination(bank_code, saved.bank_name, account_number, saved.account_name, saved.recipient_code)
+        return Destination(bank_code=bank_code, account_number=account_number, **saved)
+    user = await db_session.get_one(User, user_id)
     await db_session.commit()
     bank = await banks.get_bank(context, bank_code=bank_code)
     holder = await banks.resolve_account(context, user=user, lookup=lookup)
@@ -144,23 +145,24 @@ async def create_withdrawal(
     await check_withdrawal_allowed(db_session, user=user, amount_kobo=amount_kobo)
     await pins.confirm_pin(db_session, context, user=user, pin=pin)
 
-    transaction = await add_transaction(
+    reference = f"withdrawal-{payment_id.hex}"
+    await post_transfer(
+        db_session,
+        reference=reference,
+        source=LedgerAccount.WALLET,
+        destination=LedgerAccount.HELD,
+        amount_kobo=amount_kobo,
+        user_id=user.id,
+    )
+    transaction = add_transaction(
         db_session,
         transaction_id=payment_id,
         user_id=user.id,
         transaction_type=TransactionType.WITHDRAWAL,
         status=TransactionStatus.PENDING,
         amount_kobo=-amount_kobo,
-        reference=f"withdrawal-{payment_id.hex}",
+        reference=reference,
         description=destination.label,
-    )
-    await post_transfer(
-        db_session,
-        reference=transaction.reference,
-        source=LedgerAccount.WALLET,
-        destination=LedgerAccount.HELD,
-        amount_kobo=amount_kobo,
-        user_id=user.id,
     )
     db_session.add(
         Payment(

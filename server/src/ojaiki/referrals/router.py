@@ -5,10 +5,7 @@ from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.integrations.context import Context
 from ojaiki.referrals import listing
 from ojaiki.referrals.schemas import ReferralItem, ReferralSummary
-from ojaiki.users.dependencies import (
-    CurrentUser,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUser, CurrentUserId
 
 router = APIRouter(tags=["referrals"])
 

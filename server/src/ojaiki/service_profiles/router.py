@@ -19,10 +19,7 @@ from ojaiki.service_profiles.schemas import (
     ServiceProfilePause,
     ServiceProfileSummary,
 )
-from ojaiki.users.dependencies import (
-    CurrentMemberId,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentMemberId, CurrentUserId
 from ojaiki.users.service import enforce_contact_view_limit
 
 PROFILE_WRITE_LIMIT = RateLimit("service_profile_write", max_count=60, window=timedelta(hours=1))

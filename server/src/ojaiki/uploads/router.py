@@ -16,9 +16,7 @@ from ojaiki.uploads.models import Upload, UploadPurpose
 from ojaiki.uploads.schemas import UploadSummary
 from ojaiki.uploads.service import JPEG_CONTENT_TYPE, THUMBNAIL_CONTENT_TYPE, build_storage_key
 from ojaiki.uploads.urls import SIGNED_URL_LIFETIME, verify_signed_url
-from ojaiki.users.dependencies import (
-    ActiveUserId,
-)
+from ojaiki.users.dependencies import ActiveUserId
 
 UPLOAD_LIMIT = RateLimit("upload", max_count=300, window=timedelta(hours=1))
 # s-maxage limits how long a CDN serves a photo after it is withheld or deleted.

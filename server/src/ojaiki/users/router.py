@@ -6,10 +6,7 @@ from ojaiki.core.context import DbSession
 from ojaiki.core.idempotency import get_idempotency_record
 from ojaiki.core.pagination import Page, PageQuery
 from ojaiki.users import blocks
-from ojaiki.users.dependencies import (
-    CurrentUser,
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUser, CurrentUserId
 from ojaiki.users.schemas import Account, IdempotencyResult, MemberSummary
 
 router = APIRouter(tags=["users"])

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.side_effects import RealtimeEvent
 from ojaiki.core.statements import execute_statement, fetch_row, lock_rows
@@ -85,7 +86,7 @@ async def post_transfer(
     await execute_statement(db_session, TRANSFER_INSERT, transfer)
 
 
-async def add_transaction(
+def add_transaction(
     db_session: DatabaseSession,
     *,
     user_id: UUID,
@@ -99,6 +100,7 @@ async def add_transaction(
     """Add a statement row with a signed `amount_kobo`. The caller posts its transfer."""
     transaction = WalletTransaction(
         id=transaction_id or uuid4(),
+        created_at=get_current_time(),
         user_id=user_id,
         type=transaction_type,
         status=status,
@@ -107,7 +109,6 @@ async def add_transaction(
         description=description,
     )
     db_session.add(transaction)
-    await db_session.flush()
     return transaction
 
 
@@ -132,7 +133,7 @@ async def credit_wallet(
         user_id=user_id,
         campaign_id=campaign_id,
     )
-    return await add_transaction(
+    return add_transaction(
         db_session,
         user_id=user_id,
         transaction_type=transaction_type,
@@ -163,7 +164,7 @@ async def debit_wallet(
         user_id=user_id,
         campaign_id=campaign_id,
     )
-    return await add_transaction(
+    return add_transaction(
         db_session,
         user_id=user_id,
         transaction_type=transaction_type,

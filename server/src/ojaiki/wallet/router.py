@@ -4,9 +4,7 @@ from fastapi import APIRouter, Query
 
 from ojaiki.core.context import DbSession
 from ojaiki.core.pagination import Page, PageQuery
-from ojaiki.users.dependencies import (
-    CurrentUserId,
-)
+from ojaiki.users.dependencies import CurrentUserId
 from ojaiki.wallet import statement
 from ojaiki.wallet.schemas import StatementFilter, TransactionSummary, WalletBalances
 
