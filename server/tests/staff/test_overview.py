@@ -1,7 +1,11 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import AsyncMock
 
-from ojaiki.core.clock import LAGOS_TIMEZONE
+from redis import RedisError
+
+from ojaiki.core.clock import LAGOS_TIMEZONE, get_current_time
 from ojaiki.ledger_audit.service import record_audit_run
+from ojaiki.staff.charts import EARLIER_DAYS_LIFETIME
 from tests.factories.campaigns import cancel_campaign, create_campaign, create_submission
 from tests.factories.moderation import create_report, create_verification_request
 from tests.factories.payments import create_wallet_client, set_transfer_status
@@ -11,6 +15,10 @@ from tests.factories.users import create_user
 
 async def get_current_totals(staff):
     return (await staff.get_json("/daily-totals", dayCount=1))[0]
+
+
+async def list_sign_up_counts(staff, day_count=2):
+    return [day["signUpCount"] for day in await staff.get_json("/daily-totals", dayCount=day_count)]
 
 
 async def test_queue_sizes_count_open_cases(staff, client, db_session, fake_paystack):
@@ -52,6 +60,35 @@ async def test_days_start_at_midnight_in_lagos(staff, db_session):
 
     # The staff account also signed up today.
     assert [day["signUpCount"] for day in days] == [0, 1, 2]
+
+
+async def test_today_is_live_and_earlier_days_are_cached(staff, db_session):
+    await list_sign_up_counts(staff)
+    await create_user(db_session)
+    await create_user(db_session, created_at=get_current_time() - timedelta(days=1))
+
+    assert await list_sign_up_counts(staff) == [0, 2]
+
+
+async def test_cached_days_expire(staff, context):
+    await list_sign_up_counts(staff)
+
+    [cache_key] = await context.redis.keys(context.build_redis_key("daily_totals", "*"))
+
+    assert 0 < await context.redis.ttl(cache_key) <= EARLIER_DAYS_LIFETIME.total_seconds()
+
+
+async def test_each_day_count_has_its_own_cached_days(staff):
+    await list_sign_up_counts(staff, day_count=2)
+
+    assert await list_sign_up_counts(staff, day_count=3) == [0, 0, 1]
+
+
+async def test_totals_are_computed_while_redis_is_down(staff, db_session, context, monkeypatch):
+    await create_user(db_session, created_at=get_current_time() - timedelta(days=1))
+    monkeypatch.setattr(context.redis, "execute_command", AsyncMock(side_effect=RedisError))
+
+    assert await list_sign_up_counts(staff) == [1, 1]
 
 
 async def test_totals_count_only_successful_payments(staff, client, db_session, fake_paystack, run_queued_tasks):

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from ojaiki.core.context import DbSession
 from ojaiki.core.pagination import Page, PageQuery
+from ojaiki.integrations.context import Context
 from ojaiki.staff import audit_log, charts, queues
 from ojaiki.staff.models import StaffActionKind
 from ojaiki.staff.schemas import AuditLogEntry
@@ -20,9 +21,10 @@ async def get_queue_sizes(db_session: DbSession) -> queues.QueueSizes:
 @router.get("/daily-totals")
 async def list_daily_totals(
     db_session: DbSession,
+    context: Context,
     day_count: Annotated[int, Query(alias="dayCount", ge=1, le=charts.MAX_DAY_COUNT)] = charts.DEFAULT_DAY_COUNT,
 ) -> list[charts.DailyTotals]:
-    return await charts.list_daily_totals(db_session, day_count=day_count)
+    return await charts.list_daily_totals(db_session, context, day_count=day_count)
 
 
 @router.get("/audit-log")
