@@ -114,7 +114,37 @@ async def test_totals_count_a_repeated_target_once(db_session, campaign, get_jso
     await create_campaign(db_session, target_url=campaign.target_url, reward_kobo=8_000)
     await create_campaign(db_session, reward_kobo=2_000)
 
-    assert await get_json("/tasks/totals") == {"taskCount": 2, "totalRewardKobo": 10_000}
+    assert await get_json("/tasks/totals") == {"taskCount": 2, "totalRewardKobo": 10_000, "isLowerBound": False}
+
+
+async def test_totals_are_zero_without_open_tasks(get_json):
+    assert await get_json("/tasks/totals") == {"taskCount": 0, "totalRewardKobo": 0, "isLowerBound": False}
+
+
+async def test_totals_above_the_limit_count_the_best_paying_campaigns(db_session, get_json, monkeypatch):
+    monkeypatch.setattr(feed, "MAX_TOTALLED_CAMPAIGN_COUNT", 2)
+    for reward_kobo in (8_000, 2_000, 4_000):
+        await create_campaign(db_session, reward_kobo=reward_kobo)
+
+    assert await get_json("/tasks/totals") == {"taskCount": 2, "totalRewardKobo": 12_000, "isLowerBound": True}
+
+
+async def test_totals_are_a_lower_bound_when_one_target_fills_the_limit(db_session, campaign, get_json, monkeypatch):
+    monkeypatch.setattr(feed, "MAX_TOTALLED_CAMPAIGN_COUNT", 2)
+    await create_campaign(db_session, target_url=campaign.target_url, reward_kobo=8_000)
+    await create_campaign(db_session, reward_kobo=2_000)
+
+    assert await get_json("/tasks/totals") == {"taskCount": 1, "totalRewardKobo": 8_000, "isLowerBound": True}
+
+
+async def test_blocked_campaign_does_not_count_towards_the_totals_limit(
+    db_session, campaign, advertiser, earner, get_json, monkeypatch
+):
+    monkeypatch.setattr(feed, "MAX_TOTALLED_CAMPAIGN_COUNT", 2)
+    await create_campaign(db_session, reward_kobo=2_000)
+    await create_block(db_session, blocker=earner, blocked=advertiser)
+
+    assert await get_json("/tasks/totals") == {"taskCount": 1, "totalRewardKobo": 2_000, "isLowerBound": False}
 
 
 async def test_top_tasks_omit_a_suspected_scam(db_session, campaign, earner):

@@ -119,4 +119,4 @@ async def test_offer_shows_the_open_tasks_to_a_non_member(client, db_session):
 
     response = await client.get("/membership", headers=await sign_in(db_session, await create_user(db_session)))
 
-    assert response.json()["openTasks"] == {"taskCount": 2, "totalRewardKobo": 17_000}
+    assert response.json()["openTasks"] == {"taskCount": 2, "totalRewardKobo": 17_000, "isLowerBound": False}

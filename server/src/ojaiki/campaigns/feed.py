@@ -2,15 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, exists, func, select
+from sqlalchemy import Integer, and_, bindparam, case, exists, false, func, select
 
 from ojaiki.campaigns.claims import IS_VISIBLE
-from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, Slot, SlotStatus
+from ojaiki.campaigns.models import (
+    LISTED_CAMPAIGN_CONDITION,
+    AdvertiserTotals,
+    Campaign,
+    CampaignStatus,
+    Slot,
+    SlotStatus,
+)
 from ojaiki.campaigns.task_schemas import OpenTaskTotals, TaskOrder, TaskSummary, TaskTerms
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest, SortColumn
 from ojaiki.core.statements import AnySelect, build_equality_filter, fetch_row, fetch_rows, list_schema_columns
-from ojaiki.reference_data.campaigns import MIN_RATED_DECISION_COUNT, Platform, TaskAction
+from ojaiki.reference_data.campaigns import MAX_TOTALLED_CAMPAIGN_COUNT, MIN_RATED_DECISION_COUNT, Platform, TaskAction
 from ojaiki.users.visibility import VIEWER_ID
 
 TERMS_COLUMNS = list_schema_columns(Campaign, TaskTerms)
@@ -53,15 +60,25 @@ TOP_TASKS = (
     .order_by(*(column.desc() for column in SORT_COLUMNS[TaskOrder.HIGHEST_REWARD]))
     .limit(bindparam("limit"))
 )
+CAMPAIGN_LIMIT = bindparam("campaign_limit", type_=Integer)
+BEST_PAYING_CAMPAIGNS = (
+    select(Campaign.target_key, Campaign.reward_kobo)
+    # coalesce() prevents nested-loop anti-joins, which compare each campaign with every block and slot of the viewer.
+    .where(LISTED_CAMPAIGN_CONDITION, func.coalesce(IS_OPEN_TO_VIEWER, false()))
+    .order_by(Campaign.reward_kobo.desc())
+    .limit(CAMPAIGN_LIMIT)
+    .subquery()
+)
 # Campaigns for one target pay once, so they count once, at the best reward.
 OPEN_TARGETS = (
-    select(func.max(Campaign.reward_kobo).label("reward_kobo"))
-    .where(IS_OPEN_TO_VIEWER)
-    .group_by(Campaign.target_key)
+    select(func.max(BEST_PAYING_CAMPAIGNS.c.reward_kobo).label("reward_kobo"), func.count().label("campaign_count"))
+    .group_by(BEST_PAYING_CAMPAIGNS.c.target_key)
     .subquery()
 )
 OPEN_TASK_TOTALS = select(
-    func.count().label("task_count"), func.coalesce(func.sum(OPEN_TARGETS.c.reward_kobo), 0).label("total_reward_kobo")
+    func.count().label("task_count"),
+    func.coalesce(func.sum(OPEN_TARGETS.c.reward_kobo), 0).label("total_reward_kobo"),
+    (func.coalesce(func.sum(OPEN_TARGETS.c.campaign_count), 0) == CAMPAIGN_LIMIT).label("is_lower_bound"),
 )
 
 
@@ -86,4 +103,5 @@ async def list_top_tasks(db_session: DatabaseSession, *, viewer_id: UUID, limit:
 
 
 async def get_open_task_totals(db_session: DatabaseSession, *, viewer_id: UUID) -> OpenTaskTotals:
-    return OpenTaskTotals.model_validate(await fetch_row(db_session, OPEN_TASK_TOTALS, {"viewer_id": viewer_id}))
+    parameters = {"viewer_id": viewer_id, "campaign_limit": MAX_TOTALLED_CAMPAIGN_COUNT}
+    return OpenTaskTotals.model_validate(await fetch_row(db_session, OPEN_TASK_TOTALS, parameters))

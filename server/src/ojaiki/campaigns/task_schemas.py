@@ -55,6 +55,7 @@ class Reservation(ApiModel):
 class OpenTaskTotals(ApiModel):
     task_count: int
     total_reward_kobo: int
+    is_lower_bound: bool = Field(description="Only the best-paying campaigns were counted, and more may be open")
 
 
 class MemberRecord(MemberSummary):

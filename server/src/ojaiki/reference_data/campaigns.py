@@ -57,6 +57,8 @@ MAX_NOTE_LENGTH = 500
 MAX_BATCH_APPROVAL_COUNT = 50
 # Below this many decisions an advertiser's approval rate and review time are not shown.
 MIN_RATED_DECISION_COUNT = 10
+# An earner's totals of open tasks read at most this many campaigns.
+MAX_TOTALLED_CAMPAIGN_COUNT = 500
 
 
 class CampaignSettings(BaseSettings):

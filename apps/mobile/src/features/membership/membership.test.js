@@ -12,7 +12,7 @@ const RECEIPT = { store: 'google_play', transactionId: 'token-1' };
 const OFFER = {
   productSku: 'ojaiki_membership',
   availableStores: ['google_play'],
-  openTasks: { taskCount: 46, totalRewardKobo: 318_000 },
+  openTasks: { taskCount: 46, totalRewardKobo: 318_000, isLowerBound: false },
 };
 
 function renderAsNonMember({ name = 'Membership', api, billing, ...options } = {}) {
@@ -43,6 +43,14 @@ describe('Membership', () => {
     expect(await screen.findByLabelText('Open tasks: 46')).toBeOnTheScreen();
     expect(screen.getByLabelText('Rewards in total: ₦3,180')).toBeOnTheScreen();
     expect(screen.getByText(/does not promise any income/)).toBeOnTheScreen();
+  });
+
+  test('marks totals that are a lower bound', async () => {
+    const openTasks = { taskCount: 500, totalRewardKobo: 4_500_000, isLowerBound: true };
+    renderAsNonMember({ api: { 'GET /membership': { ...OFFER, openTasks } } });
+
+    expect(await screen.findByLabelText('Open tasks: 500+')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rewards in total: ₦45,000+')).toBeOnTheScreen();
   });
 
   test('buys for this account and sends the receipt', async () => {

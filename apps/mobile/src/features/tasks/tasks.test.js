@@ -56,10 +56,10 @@ const REJECTED_SUBMISSION = {
 };
 
 describe('Tasks', () => {
-  function renderTasks(tasks) {
+  function renderTasks(tasks, totals = { taskCount: 46, totalRewardKobo: 318_000, isLowerBound: false }) {
     const api = {
       'GET /tasks': buildPage(tasks),
-      'GET /tasks/totals': { taskCount: 46, totalRewardKobo: 318_000 },
+      'GET /tasks/totals': totals,
       'GET /tasks/reservations': [{ task: TASK, expiresAt: buildFutureTime(28 * MINUTE_MS) }],
     };
     return renderScreen('Tasks', { api });
@@ -71,6 +71,12 @@ describe('Tasks', () => {
     expect(await findButton(/98% approved/)).toHaveTextContent(/₦50.*136 slots left/);
     expect(await findButton(/New advertiser/)).toHaveTextContent(/1 slot left/);
     expect(await screen.findByText('46 open · ₦3,180 to earn')).toBeOnTheScreen();
+  });
+
+  test('marks totals that are a lower bound', async () => {
+    renderTasks([TASK], { taskCount: 500, totalRewardKobo: 4_500_000, isLowerBound: true });
+
+    expect(await screen.findByText('500+ open · ₦45,000+ to earn')).toBeOnTheScreen();
   });
 
   test('requests the chosen platform', async () => {

@@ -21,17 +21,17 @@ export function Benefits() {
   );
 }
 
-export function OpenTaskTotals({ taskCount, totalRewardKobo }) {
+export function OpenTaskTotals({ taskCount, totalRewardKobo, isLowerBound }) {
+  const suffix = isLowerBound ? '+' : '';
   return (
     <Section title="Open to you right now">
       <Card>
-        <Row gap="lg" align="flex-start">
+        <Row gap="xl" align="flex-start">
           <Statistic
-            fill
-            value={taskCount.toLocaleString('en-US')}
-            label={taskCount === 1 ? 'Open task' : 'Open tasks'}
+            value={taskCount.toLocaleString('en-US') + suffix}
+            label={taskCount === 1 && !isLowerBound ? 'Open task' : 'Open tasks'}
           />
-          <Statistic fill value={formatNaira(totalRewardKobo)} label="Rewards in total" color="link" />
+          <Statistic fill value={formatNaira(totalRewardKobo) + suffix} label="Rewards in total" color="link" />
         </Row>
         <Text variant="small" color="muted">
           Tasks come and go, and each proof must be approved. Membership does not promise any income.

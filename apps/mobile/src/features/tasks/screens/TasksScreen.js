@@ -20,7 +20,9 @@ function renderTask(task) {
 
 function describeTotals(totals) {
   if (!totals?.taskCount) return 'Get paid for simple social tasks';
-  return `${totals.taskCount.toLocaleString('en-US')} open · ${formatNaira(totals.totalRewardKobo)} to earn`;
+  const suffix = totals.isLowerBound ? '+' : '';
+  const taskCount = totals.taskCount.toLocaleString('en-US');
+  return `${taskCount}${suffix} open · ${formatNaira(totals.totalRewardKobo)}${suffix} to earn`;
 }
 
 // On a narrow phone or with large text, the label would cut off the totals beside it.
