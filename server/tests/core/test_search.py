@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
-from sqlalchemy import select, true
+from sqlalchemy import func, select, true
 
 from ojaiki.core import search_ranking
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.pagination import PageRequest
 from ojaiki.core.search import SearchStatement
 from ojaiki.core.search_models import SearchSection
@@ -54,8 +57,8 @@ EXPECTED_TITLES = {
 }
 
 
-async def search_jobs(db_session, query, page=None):
-    return await SearchStatement(select(Job.title), model=Job, condition=true()).fetch_page(
+async def search_jobs(db_session, query, page=None, is_ranked=True):
+    return await SearchStatement(select(Job.title), model=Job, condition=true(), is_ranked=is_ranked).fetch_page(
         db_session, {}, query=query, page=page or PageRequest(), build_item=lambda row: row["title"]
     )
 
@@ -126,6 +129,54 @@ async def test_pages_return_each_match_once_across_ranking_windows(db_session, m
         titles += page.items
 
     assert sorted(titles) == sorted(expected_titles)
+
+
+@pytest.mark.parametrize("is_ranked", [True, False])
+async def test_pages_return_equal_matches_newest_first_across_periods(db_session, monkeypatch, is_ranked):
+    monkeypatch.setattr(search_ranking, "RANKING_WINDOW_SIZE", 4)
+    poster = await create_member(db_session)
+    ages_in_days = [-2, 0, 0.001, 1, 7, 8, 9, 15, 16, 23, 24, 25, 40, 41, 400, 3000]
+    expected_titles = [f"Cashier {index}" for index in range(len(ages_in_days))]
+    for title, age_in_days in reversed(list(zip(expected_titles, ages_in_days, strict=True))):
+        job = await create_job(db_session, poster, title=title)
+        job.created_at = get_current_time() - timedelta(days=age_in_days)
+    await db_session.commit()
+
+    page = await search_jobs(db_session, "cashier", PageRequest(limit=4), is_ranked)
+    titles = page.items
+    while page.next_cursor:
+        page = await search_jobs(db_session, "cashier", PageRequest(page.next_cursor, limit=3), is_ranked)
+        titles += page.items
+
+    assert titles == expected_titles
+
+
+@pytest.mark.parametrize("day_offset", range(16))
+async def test_each_day_is_in_exactly_one_searched_period(db_session, day_offset):
+    times = [get_current_time() - timedelta(days=day_offset + age_in_days) for age_in_days in range(60)]
+    searched_periods = list(await db_session.scalars(select(func.list_search_periods(times[0], times[-1]))))
+
+    periods_by_time = (await db_session.execute(select(*map(func.list_row_periods, times)))).one()
+
+    assert {sum(map(searched_periods.count, periods)) for periods in periods_by_time} == {1}
+
+
+async def test_phrase_synonym_requires_adjacent_words(db_session):
+    await create_listings(db_session, ["Front desk officer", "Desk maker, front room"])
+
+    assert (await search_jobs(db_session, "receptionist")).items == ["Front desk officer"]
+
+
+async def test_query_of_stop_words_finds_nothing(db_session):
+    await create_listings(db_session, ["Head of the school"])
+
+    assert (await search_jobs(db_session, "of the")).items == []
+
+
+async def test_listing_with_the_longest_indexable_word_is_found(db_session):
+    await create_job(db_session, title="Cashier", description="x" * 2046)
+
+    assert (await search_jobs(db_session, "cashier")).items == ["Cashier"]
 
 
 def test_split_words_removes_tsquery_operators():

@@ -45,6 +45,30 @@ async def test_salary_filter_compares_top_monthly_pay(db_session, search_titles,
     assert await search_titles(minSalaryKobo=monthly_kobo + 1) == []
 
 
+@pytest.mark.parametrize(
+    ("params", "expected_titles"),
+    [
+        ({"type": "remote"}, ["Remote driver"]),
+        ({"type": "contract"}, ["Local driver"]),
+        ({"isRemote": True}, ["Remote driver"]),
+        ({"isRemote": False}, ["Local driver"]),
+        ({"state": "Kaduna", "city": "Jama'a & @Ɗan"}, ["Local driver"]),
+        ({"minSalaryKobo": 2**24}, ["Remote driver"]),
+        ({"maxSalaryKobo": 2**24 - 1}, ["Local driver"]),
+        ({"minSalaryKobo": 100, "maxSalaryKobo": 2**30}, ["Local driver", "Remote driver"]),
+        ({"minSalaryKobo": 2**30, "maxSalaryKobo": 100}, []),
+    ],
+    ids=str,
+)
+async def test_search_applies_filters(db_session, search_titles, params, expected_titles):
+    await create_job(db_session, title="Remote driver", is_remote=True, salary_max_kobo=2**24)
+    await create_job(
+        db_session, title="Local driver", type="contract", state="Kaduna", city="Jama'a & @Ɗan", salary_max_kobo=100
+    )
+
+    assert sorted(await search_titles(query="driver", **params)) == expected_titles
+
+
 @pytest.mark.parametrize("query", ["PH", "driver port harcourt", "Kora", "defensive driving", "logistics"])
 async def test_search_covers_location_company_skills_and_category(db_session, search_titles, query):
     await create_job(db_session, title="Cashier")

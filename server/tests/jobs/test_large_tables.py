@@ -134,6 +134,13 @@ async def test_search_runs_few_statements_and_no_sequential_scan(
             )
 
 
+@pytest.mark.parametrize("query", ["team", "beekeeper", "dispatch rider", "work from home"])
+async def test_search_reads_the_period_index(client, db_session, seeker_headers, executions, query):
+    await client.get("/jobs", params={"query": query, "state": "Lagos"}, headers=seeker_headers)
+
+    assert "ix_jobs_period_vector" in str(await explain_statement(db_session, *executions[1]))
+
+
 async def test_post_matching_10000_alerts_fills_each_inbox_once(db_session, context, poster):
     job = await create_job(db_session, poster, title="Welder")
 

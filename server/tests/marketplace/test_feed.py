@@ -36,6 +36,8 @@ async def catalogue(db_session, seller):
         ({"query": "refrigarator"}, ["Refrigerator"]),
         ({"query": "tokunbo", "order": "lowest_price"}, ["iPhone 13", "Sofa"]),
         ({"query": "sofa lekki"}, ["Sofa"]),
+        ({"query": "tokunbo", "order": "newest"}, ["iPhone 13", "Sofa"]),
+        ({"query": "fridge", "condition": "new", "city": "Ikeja", "maxPriceKobo": 100}, ["Refrigerator"]),
         ({"query": "sofa", "state": "Kano"}, []),
         ({"query": "%_'&\x00🙂"}, []),
     ],

@@ -50,6 +50,8 @@ async def directory(db_session):
         ({"query": "IT"}, ["Kemi Example"]),
         ({"query": "printer"}, ["Kemi Example"]),
         ({"query": "kemi"}, ["Kemi Example"]),
+        ({"query": "emeka", "kind": "artisan", "isVerifiedOnly": True}, ["Emeka Works"]),
+        ({"query": "aisha", "trade": "Tailor", "state": "Lagos", "city": "Yaba"}, ["Aisha Styles"]),
         ({"query": "%_'&\x00🙂"}, []),
     ],
 )

@@ -1,20 +1,21 @@
 """Full-text search for jobs, the marketplace and the directories."""
 
 from collections.abc import Callable, Iterable, Sequence
+from functools import partial
 from typing import Annotated, Any, Generic
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, bindparam, func, literal_column
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, Text, bindparam, func, literal_column, select, true
 
 from ojaiki.core.database import DatabaseSession
-from ojaiki.core.pagination import ItemT, Page, PagedStatement, PageRequest, SortColumn
+from ojaiki.core.pagination import ItemT, Page, PagedStatement, PageRequest, SortColumn, build_cursor_filter
 from ojaiki.core.schemas import CleanText
 from ojaiki.core.search_models import SearchableRecord, SearchSection
 from ojaiki.core.search_ranking import RankedStatement
 from ojaiki.core.search_synonyms import expand_synonyms
 from ojaiki.core.search_text import join_lexemes, split_prose_words, split_words
 from ojaiki.core.search_typos import correct_typos, record_words
-from ojaiki.core.statements import AnySelect, Parameters, RowFields, build_optional_filter
+from ojaiki.core.statements import AnySelect, Parameters, RowFields
 
 TEXT_SEARCH_CONFIGURATION = "english"
 MAX_QUERY_LENGTH = 200
@@ -66,11 +67,46 @@ def build_text_match(model: type[SearchableRecord], text_query: SQLColumnExpress
     return model.search_vector.bool_op("@@")(text_query)
 
 
+def select_newest_matches(
+    model: type[SearchableRecord], condition: ColumnElement[bool], text_query: ColumnElement[Any]
+) -> AnySelect:
+    """Select the matches after the cursor, newest first. With a LIMIT, older periods than it needs are not read."""
+    is_listed = model.search_index.listed_condition
+    is_after_cursor = build_cursor_filter([model.created_at, model.id], descending=True)
+    listing_time = select(model.created_at).where(is_listed).limit(1).correlate(None)
+    periods = (
+        func.list_search_periods(
+            listing_time.where(is_after_cursor).order_by(model.created_at.desc()).scalar_subquery(),
+            listing_time.order_by(model.created_at).scalar_subquery(),
+        )
+        .table_valued("name", with_ordinality="ordinal")
+        .render_derived()
+    )
+    period_matches = (
+        select(model.id, model.created_at, model.search_vector)
+        .where(
+            is_listed,
+            model.search_index.build_period_match(periods.c.name, text_query),
+            # IS TRUE hides these from the planner, which could otherwise scan another index once for each period.
+            (is_after_cursor & build_text_match(model, text_query) & condition).is_(true()),
+        )
+        .order_by(model.created_at.desc(), model.id.desc())
+        .lateral()
+    )
+    rank = func.ts_rank(period_matches.c.search_vector, text_query)
+    # A lateral join is a nested loop, which keeps each period's order. More sort keys would read one more period.
+    return (
+        select(period_matches.c.id, period_matches.c.created_at, rank.label("rank"))
+        .join_from(periods, period_matches, true())
+        .order_by(periods.c.ordinal)
+    )
+
+
 class SearchStatement:
     """The rows of `statement` that meet `condition`, which names only columns of `model`, and match a query.
 
     `statement` selects uniquely named columns, and has no WHERE or ORDER BY. Without `order_by`, matches are ordered
-    by relevance, or newest first when the query is empty.
+    by relevance, or newest first when the query is empty or `is_ranked` is false.
     """
 
     def __init__(
@@ -81,19 +117,22 @@ class SearchStatement:
         condition: ColumnElement[bool],
         order_by: Sequence[SortColumn] | None = None,
         descending: bool = True,
+        is_ranked: bool = True,
     ) -> None:
-        source = bindparam("text_query", type_=Text)
-        text_query = build_text_query(source)
-        condition &= build_optional_filter(source, build_text_match(model, text_query))
+        text_query = build_text_query(bindparam("text_query", type_=Text))
+        paginate = partial(PagedStatement, order_by=order_by or (model.created_at, model.id), descending=descending)
+        matches = select_newest_matches(model, condition, text_query)
         self._section = model.search_section
-        self._without_query = PagedStatement(
-            statement.where(condition), order_by=order_by or (model.created_at, model.id), descending=descending
-        )
-        self._with_query = (
-            self._without_query
-            if order_by
-            else RankedStatement(statement, model=model, condition=condition, text_query=text_query)
-        )
+        self._index = model.search_index
+        self._without_query = paginate(statement.where(condition))
+        self._with_query: PagedStatement | RankedStatement
+        if order_by:
+            self._with_query = paginate(statement.where(condition, build_text_match(model, text_query)))
+        elif is_ranked:
+            self._with_query = RankedStatement(statement, model=model, matches=matches)
+        else:
+            page = matches.limit(bindparam("row_limit", type_=Integer)).subquery()
+            self._with_query = paginate(statement.join_from(model, page, page.c.id == model.id))
 
     async def fetch_page(
         self,
@@ -108,7 +147,11 @@ class SearchStatement:
 
         async def fetch_matches(words: list[str]) -> Page[ItemT]:
             statement = self._with_query if words else self._without_query
-            search_parameters = {**parameters, "text_query": format_text_query(self._section, words) or None}
+            search_parameters = {
+                **parameters,
+                **self._index.build_parameters(parameters),
+                "text_query": format_text_query(self._section, words),
+            }
             return await statement.fetch_page(db_session, search_parameters, page=page, build_item=build_item)
 
         typed_words = split_query(query) if query else []

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.models import Base, Record
+from ojaiki.core.search_index import SearchIndex
 
 
 class SearchSection(StrEnum):
@@ -22,6 +23,7 @@ class SearchableRecord(Record):
     __abstract__ = True
 
     search_section: ClassVar[SearchSection]
+    search_index: ClassVar[SearchIndex]
     search_vector: Mapped[Any] = mapped_column(TSVECTOR, deferred=True, server_default="", sort_order=1)
 
 

@@ -1,9 +1,8 @@
 from collections.abc import Callable
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, bindparam, func, select
+from sqlalchemy import Integer, bindparam, func, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -11,7 +10,6 @@ from ojaiki.core.pagination import (
     ItemT,
     Page,
     PageRequest,
-    build_cursor_filter,
     build_cursor_parameters,
     decode_cursor,
     encode_cursor,
@@ -30,21 +28,9 @@ class RankedStatement:
     The cursor holds the exclusive upper bound of its window, which new rows do not move, and an offset within it.
     """
 
-    def __init__(
-        self,
-        statement: AnySelect,
-        *,
-        model: type[SearchableRecord],
-        condition: ColumnElement[bool],
-        text_query: ColumnElement[Any],
-    ) -> None:
-        window = (
-            select(model.id, model.created_at, func.ts_rank(model.search_vector, text_query).label("rank"))
-            .where(condition, build_cursor_filter([model.created_at, model.id], descending=True))
-            .order_by(model.created_at.desc(), model.id.desc())
-            .limit(RANKING_WINDOW_SIZE)
-            .subquery()
-        )
+    def __init__(self, statement: AnySelect, *, model: type[SearchableRecord], matches: AnySelect) -> None:
+        """`matches` selects `id`, `created_at` and `rank`, newest first, from the cursor on."""
+        window = matches.limit(RANKING_WINDOW_SIZE).subquery()
         oldest_first = (window.c.created_at, window.c.id)
         page = (
             select(

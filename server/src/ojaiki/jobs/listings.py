@@ -7,7 +7,7 @@ from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.search import SearchPage, SearchStatement
 from ojaiki.core.statements import FieldsBundle, build_equality_filter, fetch_row, list_schema_columns
-from ojaiki.jobs.models import Application, Job
+from ojaiki.jobs.models import Application, Job, JobType
 from ojaiki.jobs.predicates import build_open_filter, build_readable_filter, build_search_predicate
 from ojaiki.jobs.schemas import JobDetail, JobSearch, JobSummary, PostedJob
 from ojaiki.users.models import User
@@ -57,9 +57,11 @@ POSTED_JOBS = PagedStatement(
 
 
 async def search_jobs(db_session: DatabaseSession, *, viewer_id: UUID, search: JobSearch) -> SearchPage[JobSummary]:
+    # The Remote filter also matches remote jobs of other types.
+    exact_type = None if search.type == JobType.REMOTE else search.type
     return await FEED.fetch_page(
         db_session,
-        dict(search, viewer_id=viewer_id),
+        dict(search, viewer_id=viewer_id, exact_type=exact_type),
         query=search.query,
         page=PageRequest(search.cursor, search.limit),
         build_item=JobSummary.model_validate,

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base, ModerationMixin, Record
+from ojaiki.core.search_index import AmountRange, SearchIndex
 from ojaiki.core.search_models import SearchableRecord, SearchSection
 from ojaiki.reference_data.jobs import JobCategory
 
@@ -56,6 +57,19 @@ class ApplicationStatus(StrEnum):
 
 class Job(ModerationMixin, SearchableRecord):
     __tablename__ = "jobs"
+    search_index = SearchIndex(
+        IS_LISTED,
+        filter_columns={
+            "owner_id": "poster_id",
+            "kind": "kind",
+            "exact_type": "type",
+            "is_remote": "is_remote",
+            "category": "category",
+            "state": "state",
+            "city": "city",
+        },
+        amount_range=AmountRange("monthly_pay_kobo", "min_salary_kobo", "max_salary_kobo"),
+    )
     __table_args__ = (
         CheckConstraint("salary_min_kobo <= salary_max_kobo", name="salary_range"),
         CheckConstraint("is_remote OR state IS NOT NULL", name="located_or_remote"),
@@ -68,7 +82,7 @@ class Job(ModerationMixin, SearchableRecord):
         Index(None, "state", "created_at", "id", postgresql_where=IS_LISTED),
         Index(None, "state", "city", "created_at", "id", postgresql_where=IS_LISTED),
         Index(None, "monthly_pay_kobo", postgresql_where=IS_LISTED),
-        Index(None, "search_vector", "category", "state", postgresql_using="gin", postgresql_where=IS_LISTED),
+        search_index.build_index("ix_jobs_period_vector"),
         Index(None, "deadline", postgresql_where=text("status = 'open'")),
     )
     search_section = SearchSection.JOBS

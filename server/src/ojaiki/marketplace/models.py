@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.models import Base, ModerationMixin
+from ojaiki.core.search_index import AmountRange, SearchIndex
 from ojaiki.core.search_models import SearchableRecord, SearchSection
 from ojaiki.reference_data.marketplace import ProductCategory
 
@@ -27,6 +28,17 @@ class ProductStatus(StrEnum):
 
 class Product(SearchableRecord, ModerationMixin):
     __tablename__ = "products"
+    search_index = SearchIndex(
+        LISTED_ROWS,
+        filter_columns={
+            "owner_id": "seller_id",
+            "category": "category",
+            "condition": "condition",
+            "state": "state",
+            "city": "city",
+        },
+        amount_range=AmountRange("price_kobo", "min_price_kobo", "max_price_kobo"),
+    )
     __table_args__ = (
         CheckConstraint("price_kobo > 0", name="positive_price"),
         Index(None, "seller_id", "created_at", "id"),
@@ -38,6 +50,8 @@ class Product(SearchableRecord, ModerationMixin):
         Index(None, "price_kobo", "id", postgresql_where=LISTED_ROWS),
         Index(None, "category", "price_kobo", "id", postgresql_where=LISTED_ROWS),
         Index(None, "state", "price_kobo", "id", postgresql_where=LISTED_ROWS),
+        search_index.build_index("ix_products_period_vector"),
+        # For searches that are ordered by price.
         Index(None, "search_vector", "category", "state", postgresql_using="gin", postgresql_where=LISTED_ROWS),
     )
     search_section = SearchSection.MARKETPLACE

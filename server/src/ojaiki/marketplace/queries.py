@@ -55,7 +55,7 @@ PRICE_KEY = (Product.price_kobo, Product.id)
 build_feed = partial(SearchStatement, SUMMARY_STATEMENT, model=Product, condition=IS_IN_FEED)
 FEEDS_BY_ORDER = {
     None: build_feed(),
-    ProductOrder.NEWEST: build_feed(order_by=NEWEST_KEY),
+    ProductOrder.NEWEST: build_feed(is_ranked=False),
     ProductOrder.LOWEST_PRICE: build_feed(order_by=PRICE_KEY, descending=False),
     ProductOrder.HIGHEST_PRICE: build_feed(order_by=PRICE_KEY),
 }

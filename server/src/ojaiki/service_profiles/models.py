@@ -5,6 +5,7 @@ from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid, and_, t
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ojaiki.core.models import ModerationMixin
+from ojaiki.core.search_index import SearchIndex
 from ojaiki.core.search_models import SearchableRecord, SearchSection
 
 LISTED_ROWS = text("NOT is_paused AND hidden_at IS NULL")
@@ -26,6 +27,17 @@ class ServiceProfile(SearchableRecord, ModerationMixin):
     """A member's listing in the Hire or the Artisans directory. A member has at most one of each kind."""
 
     __tablename__ = "service_profiles"
+    search_index = SearchIndex(
+        LISTED_ROWS,
+        filter_columns={
+            "owner_id": "user_id",
+            "kind": "kind",
+            "trade": "trade",
+            "verification_status": "verification_status",
+            "state": "state",
+            "city": "city",
+        },
+    )
     __table_args__ = (
         UniqueConstraint("user_id", "kind"),
         Index(None, "created_at", "id", postgresql_where=LISTED_ROWS),
@@ -33,7 +45,7 @@ class ServiceProfile(SearchableRecord, ModerationMixin):
         Index(None, "kind", "trade", "created_at", "id", postgresql_where=LISTED_ROWS),
         Index(None, "kind", "state", "created_at", "id", postgresql_where=LISTED_ROWS),
         Index(None, "kind", "verification_status", "created_at", "id", postgresql_where=LISTED_ROWS),
-        Index(None, "search_vector", "kind", "state", postgresql_using="gin", postgresql_where=LISTED_ROWS),
+        search_index.build_index("ix_service_profiles_period_vector"),
     )
     search_section = SearchSection.DIRECTORY
 

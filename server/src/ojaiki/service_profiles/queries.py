@@ -4,7 +4,7 @@ from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Boolean, and_, bindparam, case, or_, select
+from sqlalchemy import and_, bindparam, case, or_, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
@@ -44,12 +44,12 @@ SUMMARY_STATEMENT = select(
     ServiceProfile.is_scam_flagged,
     ServiceProfile.photo_ids[1].label("cover_id"),
 ).join_from(ServiceProfile, User, User.id == ServiceProfile.user_id)
-# Its parameters are `viewer_id` and the fields of `ServiceProfileFilters`.
+# Its parameters are `viewer_id`, `verification_status` and the fields of `ServiceProfileFilters`.
 IS_IN_FEED = and_(
     IS_LISTED_FOR_VIEWER,
     *map(build_equality_filter, [ServiceProfile.kind, ServiceProfile.trade, ServiceProfile.state, ServiceProfile.city]),
     build_equality_filter(ServiceProfile.user_id, "owner_id"),
-    or_(~bindparam("is_verified_only", type_=Boolean), IS_VERIFIED),
+    build_equality_filter(ServiceProfile.verification_status),
 )
 FEED = SearchStatement(SUMMARY_STATEMENT, model=ServiceProfile, condition=IS_IN_FEED)
 DETAIL_STATEMENT = SUMMARY_STATEMENT.add_columns(
@@ -85,9 +85,10 @@ async def list_profiles(
     filters: ServiceProfileFilters,
     page: PageRequest,
 ) -> SearchPage[ServiceProfileSummary]:
+    verification_status = VerificationStatus.VERIFIED if filters.is_verified_only else None
     return await FEED.fetch_page(
         db_session,
-        dict(filters, viewer_id=viewer_id),
+        dict(filters, viewer_id=viewer_id, verification_status=verification_status),
         query=filters.query,
         page=page,
         build_item=partial(build_summary, ServiceProfileSummary, settings),
