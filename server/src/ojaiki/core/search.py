@@ -12,6 +12,7 @@ from ojaiki.core.pagination import ItemT, Page, PagedStatement, PageRequest, Sor
 from ojaiki.core.schemas import CleanText
 from ojaiki.core.search_models import SearchableRecord, SearchSection
 from ojaiki.core.search_ranking import RankedStatement
+from ojaiki.core.search_sorting import SortedStatement
 from ojaiki.core.search_synonyms import expand_synonyms
 from ojaiki.core.search_text import join_lexemes, split_prose_words, split_words
 from ojaiki.core.search_typos import correct_typos, record_words
@@ -125,9 +126,16 @@ class SearchStatement:
         self._section = model.search_section
         self._index = model.search_index
         self._without_query = paginate(statement.where(condition))
-        self._with_query: PagedStatement | RankedStatement
+        self._with_query: PagedStatement | RankedStatement | SortedStatement
         if order_by:
-            self._with_query = paginate(statement.where(condition, build_text_match(model, text_query)))
+            self._with_query = SortedStatement(
+                statement,
+                model=model,
+                condition=condition & build_text_match(model, text_query),
+                matches=matches,
+                order_by=order_by,
+                descending=descending,
+            )
         elif is_ranked:
             self._with_query = RankedStatement(statement, model=model, matches=matches)
         else:
@@ -143,7 +151,7 @@ class SearchStatement:
         page: PageRequest,
         build_item: Callable[[RowFields], ItemT],
     ) -> SearchPage[ItemT]:
-        """Run one statement, or three with typo correction."""
+        """Search for `query` as typed and, if nothing matches, again with its typos corrected."""
 
         async def fetch_matches(words: list[str]) -> Page[ItemT]:
             statement = self._with_query if words else self._without_query
