@@ -3,13 +3,11 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
-from redis.asyncio import BlockingConnectionPool, Redis
 
 from ojaiki.core.database import DatabaseSession, create_database_engine
+from ojaiki.core.redis_client import create_redis_client
 from ojaiki.core.settings import Settings
 from ojaiki.core.side_effects import Dispatcher
-
-REDIS_TIMEOUT_SECONDS = 2
 
 
 class CoreContext:
@@ -25,11 +23,7 @@ class CoreContext:
         # Under overload, requests wait here in arrival order. In the pool, each would hold a greenlet, and a new
         # request could take a connection before an older one.
         self.connection_queue = asyncio.Semaphore(settings.database_pool_size)
-        self.redis = Redis.from_pool(
-            BlockingConnectionPool.from_url(
-                settings.redis_url, decode_responses=True, socket_timeout=REDIS_TIMEOUT_SECONDS
-            )
-        )
+        self.redis = create_redis_client(settings.redis_url)
 
     def open_session(self) -> DatabaseSession:
         return DatabaseSession(self.engine, self.dispatcher)

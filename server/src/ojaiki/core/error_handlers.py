@@ -1,11 +1,13 @@
 from http import HTTPStatus
 
+import redis
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from ojaiki.core.errors import AppError, ErrorBody
+from ojaiki.core.errors import AppError, ErrorBody, ProviderUnavailableError
 
 FIELD_ERROR_CODES = {
     "missing": "required",
@@ -18,6 +20,8 @@ FIELD_ERROR_CODES = {
     "less_than": "too_large",
     "less_than_equal": "too_large",
 }
+
+logger = structlog.get_logger()
 
 
 def build_error_response(status_code: int, body: ErrorBody, headers: dict[str, str] | None = None) -> JSONResponse:
@@ -33,6 +37,13 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(_request: Request, error: AppError) -> JSONResponse:
         return build_error_response(error.status_code, error.build_body(), error.headers)
+
+    @app.exception_handler(redis.ConnectionError)
+    @app.exception_handler(redis.TimeoutError)
+    async def handle_redis_outage(request: Request, error: redis.RedisError) -> JSONResponse:
+        logger.error("redis_unavailable", error=str(error))
+        # Clients read this code as "nothing was done", so a route must not need Redis after it commits its result.
+        return await handle_app_error(request, ProviderUnavailableError("Redis is unavailable"))
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
