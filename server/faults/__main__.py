@@ -1,4 +1,4 @@
-"""Drives money operations while processes and Paystack fail, then checks that no money was lost or doubled."""
+"""Drives money operations while processes and Paystack fail, then checks for lost or doubled money and lost tasks."""
 
 import asyncio
 import shutil
@@ -53,7 +53,7 @@ def run_fault_test(
     rounds: Annotated[int, typer.Option(min=1, help="How often each process fault occurs.")] = 4,
     clients: Annotated[int, typer.Option(min=1, help="Concurrent clients.")] = 24,
     seed: Annotated[int, typer.Option(help="Seeds the operations and the faults.")] = 1,
-    recovery_timeout: Annotated[int, typer.Option(help="Seconds in which every payment must settle.")] = 240,
+    recovery_timeout: Annotated[int, typer.Option(help="Seconds in which every payment and task must finish.")] = 240,
     timeout: Annotated[int, typer.Option(help="Seconds for the whole run.")] = 1200,
     log_directory: Annotated[Path | None, typer.Option(help="Receives a copy of each process's log.")] = None,
 ) -> None:

@@ -10,9 +10,8 @@ import uvicorn
 from fastapi import FastAPI, Request, Response
 from starlette.middleware.base import RequestResponseEndpoint
 
-from dev.fakes.mail import create_mail_router
 from dev.fakes.paystack import CLIENT_TIMEOUT_SECONDS, create_fake_router
-from dev.settings import DevSettings
+from faults.deliveries import Deliveries
 from faults.paystack import FaultyPaystack
 
 NETWORK_FAULT_WEIGHTS = {
@@ -39,7 +38,7 @@ class EmbeddedServer(uvicorn.Server):
         yield
 
 
-def create_provider_app(settings: DevSettings, paystack: FaultyPaystack, gate: CheckoutGate) -> FastAPI:
+def create_provider_app(paystack: FaultyPaystack, deliveries: Deliveries, gate: CheckoutGate) -> FastAPI:
     paystack_app = FastAPI(openapi_url=None)
     paystack_app.include_router(create_fake_router(paystack))
 
@@ -72,7 +71,7 @@ def create_provider_app(settings: DevSettings, paystack: FaultyPaystack, gate: C
 
     app = FastAPI(openapi_url=None)
     app.mount("/paystack", paystack_app)
-    app.include_router(create_mail_router(settings), prefix="/mail")
+    app.include_router(deliveries.create_router())
     return app
 
 

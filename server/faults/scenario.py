@@ -10,6 +10,7 @@ from random import Random
 import httpx
 
 from faults.client import RetryingClient
+from faults.deliveries import Deliveries, find_delivery_violations
 from faults.injection import inject_faults
 from faults.journal import Journal
 from faults.journal_checks import find_journal_violations
@@ -60,6 +61,7 @@ class Scenario:
             client=self.client,
             random=self.create_random("paystack"),
         )
+        self.deliveries = Deliveries()
         self.gate = CheckoutGate()
         self.gate.is_open.set()
 
@@ -68,7 +70,7 @@ class Scenario:
 
     async def run_phases(self, provider_listener: socket.socket) -> Report:
         import_domain_modules("models")
-        provider_app = create_provider_app(self.stack.settings, self.paystack, self.gate)
+        provider_app = create_provider_app(self.paystack, self.deliveries, self.gate)
         async with serve_app(provider_app, provider_listener), aclosing(self.http_client):
             await self.stack.start_services()
             member_count = max(self.options.operation_count // OPERATIONS_PER_MEMBER, MIN_MEMBER_COUNT)
@@ -89,7 +91,8 @@ class Scenario:
             recovery_seconds = time.monotonic() - recovery_start_time
             violations = await self.find_violations()
             await self.context.close()
-        return Report(self.journal, self.paystack, violations, recovery_start_time - load_start_time, recovery_seconds)
+        load_seconds = recovery_start_time - load_start_time
+        return Report(self.journal, self.paystack, self.deliveries, violations, load_seconds, recovery_seconds)
 
     async def run_load(self, workload: Workload) -> None:
         stop_event = asyncio.Event()
@@ -108,11 +111,15 @@ class Scenario:
             status_task.cancel()
 
     async def wait_for_settlement(self) -> None:
-        """Leave the open payments to webhooks, the scheduler and the worker. The checks report any that remain."""
+        """Leave open payments and tasks to webhooks and the worker. The checks report any that remain."""
 
         async def is_settled() -> bool:
             async with self.context.open_read_session() as db_session:
-                return self.paystack.is_idle and not await find_provider_violations(db_session, self.paystack.state)
+                return (
+                    self.paystack.is_idle
+                    and not await find_provider_violations(db_session, self.paystack.state)
+                    and not await find_delivery_violations(db_session, self.deliveries)
+                )
 
         with suppress(TimeoutError):
             async with asyncio.timeout(self.options.recovery_timeout_seconds):
@@ -128,6 +135,7 @@ class Scenario:
             return [
                 *map(str, await audit_ledger(db_session)),
                 *await find_provider_violations(db_session, self.paystack.state),
+                *await find_delivery_violations(db_session, self.deliveries),
                 *await find_journal_violations(db_session, self.journal, self.paystack.state),
                 *([f"no_deadlock: PostgreSQL logged {deadlock_count=}"] if deadlock_count else []),
                 *([f"worker_survives: Celery logged {worker_failure_count=}"] if worker_failure_count else []),

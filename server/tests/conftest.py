@@ -56,8 +56,8 @@ def integrations(paystack, stores, google, mailer, push_sender, file_storage):
 
 
 @pytest.fixture
-def dispatcher():
-    return RecordingDispatcher()
+def dispatcher(settings):
+    return RecordingDispatcher(settings)
 
 
 @pytest.fixture

@@ -1,20 +1,24 @@
-from kombu.utils import json
-
-from ojaiki.core.side_effects import TaskMessage
-from ojaiki.core.task_queue import TASK_REGISTRY
+from ojaiki.core.outbox_runner import call_task
+from ojaiki.core.task_arguments import ArgumentCipher
 
 
 class RecordingDispatcher:
-    def __init__(self):
+    """Runs the recorded tasks in order and lets their exceptions reach the test. Their outbox rows stay unclaimed."""
+
+    def __init__(self, settings):
+        self._cipher = ArgumentCipher(settings)
         self.task_messages = []
         self.events = []
 
-    async def dispatch(self, side_effect):
-        (self.task_messages if isinstance(side_effect, TaskMessage) else self.events).append(side_effect)
+    def encode_arguments(self, message):
+        self.task_messages.append(message)
+        return self._cipher.encrypt_arguments(message.arguments)
+
+    async def dispatch(self, *messages):
+        self.events.extend(messages)
 
     async def run_tasks(self, context):
         while self.task_messages:
             message = self.task_messages.pop(0)
-            # The round trip through Celery's serializer rejects arguments that a real queue cannot carry.
-            arguments = json.loads(json.dumps(message.arguments))
-            await TASK_REGISTRY[message.task_name].function(context, **arguments)
+            arguments = self._cipher.decrypt_arguments(self._cipher.encrypt_arguments(message.arguments))
+            await call_task(context, task_name=message.task_name, arguments=arguments)

@@ -1,50 +1,60 @@
 import asyncio
-from functools import cache
+from datetime import timedelta
+from functools import cache, partial
 from typing import Any
 
 from celery import Celery
-from celery.worker.consumer import Consumer
+from celery.schedules import crontab
 
 from ojaiki.core.dispatcher import RedisDispatcher
+from ojaiki.core.outbox_runner import run_due_tasks
 from ojaiki.core.settings import Settings
-from ojaiki.core.task_queue import TASK_REGISTRY, TaskDefinition, create_celery_app
+from ojaiki.core.task_queue import TASK_REGISTRY, CronSchedule, TaskFunction, enqueue_task, get_task_name
 from ojaiki.discovery import import_domain_modules
 from ojaiki.integrations.context import AppContext, Integrations
+from ojaiki.worker_celery import RelayTask, create_celery_app
 
-MAX_TASK_RETRIES = 8
+RELAY_INTERVAL = timedelta(seconds=0.5)
 
 
-class ReconnectingConsumer(Consumer):  # type: ignore[misc]
-    def on_connection_error_after_connected(self, exc: Exception) -> None:
-        # Celery would fail to requeue the running tasks over the lost connection, and then write their arguments,
-        # which include emailed codes, to a temporary file.
-        if self.task_consumer:
-            self.task_consumer.channel.do_restore = False
-        super().on_connection_error_after_connected(exc)
+async def move_to_outbox(function: TaskFunction, context: AppContext, /, **arguments: Any) -> None:
+    """Store a task that arrived as a Celery message, which is how release 1.0.0 queues it."""
+    async with context.open_session() as db_session:
+        enqueue_task(db_session, function, **arguments)
+        await db_session.commit()
+
+
+def build_beat_entry(task_name: str, schedule: timedelta | CronSchedule) -> dict[str, Any]:
+    if isinstance(schedule, CronSchedule):
+        return {"task": task_name, "schedule": crontab(minute=schedule.minute, hour=schedule.hour)}
+    # A message expires when the next one is sent, so workers run the task once after an outage.
+    return {"task": task_name, "schedule": schedule, "options": {"expires": schedule.total_seconds()}}
 
 
 def create_worker_app(settings: Settings, integrations: Integrations) -> Celery:
     import_domain_modules("models")
     import_domain_modules("tasks")
     celery_app = create_celery_app(settings)
-    celery_app.conf.worker_consumer = f"{__name__}:{ReconnectingConsumer.__name__}"
 
     @cache
     def get_process_state() -> tuple[asyncio.Runner, AppContext]:
         # Created on first use, after the fork: pooled connections belong to one process and one event loop.
         return asyncio.Runner(), AppContext(settings, RedisDispatcher(settings), integrations)
 
-    def add_task(task_name: str, definition: TaskDefinition) -> None:
+    def add_task(task_name: str, function: TaskFunction, **options: Any) -> None:
         def run_task(**arguments: Any) -> None:
             runner, context = get_process_state()
-            runner.run(definition.function(context, **arguments))
+            runner.run(function(context, **arguments))
 
-        # A periodic task is not retried, because its next run selects the same rows.
-        max_retries = 0 if definition.schedule else MAX_TASK_RETRIES
-        celery_app.task(run_task, name=task_name, autoretry_for=(Exception,), retry_backoff=2, max_retries=max_retries)
-        if definition.schedule:
-            celery_app.conf.beat_schedule[task_name] = {"task": task_name, "schedule": definition.schedule}
+        celery_app.task(run_task, name=task_name, shared=False, **options)
 
+    relay_name = get_task_name(run_due_tasks)
+    add_task(relay_name, run_due_tasks, base=RelayTask)
+    celery_app.conf.beat_schedule[relay_name] = {"task": relay_name, "schedule": RELAY_INTERVAL}
     for task_name, definition in TASK_REGISTRY.items():
-        add_task(task_name, definition)
+        if definition.schedule:
+            add_task(task_name, definition.function)
+            celery_app.conf.beat_schedule[task_name] = build_beat_entry(task_name, definition.schedule)
+        else:
+            add_task(task_name, partial(move_to_outbox, definition.function))
     return celery_app

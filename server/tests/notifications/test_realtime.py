@@ -114,6 +114,17 @@ async def test_event_reaches_only_its_user(db_session, connect_session, worker_d
     assert await receive_event_name(websocket) == "notification"
 
 
+async def test_event_for_two_users_reaches_each_once(db_session, connect_session, worker_dispatcher):
+    users = [await create_user(db_session), await create_user(db_session)]
+    websockets = [(await connect_session(await sign_in(db_session, user)))[0] for user in users]
+    event_names = ["submission:updated", "submission:updated", "notification"]
+
+    await worker_dispatcher.dispatch(*(RealtimeEvent(user.id, name) for name in event_names for user in users))
+
+    for websocket in websockets:
+        assert [await receive_event_name(websocket) for _ in range(2)] == ["submission:updated", "notification"]
+
+
 async def test_sign_out_disconnects_only_that_session_on_both_servers(
     db_session, connect_session, server_addresses, worker_dispatcher
 ):

@@ -1,10 +1,9 @@
-from celery.schedules import crontab
 from sqlalchemy import ARRAY, Text, delete, exists, func, select
 
 from ojaiki.core.search import TEXT_SEARCH_CONFIGURATION
 from ojaiki.core.search_models import SearchWord
 from ojaiki.core.search_text import UNSTEMMED_LEXEMES
-from ojaiki.core.task_queue import register_task
+from ojaiki.core.task_queue import CronSchedule, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.jobs.models import Job
 from ojaiki.marketplace.models import Product
@@ -12,7 +11,7 @@ from ojaiki.notifications.models import Notification, NotificationKind
 from ojaiki.service_profiles.models import ServiceProfile
 
 
-@register_task(schedule=crontab(hour=3, minute=40))
+@register_task(schedule=CronSchedule(hour=3, minute=40))
 async def delete_unused_search_words(context: AppContext) -> None:
     """Remove the words that no listing contains from the typo vocabulary, where a deleted user's name can remain."""
     # Null for a stop word, which no search vector contains.
@@ -32,7 +31,7 @@ async def delete_unused_search_words(context: AppContext) -> None:
             await db_session.commit()
 
 
-@register_task(schedule=crontab(hour=3, minute=50))
+@register_task(schedule=CronSchedule(hour=3, minute=50))
 async def delete_orphaned_job_notifications(context: AppContext) -> None:
     """Remove other users' notifications that quote the title and company of a deleted user's job."""
     async with context.open_session() as db_session:

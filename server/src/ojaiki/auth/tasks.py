@@ -1,10 +1,9 @@
-from celery.schedules import crontab
 from sqlalchemy import delete
 
 from ojaiki.auth.sign_in import find_user_by_email
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.side_effects import SessionRevocation
-from ojaiki.core.task_queue import register_task
+from ojaiki.core.task_queue import CronSchedule, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.tasks import enqueue_mail
 from ojaiki.notifications.security_mail import enqueue_code_mail
@@ -28,7 +27,7 @@ async def send_account_code(context: AppContext, *, email: str, purpose: CodePur
         await db_session.commit()
 
 
-@register_task(schedule=crontab(minute=17))
+@register_task(schedule=CronSchedule(minute=17))
 async def delete_expired_credentials(context: AppContext) -> None:
     async with context.open_session() as db_session:
         statement = delete(AuthSession).where(AuthSession.expires_at <= get_current_time())

@@ -1,4 +1,3 @@
-import asyncio
 from typing import Any
 
 import structlog
@@ -7,9 +6,8 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 
-from ojaiki.core.side_effects import Dispatcher, SideEffect
-
-DISPATCH_TIMEOUT_SECONDS = 2
+from ojaiki.core.outbox import insert_tasks
+from ojaiki.core.side_effects import Dispatcher, SideEffect, TaskMessage
 
 logger = structlog.get_logger()
 
@@ -34,7 +32,7 @@ def create_database_engine(database_url: str, **engine_options: Any) -> AsyncEng
 
 
 class DatabaseSession(AsyncSession):
-    """A session that dispatches its side effects after a commit and discards them on a rollback."""
+    """Stores its tasks with a commit, dispatches its other side effects after it, and discards both on a rollback."""
 
     def __init__(self, engine: AsyncEngine, dispatcher: Dispatcher) -> None:
         super().__init__(engine, expire_on_commit=False)
@@ -45,16 +43,20 @@ class DatabaseSession(AsyncSession):
         self._side_effects.append(side_effect)
 
     async def commit(self) -> None:
-        await super().commit()
         side_effects, self._side_effects = self._side_effects, []
-        for side_effect in side_effects:
+        if tasks := [effect for effect in side_effects if isinstance(effect, TaskMessage)]:
+            await insert_tasks(
+                await self.connection(),
+                task_names=[task.task_name for task in tasks],
+                encrypted_arguments=[self._dispatcher.encode_arguments(task) for task in tasks],
+            )
+        await super().commit()
+        if socket_messages := [effect for effect in side_effects if not isinstance(effect, TaskMessage)]:
             try:
-                async with asyncio.timeout(DISPATCH_TIMEOUT_SECONDS):
-                    await self._dispatcher.dispatch(side_effect)
+                await self._dispatcher.dispatch(*socket_messages)
             except Exception:
-                # The transaction is durable, and periodic tasks select the pending rows of work that must not be lost.
-                logger.exception("side_effect_dispatch_failed", side_effect_count=len(side_effects))
-                return
+                # The transaction is durable, and the app refetches without an event.
+                logger.exception("side_effect_dispatch_failed", side_effect_count=len(socket_messages))
 
     async def rollback(self) -> None:
         self._side_effects.clear()

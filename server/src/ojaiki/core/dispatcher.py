@@ -1,12 +1,12 @@
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
-from functools import partial
+from collections import defaultdict
 
 import socketio
 
+from ojaiki.core.redis_client import CONNECTION_OPTIONS, REDIS_TIMEOUT_SECONDS
 from ojaiki.core.settings import Settings
-from ojaiki.core.side_effects import RealtimeEvent, SessionRevocation, SideEffect, TaskMessage
-from ojaiki.core.task_queue import create_celery_app
+from ojaiki.core.side_effects import RealtimeEvent, SessionRevocation, SocketMessage, TaskMessage
+from ojaiki.core.task_arguments import ArgumentCipher
 
 
 class DisconnectingManager(socketio.AsyncManager):  # type: ignore[misc]
@@ -22,24 +22,34 @@ class SocketManager(socketio.AsyncRedisManager, DisconnectingManager):  # type: 
     """Relays each call through Redis to every API process, where `DisconnectingManager` applies it."""
 
     def __init__(self, settings: Settings, *, write_only: bool) -> None:
-        super().__init__(settings.redis_url, channel=f"{settings.redis_key_prefix}:socketio", write_only=write_only)
+        super().__init__(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:socketio",
+            write_only=write_only,
+            redis_options=CONNECTION_OPTIONS if write_only else None,
+        )
 
 
 class RedisDispatcher:
-    """Sends tasks to Celery, and events to the Socket.IO room named by a user id or a session id."""
+    """Encodes tasks for the outbox, and sends events to the Socket.IO rooms named by user ids and session ids."""
 
     def __init__(self, settings: Settings) -> None:
-        self._celery_app = create_celery_app(settings)
-        # A send blocks for seconds while Redis is down, and would fill the default executor, which bcrypt needs.
-        self._task_executor = ThreadPoolExecutor(thread_name_prefix="send_task")
+        self._cipher = ArgumentCipher(settings)
         self._socket_manager = SocketManager(settings, write_only=True)
 
-    async def dispatch(self, side_effect: SideEffect) -> None:
-        match side_effect:
-            case TaskMessage(task_name, arguments):
-                send_task = partial(self._celery_app.send_task, task_name, kwargs=arguments, retry=False)
-                await asyncio.get_running_loop().run_in_executor(self._task_executor, send_task)
-            case RealtimeEvent(user_id, name):
-                await self._socket_manager.emit(name, {}, room=str(user_id))
-            case SessionRevocation(session_id):
-                await self._socket_manager.close_room(str(session_id), namespace="/")
+    def encode_arguments(self, message: TaskMessage) -> bytes:
+        return self._cipher.encrypt_arguments(message.arguments)
+
+    async def dispatch(self, *messages: SocketMessage) -> None:
+        """Publish once for each revoked session, then once for each event name."""
+        rooms_by_event_name: dict[str, list[str]] = defaultdict(list)
+        for message in dict.fromkeys(messages):
+            match message:
+                case RealtimeEvent(user_id, name):
+                    rooms_by_event_name[name].append(str(user_id))
+                case SessionRevocation(session_id):
+                    async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+                        await self._socket_manager.close_room(str(session_id), namespace="/")
+        for event_name, rooms in rooms_by_event_name.items():
+            async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+                await self._socket_manager.emit(event_name, {}, to=rooms)

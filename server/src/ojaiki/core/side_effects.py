@@ -1,4 +1,4 @@
-"""Messages that leave the process only after the database transaction that caused them commits."""
+"""Messages that take effect only if the database transaction that caused them commits."""
 
 from dataclasses import dataclass
 from typing import Any, Literal, Protocol
@@ -28,8 +28,12 @@ class SessionRevocation:
     session_id: UUID
 
 
-SideEffect = TaskMessage | RealtimeEvent | SessionRevocation
+SocketMessage = RealtimeEvent | SessionRevocation
+SideEffect = TaskMessage | SocketMessage
 
 
 class Dispatcher(Protocol):
-    async def dispatch(self, side_effect: SideEffect) -> None: ...
+    def encode_arguments(self, message: TaskMessage) -> bytes:
+        """Return the arguments as the outbox stores them."""
+
+    async def dispatch(self, *messages: SocketMessage) -> None: ...

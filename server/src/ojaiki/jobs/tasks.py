@@ -1,10 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery.schedules import crontab
 from sqlalchemy import select
 
-from ojaiki.core.task_queue import enqueue_task, register_task
+from ojaiki.core.task_queue import CronSchedule, enqueue_task, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.jobs.alert_matching import notify_next_batch
 from ojaiki.jobs.deadlines import close_jobs_past_deadline, remind_next_posters
@@ -40,7 +39,7 @@ async def close_expired_jobs(context: AppContext) -> None:
 
 
 # Daytime in Lagos only, because the reminder is pushed.
-@register_task(schedule=crontab(minute=0, hour="9-19"))
+@register_task(schedule=CronSchedule(minute=0, hour="9-19"))
 async def send_job_closing_reminders(context: AppContext) -> None:
     has_more = True
     while has_more:

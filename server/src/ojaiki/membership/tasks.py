@@ -1,11 +1,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery.schedules import crontab
 from sqlalchemy import ARRAY, Text, any_, literal, select, update
 
 from ojaiki.core.clock import get_current_time
-from ojaiki.core.task_queue import enqueue_task, register_task
+from ojaiki.core.task_queue import CronSchedule, enqueue_task, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.integrations.store_purchases import PurchaseKind, Store, StorePurchaseState
 from ojaiki.membership.models import Purchase
@@ -42,7 +41,7 @@ async def enqueue_pending_acknowledgements(context: AppContext) -> None:
         await db_session.commit()
 
 
-@register_task(schedule=crontab(hour=2, minute=10))
+@register_task(schedule=CronSchedule(hour=2, minute=10))
 async def void_google_play_refunds(context: AppContext) -> None:
     if not (google_play := context.integrations.stores.google_play):
         return
@@ -58,7 +57,7 @@ async def void_google_play_refunds(context: AppContext) -> None:
             await db_session.commit()
 
 
-@register_task(schedule=crontab(hour=2, minute=40))
+@register_task(schedule=CronSchedule(hour=2, minute=40))
 async def enqueue_app_store_refund_checks(context: AppContext) -> None:
     """Queue a new lookup of each recent purchase, because the App Store has no list of refunds across customers."""
     if not context.integrations.stores.app_store:

@@ -1,10 +1,9 @@
 from datetime import timedelta
 
-from celery.schedules import crontab
 from sqlalchemy import exists, select
 
 from ojaiki.core.clock import get_current_time
-from ojaiki.core.task_queue import register_task
+from ojaiki.core.task_queue import CronSchedule, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.moderation.models import Report, ReportStatus, VerificationRequest
 from ojaiki.moderation.reports import add_report
@@ -42,7 +41,7 @@ async def queue_scam_flags(context: AppContext) -> None:
                 await db_session.commit()
 
 
-@register_task(schedule=crontab(minute=20))
+@register_task(schedule=CronSchedule(minute=20))
 async def erase_verification_documents(context: AppContext) -> None:
     statement = select(VerificationRequest).where(
         VerificationRequest.decided_at <= get_current_time() - timedelta(days=DOCUMENT_RETENTION_DAYS),

@@ -3,12 +3,11 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from celery.schedules import crontab
 from sqlalchemy import and_, select, update
 from sqlalchemy.orm import contains_eager
 
 from ojaiki.core.clock import get_current_time
-from ojaiki.core.task_queue import register_task
+from ojaiki.core.task_queue import CronSchedule, register_task
 from ojaiki.integrations.context import AppContext
 from ojaiki.payments import records
 from ojaiki.payments.models import AttentionReason, Payment
@@ -71,7 +70,7 @@ def flag_overdue_withdrawal(payment: Payment) -> None:
         records.set_attention_reason(payment, AttentionReason.PENDING_TOO_LONG)
 
 
-@register_task(schedule=crontab(hour=2, minute=0))
+@register_task(schedule=CronSchedule(hour=2, minute=0))
 async def reconcile_recent_payments(context: AppContext) -> None:
     """Make each recently settled payment due again, which finds the changes whose webhooks were lost."""
     current_time = get_current_time()
