@@ -47,7 +47,7 @@ async def test_code_request_does_not_look_up_the_account(client, user, sql_state
 
     await client.post(PAGE_URL, data={"email": user.email})
 
-    assert sql_statements == []
+    assert [statement for statement in sql_statements if "INSERT INTO outbox_tasks" not in statement] == []
 
 
 async def test_invalid_email_is_shown_again_as_text(client):
