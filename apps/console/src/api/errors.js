@@ -10,7 +10,7 @@ const ERROR_MESSAGES = {
   not_found: 'This is no longer open. A colleague may have dealt with it.',
   subject_changed: 'They changed their name or listing while you were looking. Reload the page and check it again.',
   already_decided: 'A colleague has already decided this.',
-  provider_unavailable: 'Paystack isn’t answering. Try again in a few minutes.',
+  provider_unavailable: 'Paystack or another service isn’t answering. Try again in a few minutes.',
 };
 const FIELD_ERROR_MESSAGES = {
   email: { required: 'Enter your email.', default: 'Enter an email like name@example.com.' },

@@ -9,13 +9,22 @@ from sqlalchemy.orm import aliased
 from ojaiki.campaigns import notices
 from ojaiki.campaigns.errors import ClaimRefusal, ClaimRefusedError, ReservationLimitError
 from ojaiki.campaigns.locks import load_slots, lock_campaign
-from ojaiki.campaigns.models import IDLE_SLOT_STATUSES, Campaign, CampaignStatus, Slot, SlotStatus, Submission
+from ojaiki.campaigns.models import (
+    IDLE_SLOT_STATUSES,
+    Campaign,
+    CampaignStatus,
+    Slot,
+    SlotStatus,
+    Submission,
+    SubmissionStatus,
+)
 from ojaiki.campaigns.reuse import HANDLE_KEY, IMAGE_HASHES, IS_HANDLE_REUSED, IS_IMAGE_REUSED, build_handle_key
 from ojaiki.campaigns.slots import release_slot, set_slot_status
-from ojaiki.campaigns.task_schemas import ProofCreate
+from ojaiki.campaigns.task_schemas import ProofCreate, SubmissionSummary, TaskTerms
+from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
-from ojaiki.core.statements import CURRENT_TIME, execute_statement
+from ojaiki.core.statements import CURRENT_TIME, execute_statement, lock_rows
 from ojaiki.reference_data.campaigns import (
     AUTO_APPROVAL_DELAY,
     MAX_ATTEMPT_COUNT,
@@ -50,6 +59,7 @@ IS_TARGET_TAKEN = exists().where(
     OtherSlot.campaign_id != Campaign.id,
     OtherSlot.status != SlotStatus.RELEASED,
 )
+CAMPAIGN_ROW_LOCK = lock_rows(select(Campaign.id).where(Campaign.id == CAMPAIGN_ID))
 CLAIM_STATEMENT = (
     select(Campaign, Slot, IS_VISIBLE, IS_TARGET_TAKEN)
     .outerjoin(Slot, and_(Slot.campaign_id == Campaign.id, Slot.earner_id == VIEWER_ID))
@@ -125,7 +135,8 @@ async def load_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_i
 async def lock_claim(db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID) -> Claim:
     # The earner's lock serialises the rules that span campaigns: the reservation limit and one payment per target.
     await lock_active_user(db_session, user_id=earner_id)
-    await lock_campaign(db_session, campaign_id)
+    # The claim is read afterwards, because a locking join would return the slot as it was before the wait.
+    await execute_statement(db_session, CAMPAIGN_ROW_LOCK, {"campaign_id": campaign_id})
     claim = await load_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
     if refusal := claim.find_refusal():
         raise ClaimRefusedError(campaign_id, refusal)
@@ -153,7 +164,7 @@ async def release_reservation(db_session: DatabaseSession, *, campaign_id: UUID,
 
 async def submit_proof(
     db_session: DatabaseSession, *, campaign_id: UUID, earner_id: UUID, fields: ProofCreate, submission_id: UUID
-) -> None:
+) -> SubmissionSummary:
     claim = await lock_claim(db_session, campaign_id=campaign_id, earner_id=earner_id)
     campaign, slot = claim.campaign, claim.slot
     uploads = await attach_uploads(
@@ -162,8 +173,10 @@ async def submit_proof(
     set_slot_status(db_session, campaign, slot, SlotStatus.PENDING, AUTO_APPROVAL_DELAY)
     slot.attempt_count += 1
     db_session.add(slot)
+    created_at = get_current_time()
     values = {
         "id": submission_id,
+        "created_at": created_at,
         "slot_id": slot.id,
         "campaign_id": campaign_id,
         "viewer_id": earner_id,
@@ -176,3 +189,14 @@ async def submit_proof(
     }
     await execute_statement(db_session, SUBMISSION_INSERT, values)
     await notices.notify_proof_submitted(db_session, campaign)
+    return SubmissionSummary(
+        **dict(TaskTerms.model_validate(campaign)),
+        id=submission_id,
+        created_at=created_at,
+        campaign_id=campaign_id,
+        attempt=slot.attempt_count,
+        status=SubmissionStatus.PENDING,
+        reject_reason=None,
+        slot_status=slot.status,
+        expires_at=slot.expires_at,
+    )

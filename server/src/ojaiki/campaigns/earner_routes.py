@@ -91,7 +91,7 @@ async def submit_proof(
         db_session, user_id=user_id, key=key, operation=f"submit_proof:{campaign_id}", body=body
     )
     if claim.is_new:
-        await claims.submit_proof(
+        return await claims.submit_proof(
             db_session, campaign_id=campaign_id, earner_id=user_id, fields=body, submission_id=claim.resource_id
         )
     return await earnings.get_submission_summary(db_session, submission_id=claim.resource_id, earner_id=user_id)

@@ -8,7 +8,7 @@ from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError, UnauthenticatedError
 from ojaiki.core.rate_limits import RateLimit, enforce_rate_limit
-from ojaiki.core.statements import lock_rows
+from ojaiki.core.statements import execute_statement, lock_rows
 from ojaiki.users.errors import AccountSuspendedError, ContactRequiredError
 from ojaiki.users.models import AuthProvider, User, UserStatus
 
@@ -17,6 +17,7 @@ REFERRAL_CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 REFERRAL_CODE_LENGTH = 8
 CONTACT_VIEW_LIMIT = RateLimit("contact_view", max_count=300, window=timedelta(hours=1))
 USER_LOCK = lock_rows(select(User).where(User.id == bindparam("user_id")))
+USER_STATUS_LOCK = USER_LOCK.with_only_columns(User.status)
 
 
 def generate_referral_code() -> str:
@@ -56,20 +57,24 @@ async def lock_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
     return user
 
 
+def reject_deleted_user(user_id: UUID, status: UserStatus) -> None:
+    if status == UserStatus.DELETED:
+        raise UnauthenticatedError(f"user_id={user_id} is deleted")
+
+
 async def lock_live_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
     """Serialise the request's write with the user's deletion, which may have committed since authentication."""
     user = await lock_user(db_session, user_id=user_id)
-    if user.status == UserStatus.DELETED:
-        raise UnauthenticatedError(f"user_id={user_id} is deleted")
+    reject_deleted_user(user_id, user.status)
     return user
 
 
-async def lock_active_user(db_session: DatabaseSession, *, user_id: UUID) -> User:
-    """Like `lock_live_user`, and also refuse a suspension that has committed since authentication."""
-    user = await lock_live_user(db_session, user_id=user_id)
-    if user.status == UserStatus.SUSPENDED:
+async def lock_active_user(db_session: DatabaseSession, *, user_id: UUID) -> None:
+    """Like `lock_live_user` without loading the row, and also refuse a suspension since authentication."""
+    status = (await execute_statement(db_session, USER_STATUS_LOCK, {"user_id": user_id})).scalar_one()
+    reject_deleted_user(user_id, status)
+    if status == UserStatus.SUSPENDED:
         raise AccountSuspendedError(user_id)
-    return user
 
 
 async def enforce_contact_view_limit(context: CoreContext, *, viewer_id: UUID) -> None:

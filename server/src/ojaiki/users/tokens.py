@@ -1,7 +1,7 @@
 """Bearer tokens. Each names one session row, and is valid only for the routes of its audience."""
 
 from datetime import datetime
-from functools import lru_cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -15,6 +15,7 @@ TOKEN_ALGORITHM = "HS256"
 MAX_CACHED_TOKEN_COUNT = 4096
 
 
+@cache
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 

@@ -1,5 +1,5 @@
 export const FUNDING_ERROR_MESSAGES = {
-  provider_unavailable: 'Paystack isn’t responding right now. You were not charged. Try again in a few minutes.',
+  provider_unavailable: 'Payments aren’t available right now. You were not charged. Try again in a few minutes.',
 };
 
 export const ACCOUNT_LOOKUP_ERROR_MESSAGES = {
