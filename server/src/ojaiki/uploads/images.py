@@ -31,14 +31,25 @@ class EncodedImage:
     webp_thumbnail: bytes
 
 
+def remove_transparency(image: Image.Image) -> Image.Image:
+    """Return RGB pixels, white where `image` is transparent. A copy takes 4 bytes a pixel, so a photo needs none."""
+    if image.mode == "RGB" and not image.has_transparency_data:
+        return image
+    layer = image if image.mode == "RGBA" else image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(layer, mask=layer)
+    return background
+
+
 def decode_image(content: bytes) -> Image.Image:
-    """Return the upright pixels of `content`. The dimensions are checked from the header, before decoding."""
+    """Return the upright RGB pixels of `content`. The dimensions are checked from the header, before decoding."""
     too_many_pixels = InvalidFileError("too_many_pixels", f"the image exceeds MAX_IMAGE_PIXELS={MAX_IMAGE_PIXELS}")
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_IMAGE_PIXELS or max(image.size) > MAX_SIDE_PIXELS:
             raise too_many_pixels
-        pixels = image.convert("RGBA")
+        image.load()
+        pixels = remove_transparency(image)
         # `ImageOps.exif_transpose` also rewrites the other EXIF fields, and raises on a malformed one.
         transposition = TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
         return pixels if transposition is None else pixels.transpose(transposition)
@@ -66,8 +77,7 @@ def encode_thumbnail(image: Image.Image) -> bytes:
 
 
 def reencode_image(content: bytes) -> EncodedImage:
-    decoded_image = decode_image(content)
-    # A new image has no metadata, and shows transparent pixels as white.
-    image = Image.new("RGB", decoded_image.size, "white")
-    image.paste(decoded_image, mask=decoded_image)
+    image = decode_image(content)
+    # The encoders would copy metadata from here.
+    image.info.clear()
     return EncodedImage(encode_image(image, "JPEG", JPEG_QUALITY), encode_thumbnail(image))

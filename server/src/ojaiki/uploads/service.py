@@ -1,5 +1,6 @@
 import asyncio
 import re
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID, uuid4
@@ -19,6 +20,8 @@ MAX_FILE_STEM_LENGTH = 100
 JPEG_CONTENT_TYPE = "image/jpeg"
 THUMBNAIL_CONTENT_TYPE = "image/webp"
 FILE_EXTENSIONS = {JPEG_CONTENT_TYPE: "jpg", PDF_CONTENT_TYPE: "pdf", DOCX_CONTENT_TYPE: "docx"}
+# A decoded image takes tens of megabytes and a process has one core, so images are encoded in turn.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="encode_image")
 
 
 def build_storage_key(upload_id: UUID, *, is_public: bool, is_thumbnail: bool = False) -> str:
@@ -50,7 +53,7 @@ async def create_upload(
     upload_id = uuid4()
     file_key = build_storage_key(upload_id, is_public=purpose.is_public)
     if purpose.is_image:
-        image = await asyncio.to_thread(reencode_image, content)
+        image = await asyncio.get_running_loop().run_in_executor(IMAGE_EXECUTOR, reencode_image, content)
         content_type = JPEG_CONTENT_TYPE
         thumbnail_key = build_storage_key(upload_id, is_public=purpose.is_public, is_thumbnail=True)
         content_by_key = {file_key: image.jpeg, thumbnail_key: image.webp_thumbnail}
