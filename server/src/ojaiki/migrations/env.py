@@ -11,7 +11,8 @@ from ojaiki.discovery import import_domain_modules
 
 
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=Base.metadata)
+    # Each migration releases its table locks before the next one starts.
+    context.configure(connection=connection, target_metadata=Base.metadata, transaction_per_migration=True)
     with context.begin_transaction():
         context.run_migrations()
 
