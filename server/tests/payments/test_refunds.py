@@ -8,6 +8,7 @@ import time_machine
 from ojaiki.core.clock import get_current_time
 from ojaiki.integrations import paystack
 from ojaiki.payments.records import MAX_CHECK_INTERVAL
+from ojaiki.payments.refunds import REVERSED_REASON
 from ojaiki.payments.tasks import reconcile_recent_payments
 from ojaiki.wallet.adjustments import apply_chargeback
 from ojaiki.wallet.models import LedgerAccount
@@ -298,6 +299,44 @@ async def test_refunding_uncredited_remainder_leaves_queue(db_session, empty_wal
     await deliver_webhooks()
 
     assert await get_attention_reason(db_session, receipt) is None
+
+
+async def test_full_refund_of_underpaid_funding_leaves_queue(db_session, empty_wallet, fake_paystack, deliver_webhooks):
+    receipt = await empty_wallet.start_funding(100_000)
+    charge = get_charge(fake_paystack, receipt)
+    charge.amount = 90_000
+    fake_paystack.refund_remainder(charge)
+    charge.status = "reversed"
+
+    await deliver_webhooks()
+
+    assert await get_attention_reason(db_session, receipt) is None
+    assert (await empty_wallet.poll_receipt(receipt))["failureReason"] == REVERSED_REASON
+
+
+async def test_list_outage_keeps_unknown_refund_amount_in_queue(
+    client, db_session, fake_paystack, receipt, charge, deliver_webhooks
+):
+    accept_dispute(fake_paystack, charge, refund_amount=None)
+    await deliver_webhooks()
+    charge.status = "success"
+    fake_paystack.set_outcome("list", "outage")
+
+    await send_event(client, "charge.success", reference=charge.reference)
+
+    assert await get_attention_reason(db_session, receipt) == "refund_amount_unknown"
+
+
+async def test_accepted_dispute_with_no_amount_stays_in_queue_during_list_outage(
+    db_session, fake_paystack, receipt, charge, deliver_webhooks
+):
+    accept_dispute(fake_paystack, charge, refund_amount=None)
+    charge.status = "success"
+    fake_paystack.set_outcome("list", "outage")
+
+    await deliver_webhooks()
+
+    assert await get_attention_reason(db_session, receipt) == "refund_amount_unknown"
 
 
 async def test_partial_refund_of_spent_funding_records_shortfall(empty_wallet, fake_paystack, deliver_webhooks):

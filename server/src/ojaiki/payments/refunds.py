@@ -24,7 +24,7 @@ async def settle_refunds(db_session: DatabaseSession, context: AppContext, payme
     if payment.succeeded_at:
         await recover_funding(db_session, payment, returned_kobo=total.minimum_kobo)
     else:
-        record_uncredited_reversal(db_session, payment, total)
+        record_uncredited_reversal(db_session, payment, charge, total)
 
     if total.is_dispute_open is False:
         records.clear_dispute(payment)
@@ -34,9 +34,16 @@ async def settle_refunds(db_session: DatabaseSession, context: AppContext, payme
         records.schedule_check(payment)
 
 
-def record_uncredited_reversal(db_session: DatabaseSession, payment: Payment, total: RefundTotal) -> None:
+def is_fully_returned(payment: Payment, charge: Charge, total: RefundTotal) -> bool:
+    # The charge is below the stored amount after an amount mismatch, and above it when the payer bore Paystack's fee.
+    return total.minimum_kobo >= min(charge.amount_kobo, payment.transaction.amount_kobo)
+
+
+def record_uncredited_reversal(
+    db_session: DatabaseSession, payment: Payment, charge: Charge, total: RefundTotal
+) -> None:
     payment.is_reversed = True
-    is_partial = 0 < total.minimum_kobo < payment.transaction.amount_kobo
+    is_partial = total.minimum_kobo > 0 and not is_fully_returned(payment, charge, total)
     failure_reason = PARTLY_REVERSED_REASON if is_partial else REVERSED_REASON
     records.set_status(db_session, payment, TransactionStatus.FAILED, failure_reason=failure_reason)
 
@@ -45,9 +52,11 @@ def find_attention_reason(payment: Payment, charge: Charge, total: RefundTotal) 
     is_credited = payment.succeeded_at is not None
     if total.is_dispute_open:
         return AttentionReason.DISPUTE_OPEN
-    if total.minimum_kobo >= payment.transaction.amount_kobo or (is_credited and payment.is_reversed):
+    if is_fully_returned(payment, charge, total) or (is_credited and payment.is_reversed):
         return None
-    if total.is_uncertain:
+    # A total that is not final, as during an outage of the lists, does not resolve an earlier uncertainty.
+    was_uncertain = payment.attention_reason == AttentionReason.REFUND_AMOUNT_UNKNOWN
+    if total.is_uncertain or (was_uncertain and not total.is_final):
         return AttentionReason.REFUND_AMOUNT_UNKNOWN
     if not is_credited:
         return AttentionReason.REMAINDER_UNCREDITED

@@ -88,6 +88,8 @@ async def apply_refund_or_dispute(db_session: DatabaseSession, payment: Payment,
             clear_dispute(payment)
             if data.resolution in ACCEPTED_RESOLUTIONS:
                 returned_kobo = data.refund_amount
+                if not returned_kobo and not payment.is_reversed:
+                    set_attention_reason(payment, AttentionReason.REFUND_AMOUNT_UNKNOWN)
     if returned_kobo and payment.succeeded_at:
         await recover_funding(db_session, payment, returned_kobo=returned_kobo)
     schedule_check(payment)
