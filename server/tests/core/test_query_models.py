@@ -31,3 +31,10 @@ async def test_invalid_parameter_is_named_in_the_error(client, db_session, query
     response = await client.get(f"/products?{query_string}", headers=headers)
 
     assert (response.status_code, response.json()["fieldErrors"]) == (422, expected_errors)
+
+
+@pytest.mark.parametrize("path", ["/jobs", "/products", "/service-profiles", "/tasks"])
+async def test_authentication_precedes_parameter_validation(client, path):
+    response = await client.get(f"{path}?limit=51")
+
+    assert response.status_code == 401

@@ -35,7 +35,7 @@ router = APIRouter(tags=["tasks"])
 
 @router.get("/tasks", openapi_extra=FEED_QUERY.openapi_extra)
 async def list_tasks(
-    filters: Annotated[TaskFilters, Depends(FEED_QUERY)], user_id: CurrentUserId, db_session: DbSession
+    user_id: CurrentUserId, filters: Annotated[TaskFilters, Depends(FEED_QUERY)], db_session: DbSession
 ) -> Page[TaskSummary]:
     return await feed.list_tasks(
         db_session,

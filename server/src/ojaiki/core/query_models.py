@@ -13,7 +13,10 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
 class QueryParser(Generic[ModelT]):
-    """A dependency. Its route passes `openapi_extra`, because FastAPI does not see the parameters."""
+    """A dependency. Its route passes `openapi_extra`, because FastAPI does not see the parameters.
+
+    It raises at once, so a route declares it after authentication, whose 401 must take precedence.
+    """
 
     def __init__(self, model: type[ModelT]) -> None:
         self._model = model

@@ -26,7 +26,7 @@ router = APIRouter(tags=["jobs"])
 
 @router.get("/jobs", openapi_extra=FEED_QUERY.openapi_extra)
 async def search_jobs(
-    search: Annotated[JobSearch, Depends(FEED_QUERY)], user_id: CurrentUserId, db_session: DbSession
+    user_id: CurrentUserId, search: Annotated[JobSearch, Depends(FEED_QUERY)], db_session: DbSession
 ) -> SearchPage[JobSummary]:
     return await listings.search_jobs(db_session, viewer_id=user_id, search=search)
 

@@ -31,8 +31,8 @@ router = APIRouter(tags=["marketplace"])
 
 @router.get("/products", openapi_extra=FEED_QUERY.openapi_extra)
 async def list_products(
-    filters: Annotated[ProductFilters, Depends(FEED_QUERY)],
     user_id: CurrentUserId,
+    filters: Annotated[ProductFilters, Depends(FEED_QUERY)],
     db_session: DbSession,
     context: Context,
 ) -> SearchPage[ProductSummary]:

@@ -30,8 +30,8 @@ router = APIRouter(prefix="/service-profiles", tags=["service_profiles"])
 
 @router.get("", openapi_extra=FEED_QUERY.openapi_extra)
 async def list_service_profiles(
-    filters: Annotated[ServiceProfileFilters, Depends(FEED_QUERY)],
     user_id: CurrentUserId,
+    filters: Annotated[ServiceProfileFilters, Depends(FEED_QUERY)],
     db_session: DbSession,
     context: Context,
 ) -> SearchPage[ServiceProfileSummary]:
