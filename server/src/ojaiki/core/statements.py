@@ -65,7 +65,10 @@ def lock_rows(statement: SelectT, *, of: Any = None) -> SelectT:
 
 
 def build_object_column(name: str, *columns: InstrumentedAttribute[Any]) -> ColumnElement[RowFields]:
-    """Select `columns` as one nested dict of JSON values, which is cheaper than loading their entity."""
+    """Select `columns` as one nested dict, which is cheaper than loading their entity.
+
+    The values have JSON types until a schema validates them: a UUID, a datetime and an enum member are strings.
+    """
     pairs = [(literal_column(f"'{column.key}'", Text), column) for column in columns]
     return func.json_build_object(*chain.from_iterable(pairs), type_=JSON).label(name)
 
