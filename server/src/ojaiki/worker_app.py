@@ -34,6 +34,7 @@ def build_beat_entry(task_name: str, schedule: timedelta | CronSchedule) -> dict
 def create_worker_app(settings: Settings, integrations: Integrations) -> Celery:
     import_domain_modules("models")
     import_domain_modules("tasks")
+    settings = settings.model_copy(update={"database_pool_size": settings.worker_database_pool_size})
     celery_app = create_celery_app(settings)
 
     @cache

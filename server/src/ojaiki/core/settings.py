@@ -12,6 +12,8 @@ class Settings(BaseSettings):
 
     database_url: str
     database_pool_size: int = 20
+    # Lower, because a worker has at least five processes and PostgreSQL allows 100 connections by default.
+    worker_database_pool_size: int = 5
     redis_url: str
     # Separates deployments and test runs that share one Redis server.
     redis_key_prefix: str = "ojaiki"

@@ -14,7 +14,7 @@ from ojaiki.payments.models import AttentionReason, Payment
 from ojaiki.payments.settlement import try_verify_payment
 from ojaiki.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
-# With one batch per MIN_CHECK_INTERVAL, this stays below Paystack's limit of 600 calls a minute.
+# With one batch per MIN_CHECK_INTERVAL, this stays below Paystack's limit of 600 calls a minute to one endpoint.
 CHECK_BATCH_SIZE = 100
 RECONCILIATION_PERIOD = timedelta(days=3)
 
