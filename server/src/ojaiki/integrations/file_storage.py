@@ -10,6 +10,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from ojaiki.core.settings import Settings
 
 S3_TIMEOUT = timedelta(seconds=10)
+# Long enough to repeat a request that timed out.
+S3_RETRY_PERIOD = 3 * S3_TIMEOUT
 
 
 class FileStorageSettings(BaseSettings):
@@ -68,7 +70,7 @@ class S3FileStorage:
             disable_bulk_delete=True,
             # The operator chooses the scheme. Without an endpoint it is HTTPS.
             client_options={"allow_http": True, "connect_timeout": S3_TIMEOUT, "read_timeout": S3_TIMEOUT},
-            retry_config={"retry_timeout": S3_TIMEOUT},
+            retry_config={"retry_timeout": S3_RETRY_PERIOD},
         )
 
     async def write_file(self, key: str, content: bytes) -> None:
