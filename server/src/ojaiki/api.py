@@ -20,13 +20,14 @@ from ojaiki.users.router import router as users_router
 from ojaiki.wallet.router import router as wallet_router
 
 API_PREFIX = "/api/v1"
-# Routes are tried in order, so the busiest come first.
+# Routes are tried in order, so the busiest come first. Other requests skip the staff routes by their prefix.
 DOMAIN_ROUTERS = [
     marketplace_router,
     jobs_router,
     service_profiles_router,
     home_router,
     campaigns_router,
+    staff_router,
     wallet_router,
     notifications_router,
     account_lifecycle_router,
@@ -36,7 +37,6 @@ DOMAIN_ROUTERS = [
     payments_router,
     reference_data_router,
     referrals_router,
-    staff_router,
     uploads_router,
     users_router,
 ]

@@ -10,13 +10,14 @@ from ojaiki.campaigns.campaign_schemas import FlaggedAttempt
 from ojaiki.campaigns.earnings import build_attempt, list_slot_submissions
 from ojaiki.campaigns.feed import TERMS_COLUMNS
 from ojaiki.campaigns.labels import format_task_title
-from ojaiki.campaigns.models import Campaign, CampaignStatus, Dispute, DisputeStatus, Slot
-from ojaiki.campaigns.records import get_advertiser_record, get_earner_records
+from ojaiki.campaigns.models import AdvertiserTotals, Campaign, CampaignStatus, Dispute, DisputeStatus, Slot
+from ojaiki.campaigns.records import ADVERTISER_RECORD, build_earner_record
 from ojaiki.campaigns.task_schemas import DisputeDetail, MemberRecord, TaskTerms
 from ojaiki.core.context import CoreContext
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
+from ojaiki.core.statements import build_object_column, fetch_row, list_schema_columns
 from ojaiki.users.models import User
 
 Earner = aliased(User)
@@ -65,9 +66,17 @@ OPEN_DISPUTES = PagedStatement(
     descending=False,
 )
 CASE_STATEMENT = (
-    select(Dispute, Campaign, Slot.earner_id)
+    select(
+        *list_schema_columns(Dispute, DisputeDetail),
+        Dispute.slot_id,
+        build_object_column("campaign", *list_schema_columns(Campaign, DisputedCampaign)),
+        build_earner_record(Slot.earner_id),
+        ADVERTISER_RECORD,
+    )
     .join_from(Dispute, Slot)
     .join_from(Slot, Campaign)
+    .join(User, User.id == Campaign.advertiser_id)
+    .join(AdvertiserTotals, AdvertiserTotals.advertiser_id == User.id)
     .where(Dispute.id == bindparam("dispute_id"))
 )
 
@@ -78,16 +87,12 @@ async def list_open_disputes(db_session: DatabaseSession, *, page: PageRequest) 
 
 
 async def get_dispute_case(db_session: DatabaseSession, context: CoreContext, *, dispute_id: UUID) -> DisputeCase:
-    row = (await db_session.execute(CASE_STATEMENT, {"dispute_id": dispute_id})).first()
+    row = await fetch_row(db_session, CASE_STATEMENT, {"dispute_id": dispute_id})
     if row is None:
         raise NotFoundError("dispute", dispute_id)
-    dispute, campaign, earner_id = row
-    submissions = await list_slot_submissions(db_session, slot_id=dispute.slot_id)
+    submissions = await list_slot_submissions(db_session, slot_id=row["slot_id"])
     return DisputeCase(
-        **dict(DisputeDetail.model_validate(dispute)),
-        task_title=format_task_title(campaign),
-        campaign=DisputedCampaign.model_validate(campaign),
+        **row,
+        task_title=format_task_title(DisputedCampaign.model_validate(row["campaign"])),
         attempts=[build_attempt(FlaggedAttempt, context.settings, submission) for submission in submissions],
-        earner=(await get_earner_records(db_session, earner_ids=[earner_id]))[earner_id],
-        advertiser=await get_advertiser_record(db_session, advertiser_id=campaign.advertiser_id),
     )

@@ -1,6 +1,7 @@
 """Names of tasks and campaigns in statements and notifications. They outlive an account, so they name no target."""
 
 from ojaiki.campaigns.models import Campaign
+from ojaiki.campaigns.task_schemas import TaskTerms
 from ojaiki.reference_data.campaigns import Platform, TaskAction
 
 PLATFORM_NAMES = {
@@ -30,11 +31,11 @@ PLATFORM_ACTION_TERMS = {
 }
 
 
-def get_action_terms(campaign: Campaign) -> tuple[str, str]:
+def get_action_terms(campaign: Campaign | TaskTerms) -> tuple[str, str]:
     return PLATFORM_ACTION_TERMS.get((campaign.platform, campaign.action), ACTION_TERMS[campaign.action])
 
 
-def format_task_title(campaign: Campaign) -> str:
+def format_task_title(campaign: Campaign | TaskTerms) -> str:
     """Return the earner's name for the campaign, such as "Follow on Instagram"."""
     return f"{get_action_terms(campaign)[0]} on {PLATFORM_NAMES[campaign.platform]}"
 

@@ -1,14 +1,12 @@
 """The track records that each side of a task sees of the other."""
 
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.orm import aliased
 
 from ojaiki.campaigns.models import AdvertiserTotals, Submission, SubmissionStatus
-from ojaiki.campaigns.task_schemas import MemberRecord
-from ojaiki.core.database import DatabaseSession
-from ojaiki.core.statements import build_object_column, fetch_rows, list_schema_columns
+from ojaiki.core.statements import RowFields, build_object_column, list_schema_columns
 from ojaiki.users.models import User
 from ojaiki.users.schemas import MemberSummary
 
@@ -16,26 +14,18 @@ MEMBER_COLUMNS = list_schema_columns(User, MemberSummary)
 ADVERTISER_RECORD = build_object_column(
     "advertiser", *MEMBER_COLUMNS, AdvertiserTotals.decision_count, AdvertiserTotals.approval_count
 )
-ADVERTISER_RECORD_STATEMENT = (
-    select(ADVERTISER_RECORD).join_from(User, AdvertiserTotals).where(User.id == bindparam("advertiser_id"))
-)
-EARNER_RECORDS = (
-    select(
+EarnerSubmission = aliased(Submission, name="earner_submissions")
+
+
+def build_earner_record(earner_id: SQLColumnExpression[UUID]) -> ColumnElement[RowFields]:
+    """Select the `MemberRecord` of `earner_id`, a column of the outer statement, as `earner`."""
+    record = build_object_column(
+        "record",
         *MEMBER_COLUMNS,
-        func.count().filter(Submission.status != SubmissionStatus.PENDING).label("decision_count"),
-        func.count().filter(Submission.status == SubmissionStatus.APPROVED).label("approval_count"),
+        func.count().filter(EarnerSubmission.status != SubmissionStatus.PENDING).label("decision_count"),
+        func.count().filter(EarnerSubmission.status == SubmissionStatus.APPROVED).label("approval_count"),
     )
-    .join(Submission, Submission.earner_id == User.id)
-    .where(User.id == any_(bindparam("earner_ids", type_=ARRAY(Uuid))))
-    .group_by(User.id)
-)
-
-
-async def get_advertiser_record(db_session: DatabaseSession, *, advertiser_id: UUID) -> MemberRecord:
-    record = await db_session.scalar(ADVERTISER_RECORD_STATEMENT, {"advertiser_id": advertiser_id})
-    return MemberRecord.model_validate(record)
-
-
-async def get_earner_records(db_session: DatabaseSession, *, earner_ids: Collection[UUID]) -> dict[UUID, MemberRecord]:
-    rows = await fetch_rows(db_session, EARNER_RECORDS, {"earner_ids": list(earner_ids)})
-    return {row["id"]: MemberRecord.model_validate(row) for row in rows}
+    statement = select(record).join_from(User, EarnerSubmission, EarnerSubmission.earner_id == User.id)
+    return (
+        statement.where(User.id == earner_id).group_by(User.id).correlate_except(User, EarnerSubmission).label("earner")
+    )

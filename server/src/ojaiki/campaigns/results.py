@@ -1,6 +1,7 @@
 """An advertiser's own campaigns, their results and their proofs."""
 
 from datetime import datetime, time, timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import Boolean, Date, and_, bindparam, case, cast, func, select
@@ -16,14 +17,14 @@ from ojaiki.campaigns.claims import CAMPAIGN_ID
 from ojaiki.campaigns.earnings import ATTEMPTS, build_attempt
 from ojaiki.campaigns.escrow import compute_cost_kobo
 from ojaiki.campaigns.models import LIVE_CAMPAIGN_STATUSES, Campaign, Dispute, Submission, SubmissionStatus
-from ojaiki.campaigns.records import get_earner_records
+from ojaiki.campaigns.records import build_earner_record
 from ojaiki.campaigns.task_schemas import DisputeDetail
 from ojaiki.core.clock import LAGOS_TIMEZONE, get_lagos_date
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import NotFoundError
 from ojaiki.core.pagination import Page, PagedStatement, PageRequest
 from ojaiki.core.settings import Settings
-from ojaiki.core.statements import build_object_column, build_optional_filter, list_schema_columns
+from ojaiki.core.statements import RowFields, build_object_column, build_optional_filter, list_schema_columns
 from ojaiki.reference_data.campaigns import AUTO_APPROVAL_DELAY
 from ojaiki.users.visibility import VIEWER_ID
 
@@ -57,7 +58,9 @@ APPROVAL_COUNTS = (
 
 DISPUTE = build_object_column("dispute", *list_schema_columns(Dispute, DisputeDetail))
 PROOFS = (
-    ATTEMPTS.add_columns(Submission.earner_id, case((Dispute.id.is_not(None), DISPUTE)).label("dispute"))
+    ATTEMPTS.add_columns(
+        build_earner_record(Submission.earner_id), case((Dispute.id.is_not(None), DISPUTE)).label("dispute")
+    )
     .join_from(Submission, Campaign)
     .outerjoin(Dispute, (Dispute.slot_id == Submission.slot_id) & (Dispute.submission_id == Submission.id))
     .where(IS_OWN_CAMPAIGN, Submission.status == bindparam("status"))
@@ -106,6 +109,11 @@ async def get_campaign(db_session: DatabaseSession, *, campaign_id: UUID, advert
     )
 
 
+def build_proof(settings: Settings, row: RowFields) -> ProofForReview:
+    row["auto_approves_at"] = row["created_at"] + AUTO_APPROVAL_DELAY
+    return build_attempt(ProofForReview, settings, row)
+
+
 async def list_proofs(
     db_session: DatabaseSession,
     settings: Settings,
@@ -118,11 +126,7 @@ async def list_proofs(
     """List pending proofs oldest first, because they approve soonest, and decided proofs newest first."""
     parameters = {"viewer_id": advertiser_id, "campaign_id": campaign_id, "status": status}
     statement = OLDEST_PROOFS if status == SubmissionStatus.PENDING else NEWEST_PROOFS
-    rows = await statement.fetch_page(db_session, parameters, page=page, build_item=lambda row: row)
-    if not rows.items and not await db_session.scalar(OWN_CAMPAIGN, parameters):
+    proofs = await statement.fetch_page(db_session, parameters, page=page, build_item=partial(build_proof, settings))
+    if not proofs.items and not await db_session.scalar(OWN_CAMPAIGN, parameters):
         raise NotFoundError("campaign", campaign_id)
-    earners = await get_earner_records(db_session, earner_ids=[row["earner_id"] for row in rows.items])
-    for row in rows.items:
-        row.update(earner=earners[row["earner_id"]], auto_approves_at=row["created_at"] + AUTO_APPROVAL_DELAY)
-    proofs = [build_attempt(ProofForReview, settings, row) for row in rows.items]
-    return Page(items=proofs, next_cursor=rows.next_cursor)
+    return proofs

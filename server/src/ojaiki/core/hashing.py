@@ -21,4 +21,4 @@ async def verify_secret(secret: str, secret_hash: str) -> bool:
 def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
     """Return an HMAC-SHA256 of `value`. `purpose` prevents a hash made for one use from matching in another."""
     key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{purpose}:{value}".encode(), "sha256").hexdigest()
+    return hmac.digest(key, f"{purpose}:{value}".encode(), "sha256").hex()

@@ -64,7 +64,9 @@ def lock_rows(statement: SelectT, *, of: Any = None) -> SelectT:
     return statement.with_for_update(key_share=True, of=of).execution_options(populate_existing=True)
 
 
-def build_object_column(name: str, *columns: InstrumentedAttribute[Any]) -> ColumnElement[RowFields]:
+def build_object_column(
+    name: str, *columns: InstrumentedAttribute[Any] | ColumnElement[Any]
+) -> ColumnElement[RowFields]:
     """Select `columns` as one nested dict, which is cheaper than loading their entity.
 
     The values have JSON types until a schema validates them: a UUID, a datetime and an enum member are strings.

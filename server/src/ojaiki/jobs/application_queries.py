@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, and_, bindparam, func, or_, select, true
 from sqlalchemy.orm import aliased
 
 from ojaiki.core.database import DatabaseSession
@@ -26,8 +26,10 @@ def build_poster_filter(viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnEl
     """Match the applications to `viewer_id`'s jobs. A suspended poster reads none, because they hold personal data."""
     return and_(
         Job.poster_id == viewer_id,
-        build_active_filter(Job.poster_id),
-        build_visibility_filter(viewer_id, Application.applicant_id),
+        # IS TRUE keeps these four subqueries out of the join search, which would take longer than the query.
+        and_(build_active_filter(Job.poster_id), build_visibility_filter(viewer_id, Application.applicant_id)).is_(
+            true()
+        ),
     )
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from ojaiki.core.database import DatabaseSession
 from ojaiki.jobs.models import SavedCv
@@ -8,9 +8,11 @@ from ojaiki.uploads.attachments import attach_uploads, release_uploads
 from ojaiki.uploads.models import Upload, UploadPurpose
 from ojaiki.users.service import lock_live_user
 
+SAVED_CV = select(Upload).join(SavedCv).where(SavedCv.user_id == bindparam("user_id"))
+
 
 async def get_saved_cv(db_session: DatabaseSession, *, user_id: UUID) -> Upload | None:
-    return await db_session.scalar(select(Upload).join(SavedCv).where(SavedCv.user_id == user_id))
+    return await db_session.scalar(SAVED_CV, {"user_id": user_id})
 
 
 async def attach_cv(db_session: DatabaseSession, *, owner_id: UUID, cv_id: UUID) -> None:

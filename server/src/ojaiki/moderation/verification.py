@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -19,9 +19,20 @@ from ojaiki.uploads.models import UploadPurpose
 from ojaiki.users.models import User
 from ojaiki.users.service import lock_user
 
+OWN_PROFILE = select(ServiceProfile).filter_by(id=bindparam("profile_id"), user_id=bindparam("user_id"))
+LATEST_REQUEST = (
+    select(VerificationRequest)
+    .where(
+        VerificationRequest.user_id == bindparam("user_id"),
+        VerificationRequest.profile_id.is_not_distinct_from(bindparam("profile_id")),
+    )
+    .order_by(VerificationRequest.created_at.desc())
+    .limit(1)
+)
+
 
 async def get_own_profile(db_session: DatabaseSession, *, user_id: UUID, profile_id: UUID) -> ServiceProfile:
-    profile = await db_session.scalar(select(ServiceProfile).filter_by(id=profile_id, user_id=user_id))
+    profile = await db_session.scalar(OWN_PROFILE, {"profile_id": profile_id, "user_id": user_id})
     if profile is None:
         raise NotFoundError("service profile", profile_id)
     return profile
@@ -33,12 +44,7 @@ async def get_verification_state(
     """Return the state of `profile`, or of the user's identity if `profile` is None."""
     if profile.is_verified if profile else user.is_identity_verified:
         return VerificationState(status=VerificationStatus.VERIFIED)
-    request = await db_session.scalar(
-        select(VerificationRequest)
-        .filter_by(user_id=user.id, profile_id=profile and profile.id)
-        .order_by(VerificationRequest.created_at.desc())
-        .limit(1)
-    )
+    request = await db_session.scalar(LATEST_REQUEST, {"user_id": user.id, "profile_id": profile and profile.id})
     # An approved request without a badge means that the name or trade changed afterwards.
     if request is None or request.status == VerificationStatus.VERIFIED:
         return VerificationState(status=VerificationStatus.NONE)

@@ -40,11 +40,11 @@ RECENT_ACCOUNTS = (
 bank_list_adapter = TypeAdapter(list[Bank])
 
 
-async def list_banks(context: AppContext) -> list[Bank]:
+async def load_bank_list_json(context: AppContext) -> str | bytes:
     """Return the popular banks in their own order, then the others by name."""
-    cache_key = context.build_redis_key("banks")
-    if cached_banks := await context.redis.get(cache_key):
-        return bank_list_adapter.validate_json(cached_banks)
+    cache_key = context.build_redis_key("bank_list_json")
+    if cached_json := await context.redis.get(cache_key):
+        return str(cached_json)
     banks = [
         Bank(
             code=bank.code,
@@ -57,12 +57,13 @@ async def list_banks(context: AppContext) -> list[Bank]:
     ]
     ranks = {code: rank for rank, code in enumerate(POPULAR_BANK_NAMES)}
     banks.sort(key=lambda bank: (ranks.get(bank.code, len(ranks)), bank.name.casefold()))
-    await context.redis.set(cache_key, bank_list_adapter.dump_json(banks), ex=BANK_LIST_LIFETIME)
-    return banks
+    bank_list_json = bank_list_adapter.dump_json(banks, by_alias=True)
+    await context.redis.set(cache_key, bank_list_json, ex=BANK_LIST_LIFETIME)
+    return bank_list_json
 
 
 async def get_bank(context: AppContext, *, bank_code: str) -> Bank:
-    for bank in await list_banks(context):
+    for bank in bank_list_adapter.validate_json(await load_bank_list_json(context)):
         if bank.code == bank_code:
             return bank
     raise UnknownBankError(bank_code)

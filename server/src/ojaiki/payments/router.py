@@ -93,11 +93,11 @@ async def verify_open_payments(user_id: CurrentUserId, db_session: DbSession, co
     await settlement.verify_open_payments(db_session, context, user_id=user_id)
 
 
-@router.get("/banks")
-async def list_banks(_user_id: CurrentUserId, db_session: DbSession, context: Context) -> list[Bank]:
+@router.get("/banks", response_model=list[Bank])
+async def list_banks(_user_id: CurrentUserId, db_session: DbSession, context: Context) -> Response:
     # Releases the connection before a call to Paystack.
     await db_session.commit()
-    return await banks.list_banks(context)
+    return Response(await banks.load_bank_list_json(context), media_type="application/json")
 
 
 @router.post("/bank-accounts/resolve")

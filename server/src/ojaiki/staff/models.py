@@ -68,6 +68,12 @@ Index(
 )
 Index("ix_wallet_transactions_created_at_id", WalletTransaction.created_at, WalletTransaction.id)
 Index(
+    "ix_wallet_transactions_charted",
+    WalletTransaction.created_at,
+    postgresql_include=["type", "amount_kobo"],
+    postgresql_where=text("status = 'success' AND type IN ('fund', 'withdrawal', 'fee')"),
+)
+Index(
     "ix_ledger_transfers_fee_refunds",
     LedgerTransfer.created_at,
     postgresql_where=text("source_account = 'fee_revenue'"),

@@ -1,13 +1,15 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Row, bindparam, delete, select
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import UnauthenticatedError
 from ojaiki.core.hashing import compute_keyed_hash
 from ojaiki.core.settings import Settings
+from ojaiki.core.statements import execute_statement
 from ojaiki.staff.models import StaffSession
 from ojaiki.users.models import User, UserStatus
 from ojaiki.users.tokens import decode_token, encode_token
@@ -15,15 +17,18 @@ from ojaiki.users.tokens import decode_token, encode_token
 STAFF_SESSION_LIFETIME = timedelta(hours=2)
 STAFF_TOKEN_AUDIENCE = "ojaiki-staff"
 SESSION_STAFF_STATEMENT = (
-    select(User, StaffSession.password_fingerprint).join(StaffSession).where(StaffSession.id == bindparam("session_id"))
+    select(User.id, User.is_staff, User.status, User.password_hash, StaffSession.password_fingerprint)
+    .join_from(User, StaffSession)
+    .where(StaffSession.id == bindparam("session_id"))
 )
 
 
-def is_active_staff(user: User) -> bool:
+# A row of SESSION_STAFF_STATEMENT has the attributes that these two functions read.
+def is_active_staff(user: User | Row[*tuple[Any, ...]]) -> bool:
     return user.is_staff and user.status == UserStatus.ACTIVE
 
 
-def compute_password_fingerprint(settings: Settings, user: User) -> str:
+def compute_password_fingerprint(settings: Settings, user: User | Row[*tuple[Any, ...]]) -> str:
     return compute_keyed_hash(settings, "staff_session", str(user.password_hash))
 
 
@@ -45,12 +50,12 @@ def decode_staff_session_id(settings: Settings, token: str) -> UUID:
     return decode_token(settings, token, audience=STAFF_TOKEN_AUDIENCE)
 
 
-async def get_session_staff(db_session: DatabaseSession, settings: Settings, *, session_id: UUID) -> User:
-    if row := (await db_session.execute(SESSION_STAFF_STATEMENT, {"session_id": session_id})).first():
-        user, password_fingerprint = row
-        if is_active_staff(user) and password_fingerprint == compute_password_fingerprint(settings, user):
-            return user
-    raise UnauthenticatedError(f"staff session_id={session_id} is revoked")
+async def get_session_staff_id(db_session: DatabaseSession, settings: Settings, *, session_id: UUID) -> UUID:
+    row = (await execute_statement(db_session, SESSION_STAFF_STATEMENT, {"session_id": session_id})).first()
+    if not (row and is_active_staff(row) and row.password_fingerprint == compute_password_fingerprint(settings, row)):
+        raise UnauthenticatedError(f"staff session_id={session_id} is revoked")
+    staff_id: UUID = row.id
+    return staff_id
 
 
 async def revoke_staff_session(db_session: DatabaseSession, *, session_id: UUID) -> None:
