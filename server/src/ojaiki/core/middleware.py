@@ -69,10 +69,15 @@ class BodyLimitMiddleware:
     """Answers 413 to a body above its limit, which is higher for `upload_path`."""
 
     def __init__(self, app: ASGIApp, upload_path: str) -> None:
+        self.app = app
         self.upload_path = upload_path
         self.upload_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_UPLOAD_BODY_BYTES)
         self.default_app = RequestBodyLimitMiddleware(app, max_body_size=MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        # No GET route reads a body.
+        if scope.get("method") == "GET":
+            await self.app(scope, receive, send)
+            return
         app = self.upload_app if scope.get("path") == self.upload_path else self.default_app
         await app(scope, receive, send)

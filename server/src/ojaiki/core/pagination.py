@@ -14,7 +14,14 @@ from sqlalchemy.orm import InstrumentedAttribute
 from ojaiki.core.database import DatabaseSession
 from ojaiki.core.errors import InvalidFieldError
 from ojaiki.core.schemas import ApiModel, CleanText
-from ojaiki.core.statements import AnySelect, Parameters, RowFields, build_optional_filter, fetch_rows
+from ojaiki.core.statements import (
+    AnySelect,
+    Parameters,
+    RowFields,
+    build_optional_filter,
+    fetch_rows,
+    skip_result_processing,
+)
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
@@ -99,7 +106,8 @@ class PagedStatement:
         self._sort_key_names = [sort_key.name for sort_key in sort_keys]
         self._cursor_types = tuple(column.type.python_type for column in order_by)
         self._statement = (
-            statement.add_columns(*sort_keys)
+            skip_result_processing(statement)
+            .add_columns(*sort_keys)
             .where(build_cursor_filter(order_by, descending=descending))
             .order_by(*(column.desc() if descending else column.asc() for column in order_by))
             .limit(bindparam("row_limit", type_=Integer))

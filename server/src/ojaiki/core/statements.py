@@ -9,10 +9,12 @@ from typing import Any, TypeVar
 
 from pydantic import BaseModel
 from sqlalchemy import (
+    ARRAY,
     JSON,
     ColumnElement,
     CursorResult,
     DateTime,
+    Enum,
     Executable,
     Select,
     Text,
@@ -21,8 +23,10 @@ from sqlalchemy import (
     func,
     literal_column,
     or_,
+    type_coerce,
 )
 from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.types import NullType
 
 from ojaiki.core.clock import get_current_time
 from ojaiki.core.database import DatabaseSession
@@ -57,6 +61,15 @@ def build_equality_filter(
 def list_schema_columns(model: Any, schema: type[BaseModel]) -> list[InstrumentedAttribute[Any]]:
     """Return the columns of `model` that `schema` has a field for."""
     return [getattr(model, name) for name in schema.model_fields if hasattr(model, name)]
+
+
+def skip_result_processing(statement: AnySelect) -> AnySelect:
+    """Return enums as strings and arrays as the driver's lists. SQLAlchemy would convert each value in Python."""
+    columns = [
+        type_coerce(column, NullType()).label(name) if isinstance(column.type, Enum | ARRAY) else column
+        for name, column in statement.selected_columns.items()
+    ]
+    return statement.with_only_columns(*columns, maintain_column_froms=True)
 
 
 def lock_rows(statement: SelectT, *, of: Any = None) -> SelectT:
