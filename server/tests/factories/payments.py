@@ -94,3 +94,9 @@ async def complete_funding(wallet, fake_paystack, amount_kobo=100_000):
 
 async def get_attention_reason(db_session, receipt):
     return (await get_payment(db_session, payment_id=UUID(receipt["id"]))).attention_reason
+
+
+def accept_dispute(fake_paystack, charge, refund_amount):
+    dispute = fake_paystack.open_dispute(charge)
+    fake_paystack.resolve_dispute(dispute, "merchant-accepted", refund_amount=refund_amount)
+    return dispute

@@ -1,7 +1,17 @@
-import pytest
+import asyncio
 
-from ojaiki.payments.tasks import check_due_payments
-from tests.factories.payments import create_wallet_client
+import pytest
+import time_machine
+
+from ojaiki.core.clock import get_current_time
+from ojaiki.payments.records import MAX_CHECK_INTERVAL
+from ojaiki.payments.tasks import check_due_payments, reconcile_recent_payments
+from tests.factories.payments import (
+    complete_funding,
+    create_wallet_client,
+    deliver_webhook,
+    get_charge,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -27,3 +37,43 @@ def run_due_checks(context, run_queued_tasks):
         await run_queued_tasks()
 
     return run_due_checks
+
+
+@pytest.fixture
+async def receipt(empty_wallet, fake_paystack):
+    """A credited funding of ₦1,000."""
+    return await complete_funding(empty_wallet, fake_paystack, 100_000)
+
+
+@pytest.fixture
+def charge(fake_paystack, receipt):
+    return get_charge(fake_paystack, receipt)
+
+
+@pytest.fixture
+def deliver_webhooks(client, paystack_webhooks):
+    async def deliver_webhooks(indexes=None):
+        # The fake records each webhook in a task.
+        await asyncio.sleep(0)
+        for index in indexes or range(len(paystack_webhooks)):
+            (await deliver_webhook(client, paystack_webhooks[index])).raise_for_status()
+
+    return deliver_webhooks
+
+
+@pytest.fixture
+def run_reconciliation(context, run_due_checks):
+    async def run_reconciliation():
+        await reconcile_recent_payments(context)
+        await run_due_checks()
+
+    return run_reconciliation
+
+
+@pytest.fixture
+def run_next_check(run_due_checks):
+    async def run_next_check():
+        with time_machine.travel(get_current_time() + MAX_CHECK_INTERVAL):
+            await run_due_checks()
+
+    return run_next_check
